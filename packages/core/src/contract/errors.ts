@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import { fieldErrorSchema } from '../validation/field-errors';
+
+/** Messages are for API clients. The app words each code in the user's language. */
+export const ERRORS = {
+  validation_failed: { status: 400, message: 'The input is invalid; see fields.' },
+  malformed_request: { status: 400, message: 'The request could not be parsed.' },
+  invalid_code: { status: 400, message: 'Code invalid or expired' },
+  role_required: { status: 400, message: 'role is required for a new account.' },
+  invalid_photo: { status: 400, message: 'The body is not a readable JPEG, PNG or WebP image.' },
+  unauthenticated: { status: 401, message: 'A valid session token is required.' },
+  forbidden: { status: 403, message: "The account's role may not call this endpoint." },
+  untrusted_origin: { status: 403, message: 'The Origin header is not the origin of this app.' },
+  not_found: { status: 404, message: 'The resource does not exist or is not visible.' },
+  revision_conflict: { status: 409, message: 'The section has changed since base_revision.' },
+  payload_too_large: { status: 413, message: "The body exceeds this endpoint's size limit." },
+  photo_too_large: { status: 413, message: 'The image exceeds 50 million pixels.' },
+  unsupported_media_type: { status: 415, message: 'Content-Type is not supported here.' },
+  rate_limited: { status: 429, message: 'A rate limit was reached; see Retry-After.' },
+  internal_error: { status: 500, message: 'The server failed to handle the request.' },
+  service_unavailable: { status: 503, message: 'A dependency is unavailable; retry later.' },
+} as const;
+export type ErrorCode = keyof typeof ERRORS;
+
+export const errorBodySchema = z
+  .object({
+    code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
+    message: z.string(),
+    fields: z.record(z.string(), fieldErrorSchema).optional(),
+  })
+  .meta({ id: 'Error' });
+export type ErrorBody = z.infer<typeof errorBodySchema>;
