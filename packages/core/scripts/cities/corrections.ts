@@ -40,7 +40,7 @@ export const MISFILED_DISTRICTS = [
   'IT/Ponticelli',
 ];
 
-/** Names that only the search uses: local spellings, and the new names of renamed communes. */
+/** Names that only the search uses: local spellings, new names of communes, and resorts. */
 export const ALIASES: Record<string, string[]> = {
   'AT/Vienna': ['Wien'],
   'BE/Brussels': ['Brussel'],
@@ -59,7 +59,13 @@ export const ALIASES: Record<string, string[]> = {
   "NL/'s-Hertogenbosch": ['Den Bosch'],
   'NL/The Hague': ['Den Haag'],
   'PT/Lisbon': ['Lisboa'],
+  '38/Huez': ["L'Alpe d'Huez"],
   '50/Cherbourg-Octeville': ['Cherbourg-en-Cotentin'],
+  '73/Bourg-Saint-Maurice': ['Les Arcs'],
+  '73/Saint-Martin-de-Belleville': ['Les Menuires'],
+  '74/Arâches-la-Frasse': ['Flaine'],
+  '74/Morzine': ['Avoriaz'],
+  '77/Chessy': ['Marne-la-Vallée'],
   '78/Le Chesnay': ['Le Chesnay-Rocquencourt'],
   '91/Évry': ['Évry-Courcouronnes'],
   '93/Saint-Ouen': ['Saint-Ouen-sur-Seine'],

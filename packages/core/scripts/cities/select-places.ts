@@ -21,8 +21,12 @@ const DISTRICT_FEATURE_CODES = ['PPLX', 'PPLA5'];
 const UNINHABITED_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW'];
 
 /** Returns the key used by the correction tables: `93/Saint-Ouen`, `BE/Brussels`. */
-function getPlaceKey(record: GeoNamesRecord): string {
+export function getPlaceKey(record: GeoNamesRecord): string {
   return `${findDepartment(record)?.code ?? record.countryCode}/${record.name}`;
+}
+
+export function correctRecord(record: GeoNamesRecord): GeoNamesRecord {
+  return { ...record, ...CORRECTIONS[getPlaceKey(record)] };
 }
 
 /** GeoNames files each part of overseas France as a country of its own. */
@@ -74,9 +78,7 @@ function buildPlace(record: GeoNamesRecord, districts: GeoNamesRecord[]): Place 
 
 /** Returns the cities among `records` that `coverage` includes, by descending population. */
 export function selectPlaces(records: GeoNamesRecord[], coverage: Coverage): Place[] {
-  const coveredRecords = records
-    .map((record) => ({ ...record, ...CORRECTIONS[getPlaceKey(record)] }))
-    .filter((record) => isCovered(record, coverage));
+  const coveredRecords = records.map(correctRecord).filter((record) => isCovered(record, coverage));
   const districts = coveredRecords.filter(isDistrict);
   return coveredRecords
     .filter((record) => !isDistrict(record))

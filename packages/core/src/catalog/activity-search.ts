@@ -4,6 +4,7 @@ import { createRankedSearch } from './ranked-search';
 
 /** The ending in "serveur(se)" or "serveur·se", closed or still being typed. */
 const GENDER_SUFFIX_PATTERN = /(\S)[(·][^\s)-]*\)?/g;
+const GENDER_MARKER_PATTERN = /\b(h\/f|f\/h)\b/gi;
 
 const searchByRank = createRankedSearch(ACTIVITIES, (activity) => ({
   names: { fr: Object.values(activity.frenchForms), en: [activity.name.en] },
@@ -15,5 +16,6 @@ const searchByRank = createRankedSearch(ACTIVITIES, (activity) => ({
 
 /** Matches `query` in both languages, best first. An empty query returns every activity. */
 export function searchActivities(query: string, locale: Locale): Activity[] {
-  return searchByRank(query.replace(GENDER_SUFFIX_PATTERN, '$1'), locale);
+  const jobTitle = query.replace(GENDER_MARKER_PATTERN, '').replace(GENDER_SUFFIX_PATTERN, '$1');
+  return searchByRank(jobTitle, locale);
 }

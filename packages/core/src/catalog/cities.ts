@@ -10,7 +10,7 @@ export function findCity(id: number): City | undefined {
   return rowIndex === -1 ? undefined : getCityAt(rowIndex);
 }
 
-/** Returns every city by descending population. It decodes all rows, so the app should not call it. */
+/** Returns every city by descending population. It decodes all rows: avoid it in the app. */
 export function listCities(): City[] {
   return CITY_TABLE.ids.map((_id, rowIndex) => getCityAt(rowIndex));
 }

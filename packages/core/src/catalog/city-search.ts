@@ -17,6 +17,11 @@ const ABBREVIATIONS = new Map([
   ['stes', 'saintes'],
 ]);
 
+/** Without this rule "marseille 11" would mean Marseillette, in department 11. */
+const ARRONDISSEMENT_PATTERN = /^(paris|lyon|marseille) \d.*/;
+/** An elided article typed without its apostrophe, as in "villeneuve dascq". */
+const ELISION_PATTERN = /\b([dl])(?=[aehiouy][a-z]{2})/g;
+
 let searchIndex: SearchIndex | undefined;
 
 function buildSearchIndex(): SearchIndex {
@@ -57,14 +62,15 @@ function searchArea(words: string[], isInArea: AreaPredicate, limit: number): Ci
   const matchingRows = new Set<number>();
   const exactRows = new Set<number>();
 
-  function collectMatch(name: string, rowIndex: number): void {
+  const collectMatch = (name: string, rowIndex: number): void => {
     const isExact = name === fullName;
-    if (!isExact && (matchingRows.size >= limit || !name.includes(longestWord ?? ''))) return;
+    // Cheap rejection first, since this runs for every row on every keystroke.
+    if (!isExact && (matchingRows.size >= limit || !name.includes(longestWord))) return;
     if (!words.every((word) => hasWordPrefix(name, word))) return;
     if (!isInArea(getAreaAt(rowIndex))) return;
     matchingRows.add(rowIndex);
     if (isExact) exactRows.add(rowIndex);
-  }
+  };
 
   searchIndex ??= buildSearchIndex();
   searchIndex.names.forEach(collectMatch);
@@ -74,24 +80,32 @@ function searchArea(words: string[], isInArea: AreaPredicate, limit: number): Ci
   return [...matchingRows].filter((rowIndex) => keptRows.has(rowIndex)).map(getCityAt);
 }
 
-/**
- * Returns up to `limit` cities in which each word of `query` starts a word of the name, largest
- * first, followed by those that match only by an alias. A name typed in full is never cut off by
- * partial matches. A number narrows the search to a department, and is ignored if that finds
- * nothing, as with the arrondissement in "paris 15".
- */
-export function searchCities(query: string, limit: number): City[] {
-  const queryWords = splitSearchWords(query);
-  if (queryWords.length === 0) {
-    return listLargestCities((area) => area.country === MARKET.homeCountry, limit);
-  }
-
-  const number = queryWords.find((word) => /^\d/.test(word));
-  const nameWords = expandAbbreviations(queryWords.filter((word) => word !== number));
+/** A number in `searchText` selects a department, and is ignored if that leaves no match. */
+function searchByNameAndNumber(searchText: string, limit: number): City[] {
+  const words = splitSearchWords(searchText);
+  const number = words.find((word) => /^\d/.test(word));
+  const nameWords = expandAbbreviations(words.filter((word) => word !== number));
   if (number !== undefined) {
     const code = number.toUpperCase();
     const cities = searchArea(nameWords, (area) => isInDepartment(area, code), limit);
     if (cities.length > 0 || nameWords.length === 0) return cities;
   }
   return searchArea(nameWords, () => true, limit);
+}
+
+/**
+ * Returns up to `limit` cities in which each word of `query` starts a word of the name, largest
+ * first, followed by those that match only by an alias. A name typed in full is never cut off by
+ * partial matches. An empty query returns the largest cities of the home country.
+ */
+export function searchCities(query: string, limit: number): City[] {
+  const searchText = normalizeSearchText(query).replace(ARRONDISSEMENT_PATTERN, '$1');
+  if (searchText === '') {
+    return listLargestCities((area) => area.country === MARKET.homeCountry, limit);
+  }
+
+  const cities = searchByNameAndNumber(searchText, limit);
+  const separatedText = searchText.replace(ELISION_PATTERN, '$1 ');
+  if (cities.length > 0 || separatedText === searchText) return cities;
+  return searchByNameAndNumber(separatedText, limit);
 }

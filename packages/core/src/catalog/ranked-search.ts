@@ -11,13 +11,12 @@ interface SearchFields {
 
 type Search<Item> = (query: string, locale: Locale) => Item[];
 
-/** Linking words, and the "H/F" of job adverts. */
-const STOP_WORDS = new Set('a and d de des du en et f h l la le les of'.split(' '));
+/** A match may lack these query words, and then ranks last. */
+const STOP_WORDS = new Set('a and d de des du en et l la le les of'.split(' '));
 
-/** Normalizes `text`, and drops its stop words and plural endings. */
+/** Normalizes `text`, and drops its plural endings. */
 function normalizePhrase(text: string): string {
   return splitSearchWords(text)
-    .filter((word, index) => index === 0 || !STOP_WORDS.has(word))
     .map((word) => (word.length > 3 ? word.replace(/s$/, '') : word))
     .join(' ');
 }
@@ -40,15 +39,17 @@ function getMatchRank(fields: Required<SearchFields>, phrase: string, locale: Lo
   const localNames = fields.names[locale];
   const allNames = LOCALES.flatMap((nameLocale) => fields.names[nameLocale]);
   const terms = [...allNames, ...fields.synonyms];
-  if (!hasAllWords([...terms, ...fields.categories].join(' '))) return -1;
+  const fullText = [...terms, ...fields.categories].join(' ');
+  const requiredWords = words.filter((word, index) => index === 0 || !STOP_WORDS.has(word));
+  if (!requiredWords.every((word) => hasWordPrefix(fullText, word))) return -1;
 
   if (allNames.includes(phrase)) return 0;
-  if (fields.synonyms.includes(phrase)) return localNames.some(startsWithPhrase) ? 1 : 3;
-  if (localNames.some(startsWithPhrase)) return 2;
-  if (localNames.some(hasAllWords)) return 4;
-  if (terms.some(startsWithPhrase)) return 5;
-  if (terms.some(hasAllWords)) return 6;
-  return 7;
+  if (localNames.some(startsWithPhrase)) return 1;
+  if (fields.synonyms.includes(phrase)) return 2;
+  if (localNames.some(hasAllWords)) return 3;
+  if (terms.some(startsWithPhrase)) return 4;
+  if (terms.some(hasAllWords)) return 5;
+  return 6;
 }
 
 /**

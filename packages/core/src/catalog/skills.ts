@@ -10,8 +10,20 @@ const CUSTOM_KEY_PREFIX = 'custom:';
 
 const SKILL_IDS = Object.keys(SKILL_LABELS) as SkillId[];
 
+/** Words that people search by and that neither label contains. */
+const SEARCH_TERMS: Partial<Record<SkillId, string[]>> = {
+  dishwashing: ['vaisselle'],
+  'first-aid': ['secourisme'],
+  haccp: ['hygiène alimentaire', 'food safety'],
+  'licence-b': ['permis de conduire', 'voiture', "driver's license"],
+  'office-suite': ['bureautique', 'Word', 'PowerPoint'],
+  sst: ['sauveteur secouriste du travail'],
+  till: ['caisse', 'till'],
+};
+
 const searchByRank = createRankedSearch(SKILL_IDS, (id) => ({
   names: { fr: [SKILL_LABELS[id].fr], en: [SKILL_LABELS[id].en] },
+  synonyms: SEARCH_TERMS[id],
 }));
 
 let skillIdsByFoldedLabel: Map<string, SkillId> | undefined;
