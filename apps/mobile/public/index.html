@@ -1,0 +1,38 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: var(--color-background);
+      }
+      #root {
+        display: flex;
+      }
+      body :focus-visible {
+        outline: 2px solid var(--color-ink);
+        outline-offset: 2px;
+      }
+      /* A text input shows focus on the border of its frame. */
+      body :is(input, textarea):focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Activez JavaScript pour continuer. Enable JavaScript to continue.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RequireUser } from '@/lib/navigation/require-user';
+import { Screen } from '@/ui/screen';
+
+export default function HomeRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RequireUser role="seeker">
+      <Screen title={t('tabs.home')} />
+    </RequireUser>
+  );
+}

@@ -1,0 +1,70 @@
+import { authEndpoints, SIGN_IN_CODE_LIFETIME_MINUTES } from '@onhand/core/contract/auth';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAppForm } from '@/lib/form/use-app-form';
+import { Button } from '@/ui/button';
+import { showErrorToast, showToast } from '@/ui/toast';
+
+import { StepLayout } from './step-layout';
+
+const codeFormSchema = authEndpoints.verifyCode.body.pick({ code: true });
+
+interface CodeStepProps {
+  email: string;
+  onSubmit: (code: string) => Promise<void>;
+  onResend: () => Promise<void>;
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepProps): ReactNode {
+  const { t } = useTranslation('auth');
+  const { form, submit, isSubmitting, errorBanner } = useAppForm({
+    schema: codeFormSchema,
+    defaultValues: { code: '' },
+    onSubmit: ({ code }) => onSubmit(code),
+  });
+  const resendMutation = useMutation({
+    mutationFn: onResend,
+    onSuccess: () => showToast(t('code.resent')),
+    onError: showErrorToast,
+  });
+
+  function submitCompleteCode(code: string): void {
+    if (codeFormSchema.safeParse({ code }).success) submit();
+  }
+
+  return (
+    <StepLayout
+      heading={t('code.heading')}
+      message={t('code.message', { email })}
+      footer={<Button label={t('code.submit')} isLoading={isSubmitting} onPress={submit} />}
+    >
+      <form.AppField name="code" listeners={{ onChange: ({ value }) => submitCompleteCode(value) }}>
+        {(field) => (
+          <field.TextField
+            autoFocus
+            isCode
+            label={t('code.label')}
+            hint={t('code.hint', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            onSubmitEditing={submit}
+          />
+        )}
+      </form.AppField>
+      {errorBanner}
+      <View className="gap-1">
+        <Button
+          variant="soft"
+          label={t('code.resend')}
+          isLoading={resendMutation.isPending}
+          onPress={() => resendMutation.mutate()}
+        />
+        <Button variant="ghost" label={t('code.changeEmail')} onPress={onChangeEmail} />
+      </View>
+    </StepLayout>
+  );
+}

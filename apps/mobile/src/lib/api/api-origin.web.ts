@@ -1,0 +1,3 @@
+export function getApiOrigin(): string {
+  return window.location.origin;
+}

@@ -1,0 +1,50 @@
+import { healthEndpoints } from '@onhand/core/contract/health';
+import { SECOND_MS } from '@onhand/core/durations';
+import { focusManager, noop, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { callApi } from './api/call-api';
+import { subscribeToNetwork } from './network';
+
+const HEALTH_CHECK_INTERVAL_MS = 3 * SECOND_MS;
+
+function subscribeToOnlineState(listener: () => void): () => void {
+  return onlineManager.subscribe(listener);
+}
+
+/** False when the device has no network, and also while the server is slow or down. */
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
+}
+
+/**
+ * Drives TanStack Query's focus and online managers, and returns a function that stops doing so.
+ * Only a response from the server ends the offline state, so the app polls `/health` meanwhile.
+ */
+export function startConnectivityMonitor(): () => void {
+  let isCheckPending = false;
+
+  async function checkHealthIfOffline(): Promise<void> {
+    if (isCheckPending || onlineManager.isOnline() || !focusManager.isFocused()) return;
+    isCheckPending = true;
+    await callApi(healthEndpoints.getHealth).catch(noop);
+    isCheckPending = false;
+  }
+
+  const pollTimer = setInterval(() => void checkHealthIfOffline(), HEALTH_CHECK_INTERVAL_MS);
+  const unsubscribeFromNetwork = subscribeToNetwork((isConnected) => {
+    if (isConnected) void checkHealthIfOffline();
+    else onlineManager.setOnline(false);
+  });
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    focusManager.setFocused(appState === 'active');
+    void checkHealthIfOffline();
+  });
+
+  return () => {
+    clearInterval(pollTimer);
+    unsubscribeFromNetwork();
+    appStateSubscription.remove();
+  };
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { Field, type FieldProps } from '@/ui/field';
+import { ListGroup } from '@/ui/list';
+import { RadioGroup, type RadioOption } from '@/ui/radio-group';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { SwitchRow } from '@/ui/switch-row';
+import { TextField, type TextFieldProps } from '@/ui/text-field';
+
+import { useBoundField } from './form-context';
+
+type LabelProps = Omit<FieldProps, 'error'>;
+type ChoiceProps = LabelProps & { options: readonly RadioOption<string>[] };
+
+function BoundTextField(
+  props: Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>,
+): ReactNode {
+  const { value, error, onChange } = useBoundField<string>();
+  return <TextField {...props} value={value} error={error} onChangeText={onChange} />;
+}
+
+function BoundSwitch({ label, hint }: LabelProps): ReactNode {
+  const { error, ...controlProps } = useBoundField<boolean>();
+  return (
+    <Field isLabelHidden label={label} error={error}>
+      <ListGroup>
+        <SwitchRow title={label} subtitle={hint} {...controlProps} />
+      </ListGroup>
+    </Field>
+  );
+}
+
+function BoundRadioGroup({ options, ...labelProps }: ChoiceProps): ReactNode {
+  const { error, ...controlProps } = useBoundField<string>();
+  return (
+    <Field {...labelProps} error={error}>
+      <RadioGroup label={labelProps.label} options={options} {...controlProps} />
+    </Field>
+  );
+}
+
+function BoundSegmentedControl({ options, ...labelProps }: ChoiceProps): ReactNode {
+  const { error, ...controlProps } = useBoundField<string>();
+  return (
+    <Field {...labelProps} error={error}>
+      <SegmentedControl label={labelProps.label} options={options} {...controlProps} />
+    </Field>
+  );
+}
+
+export const fieldComponents = {
+  TextField: BoundTextField,
+  Switch: BoundSwitch,
+  RadioGroup: BoundRadioGroup,
+  SegmentedControl: BoundSegmentedControl,
+};

@@ -1,0 +1,19 @@
+export const cv = {
+  contractTypes: {
+    long_term: 'Long term',
+    short_term: 'Short term',
+    freelance: 'Freelance',
+    seasonal: 'Seasonal',
+    internship: 'Internship',
+  },
+  salary: {
+    hour: '{{amount}}/h',
+    month: '{{amount}}/month',
+    year: '{{amount}}/year',
+  },
+  salaryPeriods: {
+    hour: 'Per hour',
+    month: 'Per month',
+    year: 'Per year',
+  },
+} as const;

@@ -1,0 +1,70 @@
+import 'dayjs/locale/fr';
+
+import { MARKET } from '@onhand/core/catalog/market';
+import type { SalaryPeriod } from '@onhand/core/cv/salary';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@onhand/core/durations';
+import type { Locale } from '@onhand/core/locale';
+import dayjs from 'dayjs';
+
+import { i18n } from './i18n';
+
+const WEEKDAY_TEMPLATES = { long: 'dddd', short: 'ddd', narrow: 'dd' };
+
+// Constructing a NumberFormat is slow on Hermes, and every card in a list formats an amount.
+const moneyFormats = new Map<string, Intl.NumberFormat>();
+
+/** "€14.50" or "14,50 €". A whole amount has no decimals. */
+export function formatMoney(amount: number, locale: Locale): string {
+  const minimumFractionDigits = Number.isInteger(amount) ? 0 : 2;
+  const cacheKey = `${locale}:${minimumFractionDigits}`;
+  const moneyFormat =
+    moneyFormats.get(cacheKey) ??
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency: MARKET.currency,
+      minimumFractionDigits,
+    });
+  moneyFormats.set(cacheKey, moneyFormat);
+  return moneyFormat.format(amount);
+}
+
+/** "€14.50/h" or "2 100 €/mois". */
+export function formatSalary(amount: number, period: SalaryPeriod, locale: Locale): string {
+  return i18n.getFixedT(locale, 'cv')(`salary.${period}`, { amount: formatMoney(amount, locale) });
+}
+
+/** "4 min", "2 h" or "3 d": the largest unit that fits, rounded by `roundValue`. */
+export function formatDuration(
+  durationMs: number,
+  locale: Locale,
+  roundValue: (value: number) => number = Math.floor,
+): string {
+  const t = i18n.getFixedT(locale, 'common');
+  if (durationMs >= DAY_MS) return t('time.days', { value: roundValue(durationMs / DAY_MS) });
+  if (durationMs >= HOUR_MS) return t('time.hours', { value: roundValue(durationMs / HOUR_MS) });
+  return t('time.minutes', { value: roundValue(durationMs / MINUTE_MS) });
+}
+
+/** "just now" or "4 min ago", for an ISO 8601 `instant`. */
+export function formatTimeAgo(instant: string, locale: Locale, now = new Date()): string {
+  const t = i18n.getFixedT(locale, 'common');
+  const elapsedMs = dayjs(now).diff(instant);
+  if (elapsedMs < MINUTE_MS) return t('time.justNow');
+  return t('time.ago', { duration: formatDuration(elapsedMs, locale) });
+}
+
+/** "Jun 2025" or "juin 2025", for a `month` written YYYY-MM. */
+export function formatMonth(month: string, locale: Locale): string {
+  return dayjs(month).locale(locale).format('MMM YYYY');
+}
+
+/** "Monday", "Mon" or "Mo". `weekday` 0 is Monday. */
+export function formatWeekday(
+  weekday: number,
+  locale: Locale,
+  width: keyof typeof WEEKDAY_TEMPLATES = 'long',
+): string {
+  const date = dayjs().day(weekday + 1);
+  const name = date.locale(locale).format(WEEKDAY_TEMPLATES[width]);
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}

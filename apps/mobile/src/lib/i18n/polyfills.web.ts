@@ -1,0 +1,2 @@
+// Browsers implement every Intl API that the app uses.
+export {};

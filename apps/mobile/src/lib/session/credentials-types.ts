@@ -1,0 +1,11 @@
+/** How a platform keeps the session token and presents it to the server. */
+export interface Credentials {
+  cookieMode: RequestCredentials;
+  getHeaders(): Record<string, string>;
+  /** Loads the token, and resolves to false when there is certainly none. */
+  restore(hasStoredUser: boolean): Promise<boolean>;
+  save(token: string): Promise<void>;
+  clear(): Promise<void>;
+  /** Calls `listener` when another instance of the app writes `storageKey`. */
+  subscribeToOtherInstances?(storageKey: string, listener: () => void): void;
+}

@@ -1,0 +1,36 @@
+import { accountEndpoints, type User } from '@onhand/core/contract/account';
+import { authEndpoints } from '@onhand/core/contract/auth';
+import type { EndpointInput } from '@onhand/core/contract/endpoint';
+
+import { callApi } from '../api/call-api';
+import { hasErrorCode } from '../api/errors';
+import { eraseSession, getSessionGeneration, getUser, saveUser } from './session-store';
+
+/** Stores the user that `request` returns, unless the session changed while it was in flight. */
+async function saveReturnedUser(request: Promise<User>): Promise<void> {
+  const sessionGeneration = getSessionGeneration();
+  const user = await request;
+  if (sessionGeneration === getSessionGeneration()) await saveUser(user);
+}
+
+export function refreshUser(): Promise<void> {
+  return saveReturnedUser(callApi(accountEndpoints.getUser));
+}
+
+export function updateSettings(
+  body: EndpointInput<typeof accountEndpoints.updateSettings, 'body'>,
+): Promise<void> {
+  return saveReturnedUser(callApi(accountEndpoints.updateSettings, { body }));
+}
+
+/** Rejects when the server is unreachable, since only it can end the cookie and the pushes. */
+export async function signOut(): Promise<void> {
+  const user = getUser();
+  if (!user) return;
+  try {
+    await callApi(authEndpoints.signOut);
+  } catch (error) {
+    if (!hasErrorCode(error, 'unauthenticated')) throw error;
+  }
+  await eraseSession(user.id);
+}

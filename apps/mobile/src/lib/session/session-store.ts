@@ -1,0 +1,82 @@
+import type { User } from '@onhand/core/contract/account';
+import { create } from 'zustand';
+
+import { clearAccountStorage, createStoredValue } from '../storage';
+import { credentials } from './credentials';
+
+/** `expired` keeps the account's stored data for its next sign-in; `signed_out` erases it. */
+type SessionEndReason = 'expired' | 'signed_out';
+
+interface SessionState {
+  user: User | null;
+  /** Why the previous session ended, until the next one starts. */
+  endReason: SessionEndReason | null;
+  /** Increases whenever a session starts or ends. */
+  generation: number;
+}
+
+const USER_STORAGE_KEY = 'session-user';
+const storedUser = createStoredValue<User>(USER_STORAGE_KEY);
+
+export const useSessionStore = create<SessionState>(() => ({
+  user: null,
+  endReason: null,
+  generation: 0,
+}));
+
+export function useUser(): User | null {
+  return useSessionStore((state) => state.user);
+}
+
+export function getUser(): User | null {
+  return useSessionStore.getState().user;
+}
+
+export function getSessionGeneration(): number {
+  return useSessionStore.getState().generation;
+}
+
+function setUser(user: User | null, endReason: SessionEndReason | null = null): void {
+  useSessionStore.setState((state) => ({
+    user,
+    endReason,
+    generation: user?.id === state.user?.id ? state.generation : state.generation + 1,
+  }));
+}
+
+/** Loads the session without any request, and resolves to whether a token may exist. */
+export async function restoreSession(): Promise<boolean> {
+  const user = await storedUser.read();
+  const mayHaveToken = await credentials.restore(user !== null);
+  setUser(mayHaveToken ? user : null);
+  return mayHaveToken;
+}
+
+// Browser tabs share one cookie, so each must follow a sign-in or sign-out made in another.
+credentials.subscribeToOtherInstances?.(USER_STORAGE_KEY, () => void restoreSession());
+
+export async function saveUser(user: User): Promise<void> {
+  setUser(user);
+  await storedUser.write(user);
+}
+
+export async function startSession(session: { token: string; user: User }): Promise<void> {
+  await credentials.save(session.token);
+  await saveUser(session.user);
+}
+
+async function endSession(endReason: SessionEndReason): Promise<void> {
+  setUser(null, endReason);
+  await Promise.all([credentials.clear(), storedUser.remove()]);
+}
+
+/** Ends a session that the server no longer accepts, and keeps the account's stored data. */
+export async function expireSession(): Promise<void> {
+  if (getUser()) await endSession('expired');
+}
+
+/** Ends the session on this device, and erases everything stored for `userId`. */
+export async function eraseSession(userId: string): Promise<void> {
+  await endSession('signed_out');
+  await clearAccountStorage(userId);
+}

@@ -1,0 +1,4 @@
+import type { FunctionComponent } from 'react';
+
+/** Only browsers have a document title. */
+export const DocumentTitle: FunctionComponent<{ title: string }> = () => null;

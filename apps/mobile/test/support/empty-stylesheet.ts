@@ -1,0 +1,2 @@
+// Metro compiles the Tailwind stylesheet; jest renders without it.
+export {};

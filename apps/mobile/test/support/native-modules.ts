@@ -1,0 +1,13 @@
+process.env.EXPO_PUBLIC_API_URL = 'https://api.onhand.test';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('expo-secure-store', () => jest.requireActual('./secure-store'));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));

@@ -1,0 +1,61 @@
+import path from 'node:path';
+
+import type { User } from '@onhand/core/contract/account';
+import { onlineManager } from '@tanstack/react-query';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import type { ReactElement } from 'react';
+
+import { queryClient } from '@/lib/query/query-client';
+import { startSession, useSessionStore } from '@/lib/session/session-store';
+
+import { api } from './in-memory-api';
+
+const APP_DIRECTORY = path.join(__dirname, '../../src/app');
+
+interface RenderOptions {
+  url?: string;
+  /** Launches with this user already signed in. */
+  user?: User;
+  /** Routes added to the app's own, keyed by file name without its extension. */
+  extraRoutes?: Record<string, () => ReactElement | null>;
+}
+
+function resetSessionState() {
+  useSessionStore.setState({ user: null, endReason: null });
+}
+
+/** Advances the fake timers, and settles the promises and renders that follow. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Launches the real router and screens. The result has `getPathname` and `getSearchParams`. */
+export async function renderApp({ url = '/', user, extraRoutes = {} }: RenderOptions = {}) {
+  if (user) {
+    await startSession(api.createSession(user));
+    resetSessionState();
+  }
+  const app = renderRouter({ appDir: APP_DIRECTORY, overrides: extraRoutes }, { initialUrl: url });
+  await advanceTime();
+  return app;
+}
+
+/** Discards everything in memory, as the operating system does, and keeps the device's storage. */
+export async function terminateApp() {
+  await cleanupAsync();
+  queryClient.clear();
+  resetSessionState();
+  onlineManager.setOnline(true);
+  jest.clearAllTimers();
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime();
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
