@@ -1,10 +1,17 @@
 import { accountEndpoints } from './account';
 import { authEndpoints } from './auth';
+import { availabilityEndpoints } from './availability';
+import { blockEndpoints } from './block';
+import { callEndpoints } from './call';
 import { candidateEndpoints } from './candidates';
+import { chatEndpoints } from './chat';
+import { cvDocumentEndpoints } from './cv-document';
 import { saveSectionEndpoints } from './cv-sections';
+import { deviceEndpoints } from './device';
 import type { Endpoint } from './endpoint';
 import { healthEndpoints } from './health';
 import { ownCvEndpoints } from './own-cv';
+import { recruiterEndpoints } from './recruiter';
 import { stackEndpoints } from './stack';
 import { xpEndpoints } from './xp';
 
@@ -18,6 +25,13 @@ export const ENDPOINT_GROUPS: Record<string, Record<string, Endpoint>> = {
   xp: xpEndpoints,
   stack: stackEndpoints,
   candidates: candidateEndpoints,
+  recruiter: recruiterEndpoints,
+  chat: chatEndpoints,
+  block: blockEndpoints,
+  call: callEndpoints,
+  device: deviceEndpoints,
+  availability: availabilityEndpoints,
+  cvDocument: cvDocumentEndpoints,
 };
 
 export const ALL_ENDPOINTS = Object.values(ENDPOINT_GROUPS).flatMap((group) =>

@@ -3,7 +3,6 @@ import { cleanLine, cleanMultilineText, countCodePoints } from '../text/clean';
 import { rejectField } from './field-errors';
 
 /** Control characters except tab and line feed, and unpaired surrogates. */
-// eslint-disable-next-line no-control-regex -- matching them is the purpose
 const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\ud800-\udfff]/u;
 
 interface TextOptions {

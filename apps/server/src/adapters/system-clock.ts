@@ -1,0 +1,3 @@
+import type { Clock } from '../lib/ports';
+
+export const systemClock: Clock = { now: () => new Date() };

@@ -1,0 +1,42 @@
+import { createAccountFeature } from './features/account/feature';
+import { authFeature } from './features/auth/feature';
+import { availabilityFeature } from './features/availability/feature';
+import { blocksFeature } from './features/blocks/feature';
+import { chatFeature } from './features/chat/feature';
+import { contactFeature } from './features/contact/feature';
+import { cvExportFeature } from './features/cv-export/feature';
+import { cvImportFeature } from './features/cv-import/feature';
+import { cvFeature } from './features/cv/feature';
+import { healthFeature } from './features/health/feature';
+import { notificationsFeature } from './features/notifications/feature';
+import { photosFeature } from './features/photos/feature';
+import { rateLimitsFeature } from './features/rate-limits/feature';
+import { realtimeFeature } from './features/realtime/feature';
+import { recruitersFeature } from './features/recruiters/feature';
+import { stackFeature } from './features/stack/feature';
+import { xpFeature } from './features/xp/feature';
+import type { Feature } from './lib/feature';
+
+const productFeatures: Feature[] = [
+  healthFeature,
+  rateLimitsFeature,
+  authFeature,
+  photosFeature,
+  xpFeature,
+  stackFeature,
+  realtimeFeature,
+  notificationsFeature,
+  recruitersFeature,
+  blocksFeature,
+  chatFeature,
+  contactFeature,
+  availabilityFeature,
+  cvImportFeature,
+  cvExportFeature,
+  // Last, because erasing a CV locks stack_counts rows, which every transaction locks last.
+  cvFeature,
+];
+export const ALL_FEATURES = [...productFeatures, createAccountFeature(productFeatures)];
+
+export const ALL_ROUTES = ALL_FEATURES.flatMap((feature) => feature.routes ?? []);
+export const ALL_JOBS = ALL_FEATURES.flatMap((feature) => feature.jobs ?? []);

@@ -1,0 +1,18 @@
+import { Command } from 'commander';
+import { migrateDatabase } from '../db/migrate';
+import { exitWithError } from '../lib/operator-error';
+import { runWithDatabase } from './run-with-database';
+import { addXpCommands } from './xp-commands';
+
+const program = new Command('npm run admin --');
+
+program
+  .command('migrate')
+  .description('migrate the database and load the catalogue; safe to repeat')
+  .action(async () => {
+    await runWithDatabase(migrateDatabase);
+    console.log('The database is up to date.');
+  });
+addXpCommands(program);
+
+program.parseAsync().catch(exitWithError);

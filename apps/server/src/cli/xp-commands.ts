@@ -1,0 +1,48 @@
+import { MAX_RULE_POINTS, XP_RULE_KEYS, type XpRules } from '@onhand/core/cv/xp';
+import { type Command, InvalidArgumentError } from 'commander';
+import { systemClock } from '../adapters/system-clock';
+import { recalculateAllCandidates } from '../features/xp/recalculate-all';
+import { loadXpRules, updateXpRules } from '../features/xp/rules';
+import { runWithDatabase } from './run-with-database';
+
+const PROGRESS_INTERVAL_COUNT = 10_000;
+
+function collectRuleChange(argument: string, changes: Partial<XpRules> = {}): Partial<XpRules> {
+  const [, keyText, pointsText] = /^(\w+)=(\d+)$/.exec(argument) ?? [];
+  const key = XP_RULE_KEYS.find((ruleKey) => ruleKey === keyText);
+  const points = Number(pointsText);
+  if (!key || points > MAX_RULE_POINTS) {
+    throw new InvalidArgumentError(
+      `Expected key=points, with points from 0 to ${MAX_RULE_POINTS} and key one of: ${XP_RULE_KEYS.join(', ')}.`,
+    );
+  }
+  return { ...changes, [key]: points };
+}
+
+function printProgress(processedCount: number): void {
+  if (processedCount % PROGRESS_INTERVAL_COUNT === 0) console.log(`${processedCount} CVs so far`);
+}
+
+export function addXpCommands(program: Command): void {
+  program
+    .command('xp-rules')
+    .description('print the current XP rules')
+    .action(() =>
+      runWithDatabase(async (db) => {
+        const rules = await loadXpRules(db);
+        for (const key of XP_RULE_KEYS) console.log(`${key}=${rules[key]}`);
+      }),
+    );
+
+  program
+    .command('retune')
+    .description('change XP rules, then recalculate every CV; safe to repeat')
+    .argument('[key=points...]', 'for example motivation=60 skills=30', collectRuleChange)
+    .action((changes: Partial<XpRules>) =>
+      runWithDatabase(async (db) => {
+        await updateXpRules(db, changes);
+        const cvCount = await recalculateAllCandidates({ db, clock: systemClock }, printProgress);
+        console.log(`Recalculated ${cvCount} CVs.`);
+      }),
+    );
+}

@@ -1,0 +1,32 @@
+import { SECOND_MS } from '@onhand/core/durations';
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables';
+
+/** A connection pool or a transaction. */
+export type Database = Kysely<Tables>;
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const types = new pg.TypeOverrides();
+  // Every bigint in this schema is below 2^53.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  // By default a date becomes local midnight, which shifts with the process's time zone.
+  types.setTypeParser(pg.types.builtins.DATE, String);
+
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  // Without these listeners, a dropped connection would end the process.
+  const logConnectionError = (err: Error): void => logger.warn({ err }, 'connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}

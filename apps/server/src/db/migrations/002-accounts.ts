@@ -1,0 +1,32 @@
+export const accountsMigration = `
+  create table users (
+    id uuid primary key default gen_random_uuid(),
+    email text not null unique check (email = lower(email)),
+    role text not null check (role in ('seeker', 'recruiter')),
+    locale text not null,
+    notifications_enabled boolean not null default true,
+    created_at timestamptz(3) not null
+  );
+
+  create table sessions (
+    id uuid primary key default gen_random_uuid(),
+    user_id uuid not null references users on delete cascade,
+    created_at timestamptz(3) not null,
+    last_used_at timestamptz(3) not null
+  );
+  create index on sessions (user_id);
+
+  create table sign_in_codes (
+    email_hash text primary key,
+    code_hash text not null,
+    failed_attempt_count integer not null,
+    expires_at timestamptz(3) not null
+  );
+
+  create table rate_limit_events (
+    id bigint primary key generated always as identity,
+    key text not null,
+    expires_at timestamptz(3) not null
+  );
+  create index on rate_limit_events (key, expires_at);
+`;

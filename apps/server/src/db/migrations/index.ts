@@ -1,0 +1,18 @@
+import { catalogMigration } from './001-catalog';
+import { accountsMigration } from './002-accounts';
+import { candidatesMigration } from './003-candidates';
+import { rankingMigration } from './004-ranking';
+import { notificationsMigration } from './005-notifications';
+import { chatMigration } from './006-chat';
+import { availabilityMigration } from './007-availability';
+
+/** SQL scripts, applied in name order. A released migration never changes. */
+export const MIGRATIONS: Record<string, string> = {
+  '001-catalog': catalogMigration,
+  '002-accounts': accountsMigration,
+  '003-candidates': candidatesMigration,
+  '004-ranking': rankingMigration,
+  '005-notifications': notificationsMigration,
+  '006-chat': chatMigration,
+  '007-availability': availabilityMigration,
+};

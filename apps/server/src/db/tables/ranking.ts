@@ -1,0 +1,29 @@
+import type { XpRuleKey } from '@onhand/core/cv/xp';
+
+export interface XpEvent {
+  reason: 'section_complete' | 'reward';
+  /** Unique per candidate, such as `experiences` or `streak:1`. */
+  key: string;
+  points: number;
+}
+
+export interface StackEntry {
+  candidate_id: string;
+  activity_id: number;
+  city_id: number;
+  negated_xp: number;
+  negated_active_ms: number;
+  contract_mask: number;
+  weekday_mask: number;
+  /** 0 without a salary, which passes every maximum. */
+  comparable_salary: number;
+  skill_keys: string[];
+  card_json: string;
+}
+
+export interface RankingTables {
+  xp_rules: { key: XpRuleKey; points: number };
+  xp_events: XpEvent & { candidate_id: string; created_at: Date };
+  stack_entries: StackEntry;
+  stack_counts: { activity_id: number; city_id: number; xp: number; entry_count: number };
+}

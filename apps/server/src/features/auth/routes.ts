@@ -1,0 +1,32 @@
+import { authEndpoints } from '@onhand/core/contract/auth';
+import { getClientLocale, getClientNetwork } from '../../http/client';
+import { defineRoute } from '../../http/route';
+import { sendCode } from './codes';
+import { clearSessionCookie, setSessionCookie } from './credentials';
+import { deleteSession } from './sessions';
+import { signInWithCode } from './sign-in';
+
+export const authRoutes = [
+  defineRoute(authEndpoints.requestCode, ({ services, body, request }) =>
+    sendCode(services, {
+      email: body.email,
+      network: getClientNetwork(request),
+      locale: getClientLocale(request),
+    }),
+  ),
+
+  defineRoute(authEndpoints.verifyCode, async ({ services, body, request, reply }) => {
+    const result = await signInWithCode(services, {
+      ...body,
+      network: getClientNetwork(request),
+      locale: getClientLocale(request),
+    });
+    setSessionCookie(services.config, reply, result.token);
+    return result;
+  }),
+
+  defineRoute(authEndpoints.signOut, async ({ services, session, reply }) => {
+    await deleteSession(services, session.id);
+    clearSessionCookie(services.config, reply);
+  }),
+];

@@ -1,0 +1,63 @@
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@onhand/core/durations';
+import { jwtVerify, SignJWT } from 'jose';
+import type { TransactionContext } from '../../db/transaction';
+import type { Session } from '../../http/route';
+import type { Config } from '../../lib/config';
+import { computeKeyedHash } from '../../lib/keyed-hash';
+import type { Services } from '../../lib/services';
+import { USER_COLUMNS } from './users';
+
+const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
+/** Saves a write on most requests. */
+const LAST_USE_RESOLUTION_MS = 5 * MINUTE_MS;
+const TOKEN_ALGORITHM = 'HS256';
+
+function getSigningKey(config: Config): Buffer {
+  return Buffer.from(computeKeyedHash(config, 'session-token'), 'base64url');
+}
+
+/** A session last used at or before this instant has expired. */
+export function getSessionExpiryCutoff(now: Date): Date {
+  return addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS);
+}
+
+/** Returns a token that only names the session row, so deleting the row revokes it. */
+export async function createSession(context: TransactionContext, userId: string): Promise<string> {
+  const session = await context.db
+    .insertInto('sessions')
+    .values({ user_id: userId, created_at: context.now, last_used_at: context.now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return new SignJWT({ sid: session.id })
+    .setProtectedHeader({ alg: TOKEN_ALGORITHM })
+    .sign(getSigningKey(context.config));
+}
+
+export async function findSession(services: Services, token: string): Promise<Session | null> {
+  const { db, config, clock } = services;
+  const verifiedToken = await jwtVerify<{ sid: string }>(token, getSigningKey(config), {
+    algorithms: [TOKEN_ALGORITHM],
+  }).catch(() => null);
+  if (!verifiedToken) return null;
+
+  const id = verifiedToken.payload.sid;
+  const now = clock.now();
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.user_id')
+    .select([...USER_COLUMNS, 'sessions.last_used_at'])
+    .where('sessions.id', '=', id)
+    .where('sessions.last_used_at', '>', getSessionExpiryCutoff(now))
+    .executeTakeFirst();
+  if (!row) return null;
+
+  const { last_used_at: lastUsedAt, ...user } = row;
+  if (now >= addMilliseconds(lastUsedAt, LAST_USE_RESOLUTION_MS)) {
+    await db.updateTable('sessions').set({ last_used_at: now }).where('id', '=', id).execute();
+  }
+  return { id, user };
+}
+
+export async function deleteSession({ db }: Services, sessionId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}

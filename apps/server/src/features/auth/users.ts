@@ -1,0 +1,34 @@
+import type { User } from '@onhand/core/contract/account';
+import type { Database } from '../../db/database';
+import type { TransactionContext } from '../../db/transaction';
+
+export const USER_COLUMNS = [
+  'users.id',
+  'users.email',
+  'users.role',
+  'users.locale',
+  'users.notifications_enabled',
+] as const;
+
+export function findUserByEmail(db: Database, email: string): Promise<User | undefined> {
+  return db.selectFrom('users').select(USER_COLUMNS).where('email', '=', email).executeTakeFirst();
+}
+
+/** A seeker gets an empty CV at once, so no later code meets a seeker without one. */
+export async function createUser(
+  { db, now }: TransactionContext,
+  { email, role, locale }: Pick<User, 'email' | 'role' | 'locale'>,
+): Promise<User> {
+  const user = await db
+    .insertInto('users')
+    .values({ email, role, locale, created_at: now })
+    .returning(USER_COLUMNS)
+    .executeTakeFirstOrThrow();
+  if (role === 'seeker') {
+    await db
+      .insertInto('candidates')
+      .values({ user_id: user.id, last_active_at: now, updated_at: now })
+      .execute();
+  }
+  return user;
+}

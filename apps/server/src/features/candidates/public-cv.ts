@@ -1,0 +1,30 @@
+import type { PublicCv } from '@onhand/core/contract/candidates';
+import { type Candidate, getPhotoUrl } from './candidate';
+import { maskContactDetails } from './mask-contact-details';
+
+export function toPublicCv(candidate: Candidate): PublicCv {
+  const { phone, allow_phone, ...content } = candidate.content;
+  return {
+    ...content,
+    id: candidate.id,
+    photo_url: getPhotoUrl(candidate.photoId, 'full'),
+    xp: candidate.xp,
+    is_available: candidate.isAvailable,
+    last_active_at: candidate.lastActiveAt.toISOString(),
+    can_call: allow_phone && phone !== null,
+    first_name: maskContactDetails(content.first_name),
+    motivation: maskContactDetails(content.motivation),
+    skills: content.skills.map(maskContactDetails),
+    experiences: content.experiences.map((experience) => ({
+      ...experience,
+      title: maskContactDetails(experience.title),
+      employer: maskContactDetails(experience.employer),
+      description: maskContactDetails(experience.description),
+    })),
+    education: content.education.map((education) => ({
+      ...education,
+      title: maskContactDetails(education.title),
+      school: maskContactDetails(education.school),
+    })),
+  };
+}

@@ -1,0 +1,31 @@
+import { isDeepStrictEqual } from 'node:util';
+import { type CvSection, pickSection, type SectionContents } from '@onhand/core/cv/content';
+import { ApiError } from '../../lib/api-error';
+import type { Services } from '../../lib/services';
+import type { Candidate } from '../candidates/candidate';
+import { updateCandidateRow } from '../candidates/update-candidate';
+import { editCandidate } from './edit-candidate';
+import { SECTION_WRITERS } from './section-writers';
+
+export function saveSection<Section extends CvSection>(
+  services: Services,
+  candidateId: string,
+  section: Section,
+  body: SectionContents[Section] & { base_revision?: number },
+): Promise<Candidate> {
+  const { base_revision: baseRevision, ...content } = body;
+  return editCandidate(services, candidateId, async ({ db, now }, candidate) => {
+    // Checked first, so that repeating a save whose response was lost is no conflict.
+    if (isDeepStrictEqual(content, pickSection(candidate.content, section))) return;
+
+    const revision = candidate.revisions[section];
+    if (baseRevision !== undefined && baseRevision !== revision) {
+      throw new ApiError('revision_conflict');
+    }
+    await SECTION_WRITERS[section](db, candidateId, body);
+    await updateCandidateRow(db, candidateId, {
+      section_revisions: { ...candidate.revisions, [section]: revision + 1 },
+      updated_at: now,
+    });
+  });
+}

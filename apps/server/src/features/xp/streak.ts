@@ -1,0 +1,69 @@
+import { findCity } from '@onhand/core/catalog/cities';
+import { MARKET } from '@onhand/core/catalog/market';
+import type { OwnCv } from '@onhand/core/contract/own-cv';
+import {
+  advanceStreak,
+  getCurrentDayCount,
+  MAX_STREAK_REWARD_COUNT,
+  type Streak,
+  STREAK_RUN_DAYS,
+} from '@onhand/core/cv/streak';
+import { DateTime } from 'luxon';
+import type { TransactionContext } from '../../db/transaction';
+import type { Candidate } from '../candidates/candidate';
+import { updateCandidateRow } from '../candidates/update-candidate';
+import { loadXpRules } from './rules';
+
+const REWARD_KEY_PREFIX = 'streak:';
+
+/** Calendar days follow the first city's time zone. */
+function getLocalDate(candidate: Candidate, now: Date): string {
+  const [firstCity] = candidate.content.city_ids.map(findCity);
+  const zone = firstCity?.timeZone ?? MARKET.timeZone;
+  return DateTime.fromJSDate(now, { zone }).toFormat('yyyy-MM-dd');
+}
+
+function countStreakRewards(candidate: Candidate): number {
+  return candidate.xpEvents.filter((event) => event.key.startsWith(REWARD_KEY_PREFIX)).length;
+}
+
+/** Returns null when today is already counted. */
+export function getNextStreak(candidate: Candidate, now: Date): Streak | null {
+  return advanceStreak(candidate.streak, getLocalDate(candidate, now));
+}
+
+/** Counts today for the locked candidate, and grants the reward that completes a run. */
+export async function recordStreakDay(
+  { db, now }: TransactionContext,
+  candidate: Candidate,
+): Promise<void> {
+  const streak = getNextStreak(candidate, now);
+  if (!streak) return;
+  await updateCandidateRow(db, candidate.id, {
+    streak_day_count: streak.dayCount,
+    streak_last_date: streak.lastDate,
+  });
+
+  const rewardCount = countStreakRewards(candidate);
+  if (streak.dayCount % STREAK_RUN_DAYS !== 0 || rewardCount >= MAX_STREAK_REWARD_COUNT) return;
+  const rules = await loadXpRules(db);
+  await db
+    .insertInto('xp_events')
+    .values({
+      candidate_id: candidate.id,
+      reason: 'reward',
+      key: `${REWARD_KEY_PREFIX}${rewardCount + 1}`,
+      points: rules.streak,
+      created_at: now,
+    })
+    .execute();
+}
+
+export function describeStreak(candidate: Candidate, now: Date): OwnCv['streak'] {
+  const dayCount = getCurrentDayCount(candidate.streak, getLocalDate(candidate, now));
+  const canEarnReward = countStreakRewards(candidate) < MAX_STREAK_REWARD_COUNT;
+  return {
+    day_count: dayCount,
+    days_to_reward: canEarnReward ? STREAK_RUN_DAYS - (dayCount % STREAK_RUN_DAYS) : null,
+  };
+}

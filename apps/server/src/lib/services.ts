@@ -1,0 +1,14 @@
+import type { Logger } from 'pino';
+import type { Database } from '../db/database';
+import type { Config } from './config';
+import type { Clock, Mailer, PhotoStore } from './ports';
+
+/** Everything that an entry point passes to the application. */
+export interface Services {
+  config: Config;
+  db: Database;
+  mailer: Mailer;
+  photos: PhotoStore;
+  clock: Clock;
+  logger: Logger;
+}

@@ -1,0 +1,64 @@
+import { listSuggestedSkills } from '@onhand/core/catalog/skills';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { recalculateAllCandidates } from '../../src/features/xp/recalculate-all';
+import { encodeCursor } from '../../src/lib/cursor';
+import { createVisibleSeeker, LYON, WAITER } from '../support/accounts';
+import { listStackIds, STACK_URL } from '../support/stack';
+import { setUpTestServer } from '../support/test-server';
+
+const server = await setUpTestServer();
+
+test('an English suggested skill finds a French CV', async () => {
+  const [frenchLabel] = listSuggestedSkills([WAITER], 'fr');
+  const [englishLabel] = listSuggestedSkills([WAITER], 'en');
+  const seeker = await createVisibleSeeker(server, { skills: { skills: [frenchLabel] } });
+  await createVisibleSeeker(server);
+  expect(await listStackIds(server, `skill=${encodeURIComponent(englishLabel)}`)).toEqual([
+    seeker.id,
+  ]);
+});
+
+test.each([
+  ['max_salary=1516.70&salary_period=month', 1],
+  ['max_salary=1516,69&salary_period=month', 0],
+  ['max_salary=18%20200&salary_period=year', 1],
+  ['max_salary=18199.99&salary_period=year', 0],
+])('%s matches %i candidate at 10 an hour', async (filterQuery, expectedCount) => {
+  await createVisibleSeeker(server, { salary: { salary_amount: 10, salary_period: 'hour' } });
+  expect(await listStackIds(server, filterQuery)).toHaveLength(expectedCount);
+});
+
+test('only a filtered total is capped', async () => {
+  await sql`
+    insert into users (email, role, locale, created_at)
+    select number || '@example.com', 'seeker', 'fr', now() from generate_series(1, 1001) as number;
+    insert into candidates (user_id, first_name, last_active_at, updated_at)
+    select id, 'Inès', now(), now() from users;
+    insert into candidate_activities select id, 0, ${sql.lit(WAITER)} from users;
+    insert into candidate_locations select id, 0, ${sql.lit(LYON)} from users`.execute(server.db);
+  await recalculateAllCandidates(server.services);
+
+  const unfiltered = await server.anonymous.get(STACK_URL);
+  const filtered = await server.anonymous.get(`${STACK_URL}&max_salary=15&salary_period=hour`);
+
+  expect(unfiltered.body).toMatchObject({ total: 1001, is_total_capped: false });
+  expect(filtered.body).toMatchObject({ total: 1000, is_total_capped: true });
+});
+
+test.each([
+  [`/stack?city_id=${LYON}`, 'activity_id', 'required'],
+  [`/stack?activity_id=99999&city_id=${LYON}`, 'activity_id', 'unknown_id'],
+  ['/stack?activity_id=1&city_id=99999999999', 'city_id', 'too_large'],
+  [`${STACK_URL}&cursor=broken`, 'cursor', 'invalid'],
+  [`${STACK_URL}&cursor=${encodeCursor([1e12, 0, 'x'])}`, 'cursor', 'invalid'],
+  [`${STACK_URL}&offset=-1`, 'offset', 'too_small'],
+  [`${STACK_URL}&min_xp=abc`, 'min_xp', 'invalid'],
+  [`${STACK_URL}&skill=a%00b`, 'skill.0', 'invalid_characters'],
+  [`${STACK_URL}&weekday=7`, 'weekday.0', 'too_large'],
+  [`${STACK_URL}&contract_type=cdi`, 'contract_type.0', 'invalid'],
+  [`${STACK_URL}&max_salary=12`, 'salary_period', 'required'],
+])('%s is refused at %s as %s', async (url, field, code) => {
+  const response = await server.anonymous.get(url);
+  expect(response).toMatchObject({ status: 400, body: { fields: { [field]: { code } } } });
+});

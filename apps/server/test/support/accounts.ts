@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import type { Role } from '@onhand/core/contract/endpoint';
+import type { CvSection } from '@onhand/core/cv/content';
+import { expect } from 'vitest';
+import { createApiClient } from './api-client';
+import type { TestServer } from './test-server';
+
+export const WAITER = 1;
+export const LYON = 2996944;
+export const PARIS = 2988507;
+
+export type Account = Awaited<ReturnType<typeof signIn>>;
+
+export function readLatestCode(server: TestServer, email: string) {
+  return server.mails.findLast((mail) => mail.to === email)?.subject.match(/\d{6}/)?.[0];
+}
+
+/** Signs in through the API in English, creating the account if `email` is new. */
+export async function signIn(
+  server: TestServer,
+  role: Role,
+  email = `${randomUUID()}@example.com`,
+) {
+  const client = createApiClient(server.app, { headers: { 'accept-language': 'en' } });
+  await client.post('/auth/request-code', { email });
+  const code = readLatestCode(server, email);
+  const { body } = await client.post('/auth/verify', { email, code, role });
+  const token: string = body.token;
+  const id: string = body.user.id;
+  const headers = { authorization: `Bearer ${token}` };
+  return { ...createApiClient(server.app, { headers }), id, email, token };
+}
+
+/** Creates a seeker in the Waiter · Lyon stack. `sections` adds or replaces section bodies. */
+export async function createVisibleSeeker(
+  server: TestServer,
+  sections: Partial<Record<CvSection, object>> = {},
+) {
+  const seeker = await signIn(server, 'seeker');
+  const bodies = {
+    identity: { first_name: 'Inès' },
+    activities: { activity_ids: [WAITER] },
+    locations: { city_ids: [LYON] },
+    ...sections,
+  };
+  for (const [section, body] of Object.entries(bodies)) {
+    expect(await seeker.put(`/me/cv/${section}`, body)).toMatchObject({ status: 200 });
+  }
+  return seeker;
+}

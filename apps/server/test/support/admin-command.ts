@@ -1,0 +1,18 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import type { TestServer } from './test-server';
+
+const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+/** Runs `npm run admin` as its own process. Rejects, with `stderr`, on a non-zero exit code. */
+export function runAdminCommand(server: TestServer, ...commandArguments: string[]) {
+  return promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', 'src/cli/admin.ts', ...commandArguments],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, DATABASE_URL: server.services.config.databaseUrl },
+    },
+  );
+}

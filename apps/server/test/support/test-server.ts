@@ -1,0 +1,85 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { sql } from 'kysely';
+import { afterAll, beforeEach, inject } from 'vitest';
+import { createNamedDatabase, dropNamedDatabase, getDatabaseUrl } from '../../dev/postgres-server';
+import { createDiskPhotoStore } from '../../src/adapters/disk-photo-store';
+import { buildApp } from '../../src/app';
+import { createDatabase, type Database } from '../../src/db/database';
+import { loadXpRules, updateXpRules } from '../../src/features/xp/rules';
+import { createLogger } from '../../src/lib/logger';
+import type { Mail } from '../../src/lib/ports';
+import type { Services } from '../../src/lib/services';
+import { createApiClient } from './api-client';
+import { createTestClock } from './test-clock';
+
+const REFERENCE_TABLES = ['sectors', 'activities', 'cities', 'xp_rules'];
+
+export type TestServer = Awaited<ReturnType<typeof setUpTestServer>>;
+
+/** Call once at the top of a test file. Every test starts with no users, mails or photos. */
+export async function setUpTestServer() {
+  const templateName = inject('templateDatabaseName');
+  const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
+  await createNamedDatabase(databaseName, templateName);
+  const databaseUrl = getDatabaseUrl(databaseName);
+  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'onhand-photos-'));
+
+  const mails: Mail[] = [];
+  const logLines: string[] = [];
+  const clock = createTestClock();
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+  const db = createDatabase(databaseUrl, logger);
+  const services: Services = {
+    config: {
+      databaseUrl,
+      publicUrl: 'https://onhand.test',
+      sessionSecret: randomBytes(32).toString('hex'),
+      trustedProxies: [],
+    },
+    db,
+    mailer: { sendMail: async (mail) => void mails.push(mail) },
+    photos: await createDiskPhotoStore(photoDirectory),
+    clock,
+    logger,
+  };
+  const app = await buildApp(services);
+  const defaultXpRules = await loadXpRules(db);
+
+  async function resetState() {
+    await deleteUserData(db);
+    await updateXpRules(db, defaultXpRules);
+    await rm(photoDirectory, { recursive: true, force: true });
+    await createDiskPhotoStore(photoDirectory);
+    clock.setTime();
+    mails.length = 0;
+    logLines.length = 0;
+  }
+
+  beforeEach(resetState);
+  afterAll(async () => {
+    await app.close();
+    await db.destroy();
+    await dropNamedDatabase(databaseName);
+    await rm(photoDirectory, { recursive: true, force: true });
+  });
+
+  const anonymous = createApiClient(app);
+  return { app, services, db, clock, mails, logLines, photoDirectory, anonymous, resetState };
+}
+
+/** One statement, so foreign keys are checked at its end. TRUNCATE is far slower on tiny tables. */
+async function deleteUserData(db: Database) {
+  const { rows } = await sql<{ name: string }>`
+    select tablename as name from pg_tables
+    where schemaname = 'public' and tablename not like 'kysely%'`.execute(db);
+  const deletions = rows
+    .filter(({ name }) => !REFERENCE_TABLES.includes(name))
+    .map(({ name }) => sql`${sql.id(`deleted_${name}`)} as (delete from ${sql.table(name)})`);
+  await sql`with ${sql.join(deletions)} select`.execute(db);
+  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
+    db,
+  );
+}
