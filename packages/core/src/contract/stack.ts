@@ -5,7 +5,12 @@ import { SALARY_PERIODS } from '../cv/salary';
 import { WEEKDAYS } from '../cv/slots';
 import { amountInputSchema, parseSalaryAmount } from '../validation/amount';
 import { rejectField } from '../validation/field-errors';
-import { catalogIdSchema, skillLabelSchema, weekdaySchema } from '../validation/primitives';
+import {
+  catalogIdSchema,
+  skillLabelSchema,
+  uuidSchema,
+  weekdaySchema,
+} from '../validation/primitives';
 import { createQueryListSchema, createQueryNumberSchema } from '../validation/query';
 import { createListSchema, cursorSchema, type Endpoint } from './endpoint';
 import { periodQuerySchema, resolvedPeriodSchema } from './period';
