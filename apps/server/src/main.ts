@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { createDiskPhotoStore } from './adapters/disk-photo-store';
+import { createExpoPushSender } from './adapters/expo-push-sender';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
 import { ALL_JOBS } from './all-features';
@@ -23,6 +24,10 @@ async function startServer(): Promise<void> {
     config: toConfig(settings),
     db: createDatabase(settings.DATABASE_URL, logger),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    push: createExpoPushSender({
+      pushUrl: settings.PUSH_URL,
+      accessToken: settings.EXPO_ACCESS_TOKEN,
+    }),
     photos: await createDiskPhotoStore(settings.PHOTO_DIR),
     clock: systemClock,
     logger,

@@ -14,6 +14,7 @@ export interface Config {
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTERS = 10;
+const EXPO_PUSH_URL = 'https://exp.host/--/api/v2/push/send';
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 function isSecureOrigin(text: string): boolean {
@@ -45,6 +46,10 @@ export const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host:465' }),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must contain an email address'),
   PHOTO_DIR: z.string(),
+  PUSH_URL: z
+    .url({ protocol: /^https?$/, error: `must look like ${EXPO_PUSH_URL}` })
+    .default(EXPO_PUSH_URL),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
   TRUST_PROXY: z

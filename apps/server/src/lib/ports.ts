@@ -1,3 +1,5 @@
+import type { PushData } from '@onhand/core/contract/device';
+
 export interface Clock {
   now(): Date;
 }
@@ -22,4 +24,27 @@ export interface PhotoStore {
   getPhoto(key: string): Promise<Buffer | null>;
   /** Succeeds for an unknown key. */
   deletePhoto(key: string): Promise<void>;
+}
+
+export interface PushMessage {
+  /** The device's push token. */
+  to: string;
+  title: string;
+  body: string;
+  data: PushData;
+}
+
+/** `unregistered` means that the token will never work again. */
+export type PushTicket =
+  | { status: 'accepted'; receiptId: string }
+  | { status: 'unregistered' }
+  | { status: 'failed'; errorCode: string };
+
+export const MAX_RECEIPT_IDS_PER_REQUEST = 1000;
+
+export interface PushSender {
+  /** Takes at most 100 `messages`, and resolves to one ticket for each, in the same order. */
+  sendPushMessages(messages: PushMessage[]): Promise<PushTicket[]>;
+  /** Resolves to those of `receiptIds` whose delivery found the token unregistered. */
+  findUnregisteredReceiptIds(receiptIds: string[]): Promise<string[]>;
 }

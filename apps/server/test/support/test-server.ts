@@ -10,10 +10,11 @@ import { buildApp } from '../../src/app';
 import { createDatabase, type Database } from '../../src/db/database';
 import { loadXpRules, updateXpRules } from '../../src/features/xp/rules';
 import { createLogger } from '../../src/lib/logger';
-import type { Mail } from '../../src/lib/ports';
+import type { Mail, PushMessage } from '../../src/lib/ports';
 import type { Services } from '../../src/lib/services';
 import { createApiClient } from './api-client';
 import { createTestClock } from './test-clock';
+import { createTestPushSender } from './test-push-sender';
 
 const REFERENCE_TABLES = ['sectors', 'activities', 'cities', 'xp_rules'];
 
@@ -28,6 +29,7 @@ export async function setUpTestServer() {
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'onhand-photos-'));
 
   const mails: Mail[] = [];
+  const pushes: PushMessage[] = [];
   const logLines: string[] = [];
   const clock = createTestClock();
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
@@ -41,6 +43,7 @@ export async function setUpTestServer() {
     },
     db,
     mailer: { sendMail: async (mail) => void mails.push(mail) },
+    push: createTestPushSender(pushes),
     photos: await createDiskPhotoStore(photoDirectory),
     clock,
     logger,
@@ -55,6 +58,7 @@ export async function setUpTestServer() {
     await createDiskPhotoStore(photoDirectory);
     clock.setTime();
     mails.length = 0;
+    pushes.length = 0;
     logLines.length = 0;
   }
 
@@ -67,7 +71,18 @@ export async function setUpTestServer() {
   });
 
   const anonymous = createApiClient(app);
-  return { app, services, db, clock, mails, logLines, photoDirectory, anonymous, resetState };
+  return {
+    app,
+    services,
+    db,
+    clock,
+    mails,
+    pushes,
+    logLines,
+    photoDirectory,
+    anonymous,
+    resetState,
+  };
 }
 
 /** One statement, so foreign keys are checked at its end. TRUNCATE is far slower on tiny tables. */

@@ -1,0 +1,71 @@
+import { PUSH_CHANNEL_ID } from '@onhand/core/contract/device';
+import { SECOND_MS } from '@onhand/core/durations';
+import * as z from 'zod';
+import type { PushSender, PushTicket } from '../lib/ports';
+
+const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
+
+const failureSchema = z.object({
+  status: z.literal('error'),
+  details: z.object({ error: z.string().optional() }).optional(),
+});
+const successSchema = z.object({ status: z.literal('ok') });
+const ticketSchema = z.union([successSchema.extend({ id: z.string() }), failureSchema]);
+const receiptSchema = z.union([successSchema, failureSchema]);
+const ticketsResponseSchema = z.object({ data: z.array(ticketSchema) });
+const receiptsResponseSchema = z.object({ data: z.record(z.string(), receiptSchema) });
+
+interface ExpoPushOptions {
+  /** The URL of the `send` endpoint. `getReceipts` is resolved next to it. */
+  pushUrl: string;
+  accessToken?: string;
+  timeoutMs?: number;
+}
+
+function isUnregistered(result: z.infer<typeof receiptSchema>): boolean {
+  return result.status === 'error' && result.details?.error === 'DeviceNotRegistered';
+}
+
+function toPushTicket(ticket: z.infer<typeof ticketSchema>): PushTicket {
+  if (ticket.status === 'ok') return { status: 'accepted', receiptId: ticket.id };
+  if (isUnregistered(ticket)) return { status: 'unregistered' };
+  return { status: 'failed', errorCode: ticket.details?.error ?? 'Unknown' };
+}
+
+export function createExpoPushSender({
+  pushUrl,
+  accessToken,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+}: ExpoPushOptions): PushSender {
+  async function postJson(url: URL, body: unknown): Promise<unknown> {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: {
+        'content-type': 'application/json',
+        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      },
+      body: JSON.stringify(body),
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    if (response.ok) return response.json();
+    // The body stays out of the error because it can quote push tokens.
+    await response.body?.cancel();
+    throw new Error(`The push service at PUSH_URL answered with status ${response.status}.`);
+  }
+
+  return {
+    async sendPushMessages(messages) {
+      const options = { priority: 'high', sound: 'default', channelId: PUSH_CHANNEL_ID };
+      const body = messages.map((message) => ({ ...message, ...options }));
+      const response = await postJson(new URL(pushUrl), body);
+      return ticketsResponseSchema.parse(response).data.map(toPushTicket);
+    },
+
+    async findUnregisteredReceiptIds(receiptIds) {
+      const response = await postJson(new URL('getReceipts', pushUrl), { ids: receiptIds });
+      return Object.entries(receiptsResponseSchema.parse(response).data)
+        .filter(([, receipt]) => isUnregistered(receipt))
+        .map(([receiptId]) => receiptId);
+    },
+  };
+}
