@@ -30,7 +30,11 @@ export function confirmAction(options: ConfirmOptions): Promise<boolean> {
   });
 }
 
-export function ConfirmHost(): ReactNode {
+interface ConfirmHostProps {
+  onOpenChange?: (isOpen: boolean) => void;
+}
+
+export function ConfirmHost({ onOpenChange }: ConfirmHostProps): ReactNode {
   const { t } = useTranslation();
   const [request, setRequest] = useState<ConfirmRequest>();
 
@@ -41,8 +45,15 @@ export function ConfirmHost(): ReactNode {
     };
   }, []);
 
-  // A request that is replaced or unmounted before it is answered counts as cancelled.
-  useEffect(() => () => request?.resolve(false), [request]);
+  useEffect(() => {
+    if (!request) return;
+    onOpenChange?.(true);
+    return () => {
+      onOpenChange?.(false);
+      // A request that is replaced or unmounted before it is answered counts as cancelled.
+      request.resolve(false);
+    };
+  }, [onOpenChange, request]);
 
   if (!request) return null;
 

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { useDeferredValue, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingLayout } from './keyboard';
@@ -13,9 +13,16 @@ interface ModalFrameProps {
   /** Called for the backdrop, Android's back button, VoiceOver's escape gesture and Escape. */
   onClose: () => void;
   isFullHeight?: boolean;
+  /** Hides the frame from screen readers while another modal is above it. */
+  isCovered?: boolean;
   /** Rendered over the whole window, above the panel. */
   overlay?: ReactNode;
   children: ReactNode;
+}
+
+/** Mounts `children` one render late, so the modal records its opener before any `autoFocus`. */
+function DeferredContent({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) ? children : null;
 }
 
 /** The panel of a sheet or dialog: at the bottom on phones, centred on wide screens. */
@@ -24,6 +31,7 @@ export function ModalFrame({
   isOpen,
   onClose,
   isFullHeight = false,
+  isCovered = false,
   overlay,
   children,
 }: ModalFrameProps): ReactNode {
@@ -40,6 +48,8 @@ export function ModalFrame({
       visible={isOpen}
       animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={label}
+      // Phones handle stacked modals themselves, and would also hide the nested one.
+      aria-hidden={isCovered && Platform.OS === 'web'}
       onRequestClose={onClose}
     >
       <View className="flex-1 bg-scrim">
@@ -58,7 +68,7 @@ export function ModalFrame({
               )}
               style={{ paddingBottom: isWide ? 0 : insets.bottom }}
             >
-              {children}
+              <DeferredContent>{children}</DeferredContent>
             </View>
             {/* After the panel in source order, so initial focus goes to the panel's controls. */}
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -21,15 +21,21 @@ interface SheetProps {
 
 export function Sheet({ title, footer, children, ...frameProps }: SheetProps): ReactNode {
   const { t } = useTranslation();
+  const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const hosts = (
     <>
       <ToastHost />
-      <ConfirmHost />
+      <ConfirmHost onOpenChange={setIsConfirmOpen} />
     </>
   );
 
   return (
-    <ModalFrame {...frameProps} label={title} overlay={frameProps.isOpen && hosts}>
+    <ModalFrame
+      {...frameProps}
+      label={title}
+      isCovered={isConfirmOpen}
+      overlay={frameProps.isOpen && hosts}
+    >
       <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2 pt-3">
         <Text variant="subtitle" headingLevel={2} className="flex-1">
           {title}

@@ -82,8 +82,9 @@ export function TextField({
           }}
           className={clsx(
             'min-w-0 flex-1 px-0 py-3 text-ink',
-            isCode ? 'font-extrabold text-2xl' : 'font-regular text-base',
-            inputProps.multiline && 'min-h-32',
+            // Sizes without a line height, which shifts a single-line input's text on iOS.
+            isCode ? 'font-extrabold text-[1.75rem]' : 'font-regular text-[1rem]',
+            inputProps.multiline ? 'min-h-32' : 'min-h-[46px]',
           )}
           style={isCode && { textAlign: 'center', letterSpacing: 8 }}
           {...inputProps}

@@ -2,10 +2,11 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+// Browsers ignore `maxFontSizeMultiplier`; the `web:` caps keep a long word on one line at 200%.
 const VARIANT_CLASSES = {
   hero: 'font-extrabold text-4xl tracking-tight',
-  display: 'font-extrabold text-3xl tracking-tight',
-  title: 'font-extrabold text-2xl tracking-tight',
+  display: 'font-extrabold text-3xl tracking-tight web:text-[length:min(2.25rem,13vw)]',
+  title: 'font-extrabold text-2xl tracking-tight web:text-[length:min(1.75rem,13vw)]',
   subtitle: 'font-extrabold text-xl',
   heading: 'font-extrabold text-lg',
   lead: 'font-semibold text-lg',

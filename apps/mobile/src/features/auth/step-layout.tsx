@@ -17,7 +17,7 @@ export function StepLayout({ heading, message, footer, children }: StepLayoutPro
   return (
     <Screen title={t('title')} backFallback="/" width="narrow" footer={footer}>
       <View className="gap-2 py-2">
-        <Text variant="title" headingLevel={2}>
+        <Text variant="title" headingLevel={2} maxFontSizeMultiplier={1.5}>
           {heading}
         </Text>
         <Text color="muted">{message}</Text>

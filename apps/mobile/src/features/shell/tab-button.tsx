@@ -42,7 +42,7 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
-        className={isWide ? 'flex-1' : undefined}
+        className={isWide ? 'flex-1' : 'web:text-[length:min(0.75rem,15px)]'}
       >
         {label}
       </Text>

@@ -14,7 +14,9 @@ const CARDS = [
 ] as const;
 
 const RING_DIAMETERS = [300, 440, 580, 720];
-const MAX_SCALE = 1.45;
+const MAX_SCALE = 1.35;
+/** A short screen shows fewer cards instead of illegibly small ones. */
+const MIN_HEIGHT_PER_CARD = 92;
 
 function IllustrationCard({ card }: { card: (typeof CARDS)[number] }): ReactNode {
   const { t } = useTranslation('welcome');
@@ -23,7 +25,9 @@ function IllustrationCard({ card }: { card: (typeof CARDS)[number] }): ReactNode
       className="min-w-72 flex-row items-center gap-3 rounded-card bg-surface p-3"
       style={{ transform: [{ translateX: card.offset }, { rotate: card.rotate }] }}
     >
-      <Portrait hairstyle={card.hairstyle} />
+      <View className="shrink-0">
+        <Portrait hairstyle={card.hairstyle} />
+      </View>
       <View className="grow">
         <View className="flex-row items-center justify-between gap-3">
           <Text variant="lead">{card.name}</Text>
@@ -47,6 +51,7 @@ function IllustrationCard({ card }: { card: (typeof CARDS)[number] }): ReactNode
 export function StackIllustration(): ReactNode {
   const [frame, setFrame] = useState<LayoutRectangle>();
   const [content, setContent] = useState<LayoutRectangle>();
+  const cardCount = Math.max(1, Math.floor((frame?.height ?? 0) / MIN_HEIGHT_PER_CARD));
   const scale =
     frame && content?.height
       ? Math.min(frame.width / content.width, frame.height / content.height, MAX_SCALE)
@@ -59,7 +64,7 @@ export function StackIllustration(): ReactNode {
       onLayout={(event) => setFrame(event.nativeEvent.layout)}
     >
       <View
-        className="absolute items-center justify-center gap-3 px-7 py-6"
+        className="absolute items-center justify-center gap-3 px-9 py-6 web:w-max"
         style={scale ? { transform: [{ scale }] } : { opacity: 0 }}
         onLayout={(event) => setContent(event.nativeEvent.layout)}
       >
@@ -70,7 +75,7 @@ export function StackIllustration(): ReactNode {
             style={{ width: diameter, height: diameter }}
           />
         ))}
-        {CARDS.map((card) => (
+        {CARDS.slice(0, cardCount).map((card) => (
           <IllustrationCard key={card.name} card={card} />
         ))}
       </View>

@@ -1,11 +1,11 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { useCallback, useRef } from 'react';
 
 import { confirmAction } from '@/ui/confirm';
 
 import { i18n } from '../i18n/i18n';
+import { guardBrowserNavigation } from './browser-leave-guard';
 
 /** Asks whether to drop unsaved changes. A form inside a `Sheet` calls it before closing. */
 export function confirmDiscard(): Promise<boolean> {
@@ -26,19 +26,23 @@ export function useLeaveGuard(hasChanges: boolean): { allowLeave: () => void } {
   const navigation = useNavigation();
   const isLeaveAllowed = useRef(false);
 
+  const confirmLeave = useCallback(async () => {
+    isLeaveAllowed.current ||= await confirmDiscard();
+    return isLeaveAllowed.current;
+  }, []);
+
   usePreventRemove(hasChanges, ({ data }) => {
-    const decision = isLeaveAllowed.current ? Promise.resolve(true) : confirmDiscard();
-    void decision.then((shouldLeave) => {
+    void confirmLeave().then((shouldLeave) => {
       if (shouldLeave) navigation.dispatch(data.action);
     });
   });
 
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !hasChanges) return;
-    const preventUnload = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', preventUnload);
-    return () => window.removeEventListener('beforeunload', preventUnload);
-  }, [hasChanges]);
+  useFocusEffect(
+    useCallback(
+      () => (hasChanges ? guardBrowserNavigation(confirmLeave) : undefined),
+      [confirmLeave, hasChanges],
+    ),
+  );
 
   return {
     allowLeave: () => {

@@ -14,7 +14,7 @@ export const common = {
   xpGain: '+{{xp, number}} XP',
   offline: {
     title: 'Offline',
-    message: 'What you see may be out of date. Reconnecting…',
+    message: 'What you see may be out of date.',
   },
   discard: {
     title: 'Discard your changes?',

@@ -16,7 +16,7 @@ export const common: Translation<'common'> = {
   xpGain: '+{{xp, number}} XP',
   offline: {
     title: 'Hors ligne',
-    message: 'Ces informations peuvent dater. Reconnexion…',
+    message: 'Ces informations peuvent dater.',
   },
   discard: {
     title: 'Abandonner vos modifications\u00a0?',

@@ -4,8 +4,8 @@ export const welcome: Translation<'welcome'> = {
   title: 'Bienvenue',
   headline: 'Les bons profils, dispos maintenant.',
   tagline: 'Extras, saisons et CDI près de chez vous. Gratuit pour tous.',
-  recruiterHint: 'Parcourez les CV, sans compte',
-  seekerHint: 'Créez votre CV en une minute',
+  recruiterHint: 'Voir les CV, sans compte',
+  seekerHint: 'Un CV en une minute',
   illustration: {
     available: 'Disponible',
     waiter: 'Serveuse · Lyon',
