@@ -97,7 +97,6 @@ export type StackTotal = z.infer<typeof totalSchema>;
 const summarySchema = totalSchema.extend({
   period: resolvedPeriodSchema.optional().describe('The hours in use, if the query has a period'),
 });
-export type StackSummary = z.infer<typeof summarySchema>;
 
 const stackPageSchema = createListSchema(cardSchema).extend(summarySchema.shape);
 export type StackPage = z.infer<typeof stackPageSchema>;

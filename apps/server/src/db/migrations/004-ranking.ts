@@ -28,13 +28,18 @@ export const rankingMigration = `
     negated_xp integer not null,
     contract_mask smallint not null,
     weekday_mask smallint not null,
+    has_dated_minutes boolean not null,
+    weekly_minutes int4multirange not null,
+    free_local_minutes int4multirange not null,
+    blocked_local_minutes int4multirange not null,
+    booked_utc_minutes int4multirange not null,
     skill_keys text[] not null,
     card_json text not null,
     primary key (candidate_id, activity_id, city_id)
   ) with (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002);
   create index stack_entries_order
     on stack_entries (activity_id, city_id, negated_xp, negated_active_ms, candidate_id)
-    include (contract_mask, weekday_mask, comparable_salary);
+    include (contract_mask, weekday_mask, comparable_salary, has_dated_minutes, weekly_minutes);
   create index stack_entries_skills on stack_entries using gin (skill_keys);
 
   create table stack_counts (

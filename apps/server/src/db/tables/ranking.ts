@@ -7,7 +7,19 @@ export interface XpEvent {
   points: number;
 }
 
-export interface StackEntry {
+/** Each string is an `int4multirange`. Dated minutes count from 1970-01-01 00:00. */
+export interface FreeHoursColumns {
+  /** The slots, in minutes since Monday 00:00. */
+  weekly_minutes: string;
+  /** False when the three columns below are empty. */
+  has_dated_minutes: boolean;
+  /** Free exceptions, joined with the slots of the weeks around them. */
+  free_local_minutes: string;
+  blocked_local_minutes: string;
+  booked_utc_minutes: string;
+}
+
+export interface StackEntry extends FreeHoursColumns {
   candidate_id: string;
   activity_id: number;
   city_id: number;

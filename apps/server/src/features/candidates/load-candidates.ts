@@ -1,3 +1,4 @@
+import type { AvailabilityException } from '@onhand/core/contract/availability';
 import { CV_SECTIONS, type CvContent } from '@onhand/core/cv/content';
 import { fromCents } from '@onhand/core/cv/salary';
 import { type RawBuilder, sql } from 'kysely';
@@ -44,6 +45,17 @@ const CHILD_COLUMNS = [
       'id', id, 'weekday', weekday, 'ends_next_day', ends_next_day,
       'start_time', to_char(start_time, 'HH24:MI'), 'end_time', to_char(end_time, 'HH24:MI'))`,
   ).as('slots'),
+  sql<AvailabilityException[]>`(
+    select coalesce(json_agg(json_build_object(
+      'id', id, 'kind', kind, 'date', date,
+      'start_time', to_char(start_time, 'HH24:MI'), 'end_time', to_char(end_time, 'HH24:MI')
+    ) order by date, start_time nulls first, id), '[]')
+    from availability_exceptions where candidate_id = candidates.user_id
+  )`.as('exceptions'),
+  sql<[startsAt: string, endsAt: string][]>`(
+    select coalesce(json_agg(json_build_array(starts_at, ends_at) order by starts_at), '[]')
+    from bookings where candidate_id = candidates.user_id
+  )`.as('bookings'),
   sql<XpEvent[]>`(
     select coalesce(json_agg(json_build_object('reason', reason, 'key', key, 'points', points)), '[]')
     from xp_events where candidate_id = candidates.user_id
@@ -78,6 +90,11 @@ export async function loadCandidates(db: Database, candidateIds: string[]): Prom
     },
     photoId: row.photo_id,
     isAvailable: row.is_available,
+    exceptions: row.exceptions,
+    bookings: row.bookings.map(([startsAt, endsAt]) => ({
+      startsAt: new Date(startsAt),
+      endsAt: new Date(endsAt),
+    })),
     lastActiveAt: row.last_active_at,
     xp: row.xp,
     completionPct: row.completion_pct,

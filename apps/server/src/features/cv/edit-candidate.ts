@@ -1,18 +1,10 @@
-import { addMilliseconds, MINUTE_MS } from '@onhand/core/durations';
 import { runTransaction, type TransactionContext } from '../../db/transaction';
 import type { Services } from '../../lib/services';
-import type { Candidate } from '../candidates/candidate';
+import { type Candidate, isLastActiveStale } from '../candidates/candidate';
 import { loadCandidate, lockCandidates } from '../candidates/load-candidates';
 import { updateCandidateRow } from '../candidates/update-candidate';
 import { recalculateCandidates } from '../xp/recalculate';
 import { getNextStreak, recordStreakDay } from '../xp/streak';
-
-/** Each move of `last_active_at` rewrites the candidate's stack entries. */
-const LAST_ACTIVE_RESOLUTION_MS = 5 * MINUTE_MS;
-
-function isLastActiveStale(candidate: Candidate, now: Date): boolean {
-  return now >= addMilliseconds(candidate.lastActiveAt, LAST_ACTIVE_RESOLUTION_MS);
-}
 
 /** Runs a seeker's own change under their row lock, counts it as use, then recalculates. */
 export function editCandidate(
@@ -49,7 +41,22 @@ export function setAvailability(
   candidateId: string,
   isAvailable: boolean,
 ): Promise<Candidate> {
-  return editCandidate(services, candidateId, ({ db, now }) =>
-    updateCandidateRow(db, candidateId, { is_available: isAvailable, updated_at: now }),
+  return editCandidate(services, candidateId, (context) =>
+    writeAvailability(context, candidateId, isAvailable),
   );
+}
+
+/** Moves the switch of a locked candidate. Switching on also cancels their away exception. */
+export async function writeAvailability(
+  { db, now }: TransactionContext,
+  candidateId: string,
+  isAvailable: boolean,
+): Promise<void> {
+  await updateCandidateRow(db, candidateId, { is_available: isAvailable, updated_at: now });
+  if (!isAvailable) return;
+  await db
+    .deleteFrom('availability_exceptions')
+    .where('candidate_id', '=', candidateId)
+    .where('kind', '=', 'away')
+    .execute();
 }

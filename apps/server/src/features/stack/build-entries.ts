@@ -5,6 +5,7 @@ import type { StackEntry } from '../../db/tables/ranking';
 import { type Candidate, getPhotoUrl, isCandidateVisible } from '../candidates/candidate';
 import { maskContactDetails } from '../candidates/mask-contact-details';
 import { toBitMask, toContractMask } from './entry-columns';
+import { buildFreeHoursColumns } from './free-hours';
 
 /** Returns one entry per activity and city, or none for a hidden candidate. */
 export function buildStackEntries(candidate: Candidate): StackEntry[] {
@@ -33,6 +34,7 @@ export function buildStackEntries(candidate: Candidate): StackEntry[] {
     comparable_salary:
       salary_amount && salary_period ? toComparableSalary(salary_amount, salary_period) : 0,
     skill_keys: content.skills.map(getSkillKey),
+    ...buildFreeHoursColumns(candidate),
   };
 
   return content.activity_ids.flatMap((activity_id) =>

@@ -1,14 +1,25 @@
 import { stackEndpoints } from '@onhand/core/contract/stack';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../../lib/feature';
+import { getStackChanges } from './changes';
+import { getPayRange } from './pay-range';
 import { listRanks } from './ranks';
 import { readStackPage } from './read-page';
+import { listSuggestions } from './suggestions';
 
 export const stackFeature: Feature = {
   routes: [
-    defineRoute(stackEndpoints.getStack, ({ services, query }) =>
-      readStackPage(services.db, query),
+    defineRoute(stackEndpoints.getStack, ({ services, query }) => readStackPage(services, query)),
+    defineRoute(stackEndpoints.listStackSuggestions, async ({ services, query }) => ({
+      items: await listSuggestions(services, query),
+      next_cursor: null,
+    })),
+    defineRoute(stackEndpoints.getStackChanges, ({ services, query, body }) =>
+      getStackChanges(services, query, body),
     ),
+    defineRoute(stackEndpoints.getPayRange, async ({ services, query }) => ({
+      range: await getPayRange(services.db, query),
+    })),
     defineRoute(stackEndpoints.listRanks, async ({ services, session }) => ({
       items: await listRanks(services.db, session.user.id),
       next_cursor: null,

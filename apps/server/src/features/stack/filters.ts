@@ -1,11 +1,11 @@
 import { getSkillKey } from '@onhand/core/catalog/skills';
-import type { StackQuery } from '@onhand/core/contract/stack';
+import type { SearchQuery } from '@onhand/core/contract/stack';
 import { toComparableSalary } from '@onhand/core/cv/salary';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import { toBitMask, toContractMask } from './entry-columns';
 
 /** Returns one condition on `stack_entries` for each filter in use. */
-export function buildFilterConditions(query: StackQuery): Expression<SqlBool>[] {
+export function buildFilterConditions(query: SearchQuery): Expression<SqlBool>[] {
   const conditions: Expression<SqlBool>[] = [];
   if (query.contract_type.length > 0) {
     conditions.push(sql`contract_mask & ${toContractMask(query.contract_type)} <> 0`);

@@ -1,37 +1,72 @@
 import type { Rank } from '@onhand/core/contract/stack';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/database';
 
 /**
- * Counts who is ahead in each stack: higher XP from `stack_counts`, then the tie from the index.
- * It needs no entry of the candidate's own, so a hidden seeker gets the rank they would have.
+ * A lateral subquery that ranks a row named `ranked`: higher XP comes from `stack_counts`, and the
+ * tie from the index. It needs no entry of the candidate's own, so it also ranks a hidden seeker,
+ * or one with more XP than they have.
  */
+const RANK_SUBQUERY: RawBuilder<unknown> = sql`(
+  select
+    1 + higher.entry_count + tied.entry_count as position,
+    case when tied.entry_count > 0 then 0 else higher.lowest_xp - ranked.xp end as xp_gap
+  from (
+    select coalesce(sum(entry_count), 0) as entry_count, min(xp) as lowest_xp
+    from stack_counts
+    where activity_id = ranked.activity_id and city_id = ranked.city_id
+      and xp > ranked.xp and entry_count > 0
+  ) as higher
+  cross join (
+    select count(*) as entry_count
+    from stack_entries
+    where activity_id = ranked.activity_id and city_id = ranked.city_id
+      and negated_xp = -ranked.xp
+      and (negated_active_ms, candidate_id)
+        < ((extract(epoch from ranked.last_active_at) * -1000)::bigint, ranked.user_id)
+  ) as tied
+)`;
+
 export async function listRanks(db: Database, candidateId: string): Promise<Rank[]> {
   const { rows } = await sql<Rank>`
     select
-      activity.activity_id,
-      location.city_id,
-      1 + higher.entry_count + tied.entry_count as position,
-      case when tied.entry_count > 0 then 0 else higher.lowest_xp - candidate.xp end as xp_gap,
+      ranked.activity_id, ranked.city_id, rank.position, rank.xp_gap,
       exists (select from stack_entries where candidate_id = ${candidateId}) as is_visible
-    from candidates as candidate
-    join candidate_activities as activity on activity.candidate_id = candidate.user_id
-    join candidate_locations as location on location.candidate_id = candidate.user_id
-    cross join lateral (
-      select coalesce(sum(entry_count), 0) as entry_count, min(xp) as lowest_xp
-      from stack_counts
-      where activity_id = activity.activity_id and city_id = location.city_id
-        and xp > candidate.xp and entry_count > 0
-    ) as higher
-    cross join lateral (
-      select count(*) as entry_count
-      from stack_entries
-      where activity_id = activity.activity_id and city_id = location.city_id
-        and negated_xp = -candidate.xp
-        and (negated_active_ms, candidate_id)
-          < ((extract(epoch from candidate.last_active_at) * -1000)::bigint, candidate.user_id)
-    ) as tied
-    where candidate.user_id = ${candidateId}
-    order by activity.position, location.position`.execute(db);
+    from (
+      select user_id, xp, last_active_at, activity_id, city_id,
+        activity.position as activity_index, location.position as city_index
+      from candidates
+      join candidate_activities as activity on activity.candidate_id = user_id
+      join candidate_locations as location on location.candidate_id = user_id
+      where user_id = ${candidateId}
+    ) as ranked
+    cross join lateral ${RANK_SUBQUERY} as rank
+    order by ranked.activity_index, ranked.city_index`.execute(db);
   return rows;
+}
+
+interface RankProjection {
+  candidateId: string;
+  activityId: number;
+  cityId: number;
+  lastActiveAt: Date;
+  /** Each must exceed the current XP, or the candidate's own entry would be counted. */
+  xpValues: number[];
+}
+
+/** Returns the position that the candidate would have with each of `xpValues`. */
+export async function projectPositions(
+  db: Database,
+  { candidateId, activityId, cityId, lastActiveAt, xpValues }: RankProjection,
+): Promise<Map<number, number>> {
+  const { rows } = await sql<{ xp: number; position: number }>`
+    select ranked.xp, rank.position
+    from (
+      select distinct xp, ${candidateId}::uuid as user_id,
+        ${lastActiveAt}::timestamptz as last_active_at,
+        ${activityId}::integer as activity_id, ${cityId}::integer as city_id
+      from unnest(${xpValues}::integer[]) as xp
+    ) as ranked
+    cross join lateral ${RANK_SUBQUERY} as rank`.execute(db);
+  return new Map(rows.map(({ xp, position }) => [xp, position]));
 }

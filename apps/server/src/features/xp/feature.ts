@@ -1,7 +1,9 @@
+import { stackEndpoints } from '@onhand/core/contract/stack';
 import { xpEndpoints } from '@onhand/core/contract/xp';
 import { XP_RULE_KEYS } from '@onhand/core/cv/xp';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../../lib/feature';
+import { listNextSteps } from './next-steps';
 import { loadXpRules } from './rules';
 
 export const xpFeature: Feature = {
@@ -10,6 +12,10 @@ export const xpFeature: Feature = {
       const rules = await loadXpRules(services.db);
       return { items: XP_RULE_KEYS.map((key) => ({ key, points: rules[key] })), next_cursor: null };
     }),
+    defineRoute(stackEndpoints.listNextSteps, async ({ services, session }) => ({
+      items: await listNextSteps(services, session.user.id),
+      next_cursor: null,
+    })),
   ],
 
   async exportUserData({ db }, user) {

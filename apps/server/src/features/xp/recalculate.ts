@@ -1,9 +1,9 @@
-import { scoreCv, type XpRules } from '@onhand/core/cv/xp';
+import type { XpRules } from '@onhand/core/cv/xp';
 import { sql } from 'kysely';
 import { isAnyOf, selectJsonRows } from '../../db/bulk';
 import type { XpEvent } from '../../db/tables/ranking';
 import type { Transaction } from '../../db/transaction';
-import { type Candidate, getPhotoUrl } from '../candidates/candidate';
+import { type Candidate, scoreCandidate } from '../candidates/candidate';
 import { loadCandidates } from '../candidates/load-candidates';
 import { buildStackEntries } from '../stack/build-entries';
 import { replaceStackEntries } from '../stack/replace-entries';
@@ -34,8 +34,7 @@ export async function recalculateCandidates(
 }
 
 function applyXpRules(candidate: Candidate, rules: XpRules): Candidate {
-  const photo_url = getPhotoUrl(candidate.photoId, 'full');
-  const score = scoreCv({ ...candidate.content, photo_url }, rules);
+  const score = scoreCandidate(candidate, rules);
   const sectionEvents = score.sections
     .filter(({ awardCount }) => awardCount > 0)
     .map(({ section, awardCount, pointsPerAward }): XpEvent => ({

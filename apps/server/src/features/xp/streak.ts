@@ -1,5 +1,3 @@
-import { findCity } from '@onhand/core/catalog/cities';
-import { MARKET } from '@onhand/core/catalog/market';
 import type { OwnCv } from '@onhand/core/contract/own-cv';
 import {
   advanceStreak,
@@ -8,19 +6,16 @@ import {
   type Streak,
   STREAK_RUN_DAYS,
 } from '@onhand/core/cv/streak';
-import { DateTime } from 'luxon';
 import type { TransactionContext } from '../../db/transaction';
-import type { Candidate } from '../candidates/candidate';
+import { type Candidate, getHomeTimeZone } from '../candidates/candidate';
 import { updateCandidateRow } from '../candidates/update-candidate';
+import { getLocalDateTime } from '../periods/local-time';
 import { loadXpRules } from './rules';
 
 const REWARD_KEY_PREFIX = 'streak:';
 
-/** Calendar days follow the first city's time zone. */
 function getLocalDate(candidate: Candidate, now: Date): string {
-  const [firstCity] = candidate.content.city_ids.map(findCity);
-  const zone = firstCity?.timeZone ?? MARKET.timeZone;
-  return DateTime.fromJSDate(now, { zone }).toFormat('yyyy-MM-dd');
+  return getLocalDateTime(now, getHomeTimeZone(candidate)).date;
 }
 
 function countStreakRewards(candidate: Candidate): number {

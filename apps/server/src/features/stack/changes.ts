@@ -1,0 +1,31 @@
+import type { LoadedCards, SearchQuery, StackChanges } from '@onhand/core/contract/stack';
+import { sql } from 'kysely';
+import { isAnyOf } from '../../db/bulk';
+import type { Services } from '../../lib/services';
+import { countMatches } from './count-matches';
+import { buildSearch, selectMatches } from './search';
+import { compareToCursor } from './stack-order';
+
+/** Matches after `next_cursor` are not counted as new, because paging will reach them. */
+export async function getStackChanges(
+  { db, clock }: Services,
+  query: SearchQuery,
+  { candidate_ids, next_cursor }: LoadedCards,
+): Promise<StackChanges> {
+  const search = buildSearch(query, clock.now());
+  const isLoaded = isAnyOf('candidate_id', candidate_ids);
+  const isNew = sql<boolean>`${compareToCursor('<=', next_cursor)} and not ${isLoaded}`;
+
+  const [loadedMatches, newMatches, total] = await Promise.all([
+    selectMatches(db, search).where(isLoaded).select('candidate_id').execute(),
+    countMatches(db, { ...search, conditions: [...search.conditions, isNew] }),
+    countMatches(db, search),
+  ]);
+  const matchingIds = new Set(loadedMatches.map((row) => row.candidate_id));
+  return {
+    removed_ids: candidate_ids.filter((id) => !matchingIds.has(id)),
+    new_count: newMatches.total,
+    ...total,
+    period: search.period,
+  };
+}

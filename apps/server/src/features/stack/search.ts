@@ -1,0 +1,94 @@
+import { isDeepStrictEqual } from 'node:util';
+import { findActivity } from '@onhand/core/catalog/activities';
+import { type City, findCity } from '@onhand/core/catalog/cities';
+import { listCitiesWithin } from '@onhand/core/catalog/geography';
+import type { ResolvedPeriod } from '@onhand/core/contract/period';
+import type { SearchQuery } from '@onhand/core/contract/stack';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { isAnyOf } from '../../db/bulk';
+import type { Database } from '../../db/database';
+import type { Tables } from '../../db/tables';
+import { createFieldError } from '../../lib/api-error';
+import { listLocalRanges, type Period, toUtcRange } from '../periods/local-time';
+import { describePeriod, resolvePeriod, trimElapsedMinutes } from '../periods/resolve-period';
+import { buildFilterConditions } from './filters';
+import { buildFreeHoursCondition } from './free-hours';
+
+type EntryQuery = SelectQueryBuilder<Tables, 'stack_entries', object>;
+
+/** A validated query, in terms of `stack_entries`. */
+export interface Search {
+  activityId: number;
+  center: City;
+  hasRadius: boolean;
+  /** Nearest to `center` first. */
+  cityIds: number[];
+  /** One for each filter in use, and one for the period. */
+  conditions: Expression<SqlBool>[];
+  period: ResolvedPeriod | undefined;
+}
+
+export function buildSearch(query: SearchQuery, now: Date): Search {
+  const center = getStackCity(query);
+  const cities = query.radius_km
+    ? listCitiesWithin(center, query.radius_km).map(({ city }) => city)
+    : [center];
+  const requestedPeriod = resolvePeriod(query, center.timeZone, now);
+  const period = requestedPeriod && trimElapsedMinutes(requestedPeriod, now);
+  const conditions = buildFilterConditions(query);
+  if (period) conditions.push(buildPeriodCondition(period, center, cities));
+
+  return {
+    activityId: query.activity_id,
+    center,
+    hasRadius: Boolean(query.radius_km),
+    cityIds: cities.map((city) => city.id),
+    conditions,
+    period: period ? describePeriod(period, center.timeZone, now) : undefined,
+  };
+}
+
+/** Validates both ids of a stack. */
+export function getStackCity(query: Pick<SearchQuery, 'activity_id' | 'city_id'>): City {
+  if (!findActivity(query.activity_id)) throw createFieldError('activity_id', 'unknown_id');
+  return getRequestedCity(query.city_id);
+}
+
+export function getRequestedCity(cityId: number): City {
+  const city = findCity(cityId);
+  if (!city) throw createFieldError('city_id', 'unknown_id');
+  return city;
+}
+
+/** Selects the matching entries: one for each of a candidate's cities in the search. */
+export function selectMatches(db: Database, search: Search): EntryQuery {
+  const matches = selectMatchesInAnyCity(db, search);
+  // Only an equality lets PostgreSQL read the index in stack order.
+  return search.hasRadius
+    ? matches.where(isAnyOf('city_id', search.cityIds))
+    : matches.where('city_id', '=', search.center.id);
+}
+
+export function selectMatchesInAnyCity(db: Database, search: Search): EntryQuery {
+  return db
+    .selectFrom('stack_entries')
+    .where('activity_id', '=', search.activityId)
+    .where((builder) => builder.and(search.conditions));
+}
+
+/** Each entry is matched in its own city's time, which can differ across a border. */
+function buildPeriodCondition(period: Period, center: City, cities: City[]): Expression<SqlBool> {
+  const utcRange = toUtcRange(period);
+  const centerRanges = listLocalRanges(period, center.timeZone);
+  let condition = buildFreeHoursCondition(utcRange, centerRanges);
+
+  for (const timeZone of new Set(cities.map((city) => city.timeZone))) {
+    const localRanges = listLocalRanges(period, timeZone);
+    if (isDeepStrictEqual(localRanges, centerRanges)) continue;
+    const cityIds = cities.filter((city) => city.timeZone === timeZone).map((city) => city.id);
+    condition = sql`
+      case when ${isAnyOf('city_id', cityIds)}
+      then ${buildFreeHoursCondition(utcRange, localRanges)} else ${condition} end`;
+  }
+  return condition;
+}

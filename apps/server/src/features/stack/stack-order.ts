@@ -1,0 +1,33 @@
+import { uuidSchema } from '@onhand/core/validation/primitives';
+import { type RawBuilder, sql } from 'kysely';
+import * as z from 'zod';
+import type { StackEntry } from '../../db/tables/ranking';
+import { decodeCursor, encodeCursor } from '../../lib/cursor';
+
+/** Stack order. XP and time are negated so that every key ascends and a cursor is one comparison. */
+export const SORT_COLUMNS = ['negated_xp', 'negated_active_ms', 'candidate_id'] as const;
+export const SORT_KEY = sql.raw(SORT_COLUMNS.join(', '));
+
+export type PageRow = Pick<StackEntry, (typeof SORT_COLUMNS)[number] | 'card_json'>;
+
+export interface PageRequest {
+  cursor: string | undefined;
+  offset: number;
+  rowCount: number;
+}
+
+const sortKeySchema = z.tuple([z.int32(), z.int(), uuidSchema]);
+
+export function encodeStackCursor(row: PageRow): string {
+  return encodeCursor(SORT_COLUMNS.map((column) => row[column]));
+}
+
+/** Without a cursor, every entry passes. */
+export function compareToCursor(
+  operator: '>' | '<=',
+  cursor: string | null | undefined,
+): RawBuilder<boolean> {
+  if (!cursor) return sql`true`;
+  const sortKey = decodeCursor(cursor, sortKeySchema);
+  return sql`(${SORT_KEY}) ${sql.raw(operator)} (${sql.join(sortKey)})`;
+}
