@@ -1,8 +1,9 @@
 import { createAccountFeature } from './features/account/feature';
 import { authFeature } from './features/auth/feature';
 import { availabilityFeature } from './features/availability/feature';
-import { blocksFeature } from './features/blocks/feature';
+import { createBlocksFeature } from './features/blocks/feature';
 import { chatFeature } from './features/chat/feature';
+import { loadMessages } from './features/chat/read-messages';
 import { contactFeature } from './features/contact/feature';
 import { cvExportFeature } from './features/cv-export/feature';
 import { cvImportFeature } from './features/cv-import/feature';
@@ -11,7 +12,7 @@ import { healthFeature } from './features/health/feature';
 import { notificationsFeature } from './features/notifications/feature';
 import { photosFeature } from './features/photos/feature';
 import { rateLimitsFeature } from './features/rate-limits/feature';
-import { realtimeFeature } from './features/realtime/feature';
+import { createRealtimeFeature } from './features/realtime/feature';
 import { recruitersFeature } from './features/recruiters/feature';
 import { stackFeature } from './features/stack/feature';
 import { xpFeature } from './features/xp/feature';
@@ -24,10 +25,9 @@ const productFeatures: Feature[] = [
   photosFeature,
   xpFeature,
   stackFeature,
-  realtimeFeature,
+  createRealtimeFeature({ loadMessages }),
   notificationsFeature,
   recruitersFeature,
-  blocksFeature,
   chatFeature,
   contactFeature,
   availabilityFeature,
@@ -36,7 +36,8 @@ const productFeatures: Feature[] = [
   // Last, because erasing a CV locks stack_counts rows, which every transaction locks last.
   cvFeature,
 ];
-export const ALL_FEATURES = [...productFeatures, createAccountFeature(productFeatures)];
+const userDataFeatures = [createBlocksFeature(productFeatures), ...productFeatures];
+export const ALL_FEATURES = [...userDataFeatures, createAccountFeature(userDataFeatures)];
 
 export const ALL_ROUTES = ALL_FEATURES.flatMap((feature) => feature.routes ?? []);
 export const ALL_JOBS = ALL_FEATURES.flatMap((feature) => feature.jobs ?? []);

@@ -5,6 +5,7 @@ import { ALL_FEATURES, ALL_ROUTES } from './all-features';
 import { findRequestSession } from './features/auth/credentials';
 import { sendError } from './http/error-handler';
 import { registerRoutes } from './http/register-routes';
+import { registerWebSocketSupport } from './http/websocket';
 import { ApiError } from './lib/api-error';
 import type { Services } from './lib/services';
 
@@ -26,6 +27,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     throw new ApiError('not_found');
   });
   await app.register(fastifyCookie);
+  await registerWebSocketSupport(app);
   registerRoutes(app, ALL_ROUTES, { services, findSession: findRequestSession });
   for (const { registerPlugin } of ALL_FEATURES) {
     if (registerPlugin) await app.register((scope) => registerPlugin(scope, services));

@@ -1,8 +1,13 @@
 import type { Transaction as KyselyTransaction } from 'kysely';
+import pRetry from 'p-retry';
+import pg from 'pg';
 import type { Services } from '../lib/services';
 import type { Tables } from './tables';
 
 export type Transaction = KyselyTransaction<Tables>;
+
+const DEADLOCK_ERROR_CODE = '40P01';
+const MAX_DEADLOCK_RETRIES = 2;
 
 type AfterCommitCallback = (services: Services) => Promise<void>;
 
@@ -14,7 +19,23 @@ export interface TransactionContext extends Services {
   runAfterCommit(callback: AfterCommitCallback): void;
 }
 
-export async function runTransaction<Result>(
+/** `work` runs again if PostgreSQL aborts it to break a deadlock, so it must only write to `db`. */
+export function runTransaction<Result>(
+  services: Services,
+  work: (context: TransactionContext) => Promise<Result>,
+): Promise<Result> {
+  return pRetry(() => runTransactionOnce(services, work), {
+    retries: MAX_DEADLOCK_RETRIES,
+    minTimeout: 0,
+    shouldRetry({ error }) {
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_ERROR_CODE;
+      if (isDeadlock) services.logger.warn({ err: error }, 'retrying a deadlocked transaction');
+      return isDeadlock;
+    },
+  });
+}
+
+async function runTransactionOnce<Result>(
   services: Services,
   work: (context: TransactionContext) => Promise<Result>,
 ): Promise<Result> {

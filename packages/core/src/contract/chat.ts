@@ -68,7 +68,8 @@ const conversationSchema = z
 export type Conversation = z.infer<typeof conversationSchema>;
 
 const seqSchema = z.int32().min(0);
-const params = z.object({ id: z.string().regex(/^[\w-]{1,100}$/) });
+export const conversationIdSchema = z.string().regex(/^[\w-]{1,100}$/);
+const params = z.object({ id: conversationIdSchema });
 
 const messageRangeSchema = z
   .object({

@@ -16,6 +16,16 @@ export const accountsMigration = `
   );
   create index on sessions (user_id);
 
+  -- A trigger, so that cascades and operator commands close the session's sockets too.
+  create function notify_session_ended() returns trigger language plpgsql as $$
+    begin
+      perform pg_notify('session_ended', old.user_id::text);
+      return null;
+    end
+  $$;
+  create trigger session_ended after delete on sessions
+    for each row execute function notify_session_ended();
+
   create table sign_in_codes (
     email_hash text primary key,
     code_hash text not null,

@@ -3,6 +3,7 @@ import { HOUR_MS } from '@onhand/core/durations';
 import { runTransaction } from '../../db/transaction';
 import type { Feature } from '../../lib/feature';
 import type { Services } from '../../lib/services';
+import { lockUsersExclusively } from '../auth/user-locks';
 import { consumeRateLimits, type RateLimit } from '../rate-limits/rate-limits';
 
 const EXPORT_LIMIT: RateLimit = { name: 'account_exports', maxCount: 10, windowMs: HOUR_MS };
@@ -24,6 +25,7 @@ export async function exportAccount(
 
 export function deleteAccount(services: Services, features: Feature[], user: User): Promise<void> {
   return runTransaction(services, async (context) => {
+    await lockUsersExclusively(context.db, user.id);
     for (const feature of features) {
       await feature.eraseUserData?.(context, user);
     }

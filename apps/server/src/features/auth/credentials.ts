@@ -32,6 +32,10 @@ export function clearSessionCookie(config: Config, reply: FastifyReply): void {
   reply.clearCookie(COOKIE_NAME, getCookieOptions(config));
 }
 
+export function getCookieToken(request: FastifyRequest): string | undefined {
+  return request.cookies[COOKIE_NAME];
+}
+
 /** Reads the bearer token (phones, API clients) or else the cookie (browsers). */
 export async function findRequestSession(
   services: Services,
@@ -40,7 +44,7 @@ export async function findRequestSession(
   const bearerToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (bearerToken) return findSession(services, bearerToken);
 
-  const cookieToken = request.cookies[COOKIE_NAME];
+  const cookieToken = getCookieToken(request);
   if (!cookieToken) return null;
   if (!READ_METHODS.includes(request.method)) checkSameOrigin(services.config, request);
   return findSession(services, cookieToken);

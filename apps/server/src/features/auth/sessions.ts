@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@onhand/core/durations';
 import { jwtVerify, SignJWT } from 'jose';
+import { isAnyOf } from '../../db/bulk';
 import type { TransactionContext } from '../../db/transaction';
 import type { Session } from '../../http/route';
 import type { Config } from '../../lib/config';
@@ -56,6 +57,22 @@ export async function findSession(services: Services, token: string): Promise<Se
     await db.updateTable('sessions').set({ last_used_at: now }).where('id', '=', id).execute();
   }
   return { id, user };
+}
+
+/** Maps each of `sessionIds` that is still valid to the time when it expires if left unused. */
+export async function loadSessionExpiries(
+  { db, clock }: Services,
+  sessionIds: string[],
+): Promise<Map<string, Date>> {
+  const rows = await db
+    .selectFrom('sessions')
+    .select(['id', 'last_used_at'])
+    .where(isAnyOf('id', sessionIds))
+    .where('last_used_at', '>', getSessionExpiryCutoff(clock.now()))
+    .execute();
+  return new Map(
+    rows.map((row) => [row.id, addMilliseconds(row.last_used_at, SESSION_IDLE_TIMEOUT_MS)]),
+  );
 }
 
 export async function deleteSession({ db }: Services, sessionId: string): Promise<void> {

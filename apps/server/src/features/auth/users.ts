@@ -10,8 +10,18 @@ export const USER_COLUMNS = [
   'users.notifications_enabled',
 ] as const;
 
+export function findUserById(db: Database, userId: string): Promise<User | undefined> {
+  return db.selectFrom('users').select(USER_COLUMNS).where('id', '=', userId).executeTakeFirst();
+}
+
+/** The lock makes a sign-in wait for a deletion of the same account. */
 export function findUserByEmail(db: Database, email: string): Promise<User | undefined> {
-  return db.selectFrom('users').select(USER_COLUMNS).where('email', '=', email).executeTakeFirst();
+  return db
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('email', '=', email)
+    .forKeyShare()
+    .executeTakeFirst();
 }
 
 /** A seeker gets an empty CV at once, so no later code meets a seeker without one. */

@@ -1,3 +1,51 @@
+import { callEndpoints } from '@onhand/core/contract/call';
+import { candidateEndpoints } from '@onhand/core/contract/candidates';
+import { addMilliseconds, DAY_MS } from '@onhand/core/durations';
+import { runTransaction } from '../../db/transaction';
+import { defineRoute } from '../../http/route';
+import { ApiError } from '../../lib/api-error';
 import type { Feature } from '../../lib/feature';
+import { loadCandidate } from '../candidates/load-candidates';
+import { toPublicCv } from '../candidates/public-cv';
+import { loadCandidateAccess } from './candidate-access';
+import { revealPhone } from './reveal-phone';
 
-export const contactFeature: Feature = {};
+const REVEAL_RETENTION_MS = 90 * DAY_MS;
+
+export const contactFeature: Feature = {
+  routes: [
+    defineRoute(candidateEndpoints.getPublicCv, async ({ services, session, params }) => {
+      const candidate = await loadCandidate(services.db, params.id);
+      const { canViewCv, canCall } = await loadCandidateAccess(services, candidate, session?.user);
+      if (!canViewCv) throw new ApiError('not_found');
+      return { ...toPublicCv(candidate), can_call: canCall };
+    }),
+
+    defineRoute(callEndpoints.revealPhone, ({ services, session, params }) =>
+      runTransaction(services, async (context) => ({
+        phone: await revealPhone(context, session.user, params.id),
+      })),
+    ),
+  ],
+
+  jobs: [
+    {
+      name: 'delete_expired_phone_reveals',
+      schedule: '25 3 * * *',
+      async run({ db, clock }) {
+        const cutoff = addMilliseconds(clock.now(), -REVEAL_RETENTION_MS);
+        await db.deleteFrom('phone_reveals').where('revealed_at', '<=', cutoff).execute();
+      },
+    },
+  ],
+
+  async exportUserData({ db }, user) {
+    const reveals = await db
+      .selectFrom('phone_reveals')
+      .selectAll()
+      .where(user.role === 'recruiter' ? 'recruiter_id' : 'candidate_id', '=', user.id)
+      .orderBy('revealed_at')
+      .execute();
+    return { phone_reveals: reveals };
+  },
+};

@@ -1,12 +1,8 @@
-import { candidateEndpoints } from '@onhand/core/contract/candidates';
 import { saveSectionEndpoints } from '@onhand/core/contract/cv-sections';
 import { ownCvEndpoints } from '@onhand/core/contract/own-cv';
 import { CV_SECTIONS } from '@onhand/core/cv/content';
 import { defineRoute } from '../../http/route';
-import { ApiError } from '../../lib/api-error';
-import { isCandidateVisible } from '../candidates/candidate';
 import { loadCandidate } from '../candidates/load-candidates';
-import { toPublicCv } from '../candidates/public-cv';
 import { setCvPhoto, uploadCvPhoto } from './cv-photo';
 import { recordAppUse, setAvailability } from './edit-candidate';
 import { toOwnCv } from './own-cv';
@@ -38,10 +34,4 @@ export const cvRoutes = [
   defineRoute(ownCvEndpoints.deletePhoto, async ({ services, session }) =>
     toOwnCv(services, await setCvPhoto(services, session.user.id, null)),
   ),
-
-  defineRoute(candidateEndpoints.getPublicCv, async ({ services, params }) => {
-    const candidate = await loadCandidate(services.db, params.id);
-    if (!isCandidateVisible(candidate)) throw new ApiError('not_found');
-    return toPublicCv(candidate);
-  }),
 ];

@@ -1,3 +1,44 @@
+import { deviceEndpoints } from '@onhand/core/contract/device';
+import { addMilliseconds, DAY_MS } from '@onhand/core/durations';
+import { runTransaction } from '../../db/transaction';
+import { defineRoute } from '../../http/route';
 import type { Feature } from '../../lib/feature';
+import { listPushTokens, registerDevice, unregisterDevice } from './devices';
+import { sendMailJob } from './mail-job';
+import { checkPushReceiptsJob, sendPushJob } from './push-jobs';
+import { registerUnsubscribeRoutes } from './unsubscribe-routes';
 
-export const notificationsFeature: Feature = {};
+/** Longer than the queue retries a mail. */
+const PENDING_RETENTION_MS = DAY_MS;
+
+export const notificationsFeature: Feature = {
+  routes: [
+    defineRoute(deviceEndpoints.registerDevice, ({ services, session, body }) =>
+      runTransaction(services, (context) => registerDevice(context, session.id, body.push_token)),
+    ),
+
+    defineRoute(deviceEndpoints.unregisterDevice, ({ services, session }) =>
+      unregisterDevice(services.db, session.id),
+    ),
+  ],
+
+  jobs: [
+    sendPushJob,
+    sendMailJob,
+    checkPushReceiptsJob,
+    {
+      name: 'delete_undelivered_notifications',
+      schedule: '15 * * * *',
+      async run({ db, clock }) {
+        const cutoff = addMilliseconds(clock.now(), -PENDING_RETENTION_MS);
+        await db.deleteFrom('pending_notifications').where('created_at', '<=', cutoff).execute();
+      },
+    },
+  ],
+
+  registerPlugin: registerUnsubscribeRoutes,
+
+  async exportUserData(services, user) {
+    return { push_tokens: await listPushTokens(services, user.id) };
+  },
+};

@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@onhand/core/contract/errors';
 import { addMilliseconds, SECOND_MS } from '@onhand/core/durations';
 import { sql } from 'kysely';
 import type { TransactionContext } from '../../db/transaction';
@@ -9,50 +10,87 @@ export interface RateLimit {
   name: string;
   maxCount: number;
   windowMs: number;
+  /** Defaults to `rate_limited`. */
+  errorCode?: ErrorCode;
 }
 
 /** A limit applied to one subject, such as an email. Only a keyed hash of it is stored. */
 export interface RateLimitBucket {
   limit: RateLimit;
   subject: string[];
+  /** Counts `size` events or none. A refusal gives the remaining count as the limit of `fieldPath`. */
+  batch?: { size: number; fieldPath: string };
+}
+
+function getEventCount(bucket: RateLimitBucket): number {
+  return bucket.batch?.size ?? 1;
 }
 
 function getBucketKey(context: TransactionContext, { limit, subject }: RateLimitBucket): string {
   return `${limit.name}:${computeKeyedHash(context.config, 'rate-limit', ...subject)}`;
 }
 
-/** Throws `rate_limited` for a full bucket. Buckets stay locked until the transaction ends. */
+/** Held until the transaction ends. Take it before deciding whether an action counts. */
+export async function lockRateLimitBucket(
+  context: TransactionContext,
+  bucket: RateLimitBucket,
+): Promise<void> {
+  const key = getBucketKey(context, bucket);
+  await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(context.db);
+}
+
+/** Throws the limit's error code for a full bucket. Locks each bucket. */
 export async function checkRateLimits(
   context: TransactionContext,
   buckets: RateLimitBucket[],
 ): Promise<void> {
   for (const bucket of buckets) {
-    const key = getBucketKey(context, bucket);
-    await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(context.db);
-    const blockingEvent = await context.db
-      .selectFrom('rate_limit_events')
-      .select('expires_at')
-      .where('key', '=', key)
-      .where('expires_at', '>', context.now)
-      .orderBy('expires_at', 'desc')
-      .offset(bucket.limit.maxCount - 1)
-      .limit(1)
-      .executeTakeFirst();
-    if (blockingEvent) {
-      const waitMs = blockingEvent.expires_at.getTime() - context.now.getTime();
-      throw new ApiError('rate_limited', { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) });
-    }
+    await lockRateLimitBucket(context, bucket);
+    await checkBucketCapacity(context, bucket);
   }
+}
+
+async function checkBucketCapacity(
+  context: TransactionContext,
+  bucket: RateLimitBucket,
+): Promise<void> {
+  const { limit, batch } = bucket;
+  const events = context.db
+    .selectFrom('rate_limit_events')
+    .where('key', '=', getBucketKey(context, bucket))
+    .where('expires_at', '>', context.now);
+  const { count } = await events
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  const remainingCount = limit.maxCount - count;
+  const excessCount = getEventCount(bucket) - remainingCount;
+  if (excessCount <= 0) return;
+
+  const blockingEvent = await events
+    .select('expires_at')
+    .orderBy('expires_at')
+    .offset(excessCount - 1)
+    .limit(1)
+    .executeTakeFirst();
+  const waitMs = blockingEvent
+    ? blockingEvent.expires_at.getTime() - context.now.getTime()
+    : limit.windowMs;
+  throw new ApiError(limit.errorCode ?? 'rate_limited', {
+    retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
+    fields: batch && { [batch.fieldPath]: { code: 'too_many', limit: remainingCount } },
+  });
 }
 
 export async function recordRateLimitEvents(
   context: TransactionContext,
   buckets: RateLimitBucket[],
 ): Promise<void> {
-  const events = buckets.map((bucket) => ({
-    key: getBucketKey(context, bucket),
-    expires_at: addMilliseconds(context.now, bucket.limit.windowMs),
-  }));
+  const events = buckets.flatMap((bucket) =>
+    Array.from({ length: getEventCount(bucket) }, () => ({
+      key: getBucketKey(context, bucket),
+      expires_at: addMilliseconds(context.now, bucket.limit.windowMs),
+    })),
+  );
   await context.db.insertInto('rate_limit_events').values(events).execute();
 }
 

@@ -1,0 +1,50 @@
+import { CHAT_LIMITS, type Message, type MessageRange } from '@onhand/core/contract/chat';
+import type { List } from '@onhand/core/contract/endpoint';
+import type { CompleteRow } from '../../db/bulk';
+import type { Database } from '../../db/database';
+import { loadMembership, type Member } from './memberships';
+
+export function toMessage(row: CompleteRow<'messages'>): Message {
+  return { ...row, created_at: row.created_at.toISOString() };
+}
+
+/** Does not check membership. */
+export async function loadMessages(
+  db: Database,
+  keys: Pick<Message, 'conversation_id' | 'seq'>[],
+): Promise<Message[]> {
+  const rows = await db
+    .selectFrom('messages')
+    .selectAll()
+    .where(({ and, or }) => or(keys.map((key) => and(key))))
+    .execute();
+  return rows.map(toMessage);
+}
+
+export async function listMessages(
+  db: Database,
+  member: Member,
+  conversationId: string,
+  { after_seq, before_seq }: MessageRange,
+): Promise<List<Message>> {
+  const { last_seq } = await loadMembership(db, member, conversationId);
+  const { messagePageSize } = CHAT_LIMITS;
+  const isForward = after_seq !== undefined;
+
+  // `seq` has no gaps, so a page is a range of it.
+  const requestedEndSeq = isForward ? after_seq + messagePageSize : (before_seq ?? Infinity) - 1;
+  const endSeq = Math.min(requestedEndSeq, last_seq);
+  const afterSeq = after_seq ?? endSeq - messagePageSize;
+  const rows = await db
+    .selectFrom('messages')
+    .selectAll()
+    .where('conversation_id', '=', conversationId)
+    .where('seq', '>', afterSeq)
+    .where('seq', '<=', endSeq)
+    .orderBy('seq')
+    .execute();
+
+  const hasMore = isForward ? endSeq < last_seq : afterSeq > 0;
+  const cursorSeq = isForward ? endSeq : afterSeq + 1;
+  return { items: rows.map(toMessage), next_cursor: hasMore ? String(cursorSeq) : null };
+}

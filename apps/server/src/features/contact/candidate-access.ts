@@ -1,0 +1,45 @@
+import type { User } from '@onhand/core/contract/account';
+import { getHireConversationId } from '@onhand/core/contract/chat';
+import type { Services } from '../../lib/services';
+import { isContactBlocked } from '../blocks/find-blocks';
+import { type Candidate, isCandidateVisible } from '../candidates/candidate';
+
+interface Relationship {
+  hasCandidateAnswered: boolean;
+  isBlocked: boolean;
+}
+
+interface CandidateAccess {
+  canViewCv: boolean;
+  canCall: boolean;
+}
+
+/** A hidden candidate stays reachable only by a recruiter whom they have answered. */
+export function getCandidateAccess(
+  candidate: Candidate,
+  { hasCandidateAnswered, isBlocked }: Relationship,
+): CandidateAccess {
+  const { allow_phone, phone } = candidate.content;
+  const canViewCv = isCandidateVisible(candidate) || (hasCandidateAnswered && !isBlocked);
+  return { canViewCv, canCall: canViewCv && !isBlocked && allow_phone && phone !== null };
+}
+
+export async function loadCandidateAccess(
+  services: Services,
+  candidate: Candidate,
+  viewer: User | undefined,
+): Promise<CandidateAccess> {
+  if (viewer?.role !== 'recruiter') {
+    return getCandidateAccess(candidate, { hasCandidateAnswered: false, isBlocked: false });
+  }
+  const member = await services.db
+    .selectFrom('conversation_members')
+    .select('has_written')
+    .where('conversation_id', '=', getHireConversationId(viewer.id, candidate.id))
+    .where('role', '=', 'seeker')
+    .executeTakeFirst();
+  return getCandidateAccess(candidate, {
+    hasCandidateAnswered: member?.has_written ?? false,
+    isBlocked: await isContactBlocked(services, viewer.id, [candidate.id]),
+  });
+}

@@ -1,0 +1,39 @@
+import type { Locale } from '@onhand/core/locale';
+import { PRODUCT_NAME } from '@onhand/core/product';
+import type { Config } from '../../lib/config';
+import { type Mail, RecipientRejectedError } from '../../lib/ports';
+import { defineDeliveryJob, type PendingNotification } from './pending-notifications';
+import { createUnsubscribeUrl } from './unsubscribe-token';
+
+const LINK_LABELS: Record<Locale, { open: string; unsubscribe: string }> = {
+  en: { open: `Open ${PRODUCT_NAME}:`, unsubscribe: 'Turn off notifications:' },
+  fr: { open: `Ouvrir ${PRODUCT_NAME} :`, unsubscribe: 'Désactiver les notifications :' },
+};
+
+function createNotificationMail(config: Config, notification: PendingNotification): Mail {
+  const labels = LINK_LABELS[notification.locale];
+  const unsubscribeUrl = createUnsubscribeUrl(config, notification.user_id);
+  return {
+    to: notification.email,
+    subject: notification.title,
+    text: [
+      notification.body,
+      `${labels.open}\n${config.publicUrl}${notification.data.path}`,
+      `${labels.unsubscribe}\n${unsubscribeUrl}`,
+    ].join('\n\n'),
+    headers: {
+      'List-Unsubscribe': `<${unsubscribeUrl}>`,
+      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+      'Auto-Submitted': 'auto-generated',
+    },
+  };
+}
+
+export const sendMailJob = defineDeliveryJob('send_mail', async (services, notification) => {
+  try {
+    await services.mailer.sendMail(createNotificationMail(services.config, notification));
+  } catch (err) {
+    if (!(err instanceof RecipientRejectedError)) throw err;
+    services.logger.warn({ err }, 'notification mail dropped');
+  }
+});

@@ -1,0 +1,32 @@
+import type { ServerFrame } from '@onhand/core/contract/events';
+import type { TransactionContext } from '../../db/transaction';
+import { notifyAfterCommit } from '../../lib/postgres-channels';
+
+export const USER_EVENTS_CHANNEL = 'user_events';
+/** Keeps a NOTIFY payload under its size limit. */
+const USER_IDS_PER_PAYLOAD = 100;
+
+/** A frame that holds ids only. The process that has the socket loads a message's content. */
+export type UserEvent =
+  | Exclude<ServerFrame, { type: 'ready' | 'resync' | 'ping' | 'pong' | 'message.new' }>
+  | { type: 'message.new'; conversation_id: string; seq: number };
+
+export interface UserEventPayload {
+  userIds: string[];
+  event: UserEvent;
+}
+
+/** Sends `event` to every socket of `userIds`, on any process, once the transaction commits. */
+export function publishUserEvent(
+  context: TransactionContext,
+  userIds: string[],
+  event: UserEvent,
+): void {
+  for (let index = 0; index < userIds.length; index += USER_IDS_PER_PAYLOAD) {
+    const payload: UserEventPayload = {
+      userIds: userIds.slice(index, index + USER_IDS_PER_PAYLOAD),
+      event,
+    };
+    notifyAfterCommit(context, USER_EVENTS_CHANNEL, payload);
+  }
+}

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import type { Account } from '../support/accounts';
+import { createConversation, createEmptyConversation, sendText } from '../support/chat';
+import { setUpTestServer } from '../support/test-server';
+
+const server = await setUpTestServer();
+
+function createRange(first: number, last: number) {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}
+
+function sendConcurrently(sender: Account, conversationId: string, messageCount: number) {
+  return Promise.all(createRange(1, messageCount).map(() => sendText(sender, conversationId)));
+}
+
+test('concurrent messages from both members get consecutive seqs', async () => {
+  const { recruiter, seeker, id } = await createConversation(server);
+  const responses = await Promise.all([
+    sendConcurrently(recruiter, id, 10),
+    sendConcurrently(seeker, id, 10),
+  ]);
+  const seqs = responses.flat().map(({ body }) => body.seq);
+  expect(seqs.sort((left, right) => left - right)).toEqual(createRange(2, 21));
+});
+
+test('concurrent retries of one client_id all return the one stored message', async () => {
+  const { recruiter, url } = await createEmptyConversation(server);
+  const message = { client_id: randomUUID(), text: 'Free tonight?' };
+  const responses = await Promise.all(
+    createRange(1, 5).map(() => recruiter.post(`${url}/messages`, message)),
+  );
+  const { items } = (await recruiter.get(`${url}/messages`)).body;
+  for (const { body } of responses) expect([body]).toEqual(items);
+});
+
+test.each([
+  [' \n ', 'required'],
+  ['a'.repeat(2001), 'too_long'],
+  ['a\u0000', 'invalid_characters'],
+])('invalid text %# is refused with a field error', async (text, expectedCode) => {
+  const { recruiter, id } = await createEmptyConversation(server);
+  expect((await sendText(recruiter, id, text)).body.fields.text.code).toBe(expectedCode);
+});
+
+test('the 61st message in a minute is refused', async () => {
+  const { recruiter, id } = await createEmptyConversation(server);
+  const responses = await sendConcurrently(recruiter, id, 61);
+  expect(responses.filter(({ status }) => status !== 200)).toMatchObject([
+    { status: 429, headers: { 'retry-after': '60' } },
+  ]);
+});
+
+test('history pages in both directions', async () => {
+  const { recruiter, id, url } = await createEmptyConversation(server);
+  await sendConcurrently(recruiter, id, 55);
+  async function readPage(query: string) {
+    const { body } = await recruiter.get(`${url}/messages?${query}`);
+    return [body.items.map(({ seq }) => seq), body.next_cursor];
+  }
+  expect(await readPage('')).toEqual([createRange(6, 55), '6']);
+  expect(await readPage('before_seq=6')).toEqual([createRange(1, 5), null]);
+  expect(await readPage('after_seq=0')).toEqual([createRange(1, 50), '50']);
+  expect(await readPage('after_seq=50')).toEqual([createRange(51, 55), null]);
+  expect(await readPage('after_seq=2147483647')).toEqual([[], null]);
+});
+
+test('logs hold no message text', async () => {
+  const { recruiter, id } = await createEmptyConversation(server);
+  await sendText(recruiter, id, 'A private sentence');
+  expect(server.logLines.join()).not.toContain('private sentence');
+});
+
+describe('read state', () => {
+  test("the unread total counts the counterpart's messages after the read position", async () => {
+    const { recruiter, seeker, id, url } = await createConversation(server);
+    await sendText(seeker, id);
+    await sendConcurrently(recruiter, id, 2);
+    await seeker.post(`${url}/read`, { seq: 1 });
+    expect((await seeker.get('/me/unread-count')).body).toEqual({ unread_count: 2 });
+  });
+
+  test('the position never moves back', async () => {
+    const { recruiter, seeker, url } = await createConversation(server);
+    await seeker.post(`${url}/read`, { seq: 1 });
+    await seeker.post(`${url}/read`, { seq: 0 });
+    expect((await recruiter.get(url)).body.counterpart_read_seq).toBe(1);
+  });
+
+  test('the position stops at the last message', async () => {
+    const { seeker, url } = await createConversation(server);
+    await seeker.post(`${url}/read`, { seq: 99 });
+    expect((await seeker.get(url)).body.read_seq).toBe(1);
+  });
+});
