@@ -1,0 +1,23 @@
+import type { Services } from '../../src/lib/services';
+import type { DemoCandidate } from './demo-candidate';
+import { generateCandidates } from './generate-candidates';
+import type { SeedContext, SeedStep } from './seed-step';
+import { seedCandidates } from './steps/candidates';
+import { refreshLastUse } from './steps/last-use';
+import { seedPortraits } from './steps/portraits';
+import { seedRecruiter } from './steps/recruiter';
+
+/** In dependency order. A feature adds its demo data as one more file in `steps/`. */
+const SEED_STEPS: SeedStep[] = [seedCandidates, seedPortraits, refreshLastUse, seedRecruiter];
+
+interface SeedOptions extends Pick<SeedContext, 'reportProgress'> {
+  /** Defaults to all of them. */
+  candidates?: DemoCandidate[];
+}
+
+export async function seedDemoData(
+  services: Services,
+  { reportProgress, candidates = generateCandidates(services.clock.now()) }: SeedOptions,
+): Promise<void> {
+  for (const runStep of SEED_STEPS) await runStep({ services, candidates, reportProgress });
+}

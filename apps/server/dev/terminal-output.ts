@@ -1,0 +1,30 @@
+import { PRODUCT_NAME } from '@onhand/core/product';
+import { DEMO_EMAILS } from './demo/demo-accounts';
+import type { SeedProgress } from './demo/seed-step';
+import { MAILBOX_PATH } from './gateway';
+
+/** Rewrites one line on a terminal. A log file gets only the final count. */
+export function printProgress({ label, doneCount, totalCount }: SeedProgress): void {
+  const line = `Demo data: ${doneCount}/${totalCount} ${label}`;
+  if (doneCount === totalCount) console.log(line);
+  else if (process.stdout.isTTY) process.stdout.write(`${line}\r`);
+}
+
+export function printAddresses(port: number, lanUrl: string | null): void {
+  const localUrl = `http://localhost:${port}`;
+  const phoneInstruction = lanUrl
+    ? `${lanUrl.replace('http:', 'exp:')} in Expo Go, or ${lanUrl} in a browser`
+    : 'restart with: npm run dev -- --lan';
+  console.log(`
+${PRODUCT_NAME} is running. The first page waits for its bundle; Ctrl-C stops everything.
+
+  App             ${localUrl}
+  Mailbox         ${localUrl}${MAILBOX_PATH}
+  On a phone      ${phoneInstruction}
+
+  Demo seeker     ${DEMO_EMAILS.seeker}
+  Demo recruiter  ${DEMO_EMAILS.recruiter}
+
+Sign in with these or any other address. Codes appear here and in the mailbox.
+`);
+}
