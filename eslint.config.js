@@ -2,7 +2,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
-const sourceFiles = ['apps/*/src/**/*.{ts,tsx}', 'packages/*/src/**/*.ts'];
+const sourceFiles = ['apps/*/{src,dev}/**/*.{ts,tsx}', 'packages/*/src/**/*.ts', 'e2e/**/*.ts'];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/dist-native', '**/.expo', '.data', '**/test-results']),
@@ -36,5 +36,10 @@ export default defineConfig(
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
     },
+  },
+  {
+    files: ['e2e/**'],
+    // Browser tests are linted with types to catch a missing await, but need no annotations.
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
 );

@@ -1,0 +1,64 @@
+import { writeFile } from 'node:fs/promises';
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+  type Page,
+  test as baseTest,
+} from '@playwright/test';
+import type { Account } from './accounts';
+import { type ProductionServer, startProductionServer } from './production-server';
+import { restoreSession } from './sign-in';
+
+interface Fixtures {
+  /** This test's own server, which starts with no users. */
+  server: ProductionServer;
+  /** Uncaught errors from every page. Any that remain at the end fail the test. */
+  pageErrors: Error[];
+  /** Opens `path` in a browser context of its own, signed in if `account` is given. */
+  openPage: (path: string, account?: Account, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+function collectErrors(context: BrowserContext, pageErrors: Error[]): void {
+  context.on('weberror', (webError) => pageErrors.push(webError.error()));
+}
+
+export const test = baseTest.extend<Fixtures>({
+  async server({}, use, testInfo) {
+    const server = await startProductionServer(process.env.TEMPLATE_DATABASE_NAME);
+    await use(server);
+    await server.stop();
+    if (testInfo.status !== testInfo.expectedStatus) {
+      await writeFile(testInfo.outputPath('server.log'), server.getLog());
+    }
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  async pageErrors({}, use) {
+    const pageErrors: Error[] = [];
+    await use(pageErrors);
+    expect(pageErrors, 'uncaught errors in the browser').toEqual([]);
+  },
+
+  async context({ context, pageErrors }, use) {
+    collectErrors(context, pageErrors);
+    await use(context);
+  },
+
+  async openPage({ browser, server, pageErrors }, use) {
+    const contexts: BrowserContext[] = [];
+    await use(async (path, account, options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      collectErrors(context, pageErrors);
+      const page = await context.newPage();
+      if (account) await restoreSession(page, server, account);
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };

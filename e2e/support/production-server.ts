@@ -1,0 +1,73 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { LOOPBACK_ADDRESS, probeFreePort } from '../../apps/server/dev/local-servers';
+import {
+  createNamedDatabase,
+  dropNamedDatabase,
+  getDatabaseUrl,
+} from '../../apps/server/dev/postgres-server';
+import { type Settings, settingsSchema } from '../../apps/server/src/lib/config';
+import type { PushMessage } from '../../apps/server/src/lib/ports';
+import { runAdminCommand, spawnServer } from './built-programs';
+import { startPushServer } from './push-server';
+import { type LocalSmtpServer, startSmtpServer } from './smtp-server';
+
+export interface ProductionServer extends Pick<LocalSmtpServer, 'listMails'> {
+  url: string;
+  settings: Settings;
+  pushMessages: PushMessage[];
+  runAdminCommand(...commandArguments: string[]): Promise<string>;
+  getLog(): string;
+  stop(): Promise<void>;
+}
+
+/** Runs the build with a database, a photo directory, and SMTP and push servers of its own. */
+export async function startProductionServer(
+  templateDatabaseName?: string,
+): Promise<ProductionServer> {
+  const databaseName = `onhand_e2e_${randomBytes(4).toString('hex')}`;
+  await createNamedDatabase(databaseName, templateDatabaseName);
+  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'onhand-photos-'));
+  const smtpServer = await startSmtpServer();
+  const pushServer = await startPushServer();
+
+  async function releaseResources(): Promise<void> {
+    await Promise.all([
+      smtpServer.close(),
+      pushServer.close(),
+      dropNamedDatabase(databaseName),
+      rm(photoDirectory, { recursive: true, force: true }),
+    ]);
+  }
+
+  const port = await probeFreePort();
+  const settings = {
+    DATABASE_URL: getDatabaseUrl(databaseName),
+    PUBLIC_URL: `http://${LOOPBACK_ADDRESS}:${port}`,
+    SESSION_SECRET: randomBytes(32).toString('base64'),
+    SMTP_URL: smtpServer.url,
+    MAIL_FROM: 'no-reply@example.com',
+    PHOTO_DIR: photoDirectory,
+    PUSH_URL: pushServer.url,
+    PORT: String(port),
+  };
+  const serverProcess = await spawnServer(settings).catch(async (error: unknown) => {
+    await releaseResources();
+    throw error;
+  });
+
+  return {
+    url: settings.PUBLIC_URL,
+    settings: settingsSchema.parse(settings),
+    listMails: smtpServer.listMails,
+    pushMessages: pushServer.messages,
+    runAdminCommand: (...commandArguments) => runAdminCommand(settings, commandArguments),
+    getLog: () => serverProcess.getLog(),
+    async stop() {
+      await serverProcess.kill();
+      await releaseResources();
+    },
+  };
+}

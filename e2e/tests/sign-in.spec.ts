@@ -1,0 +1,54 @@
+import { expectNoAxeViolations } from '../support/accessibility';
+import { signIn } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { requestCodeThroughUi, signInThroughUi, signUpThroughUi } from '../support/sign-in';
+
+const EMAIL = 'ines@example.com';
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: "I'm looking for work" }).click();
+});
+
+test('a new seeker signs up with the emailed code and lands on Home', async ({ page, server }) => {
+  await signUpThroughUi(page, server, EMAIL);
+
+  await expect(page).toHaveURL('/home');
+  const response = await page.request.get('/me');
+  expect(await response.json()).toMatchObject({ email: EMAIL, role: 'seeker' });
+});
+
+test('a new user can change the preselected role', async ({ page, server }) => {
+  await signInThroughUi(page, server, EMAIL);
+  await page.getByRole('radio', { name: "I'm hiring" }).click();
+  await page.getByRole('button', { name: 'Create my account' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+
+  await expect(page.getByText('Recruiter account')).toBeVisible();
+});
+
+test('an existing account keeps its role', async ({ page, server }) => {
+  const recruiter = await signIn(server, 'recruiter');
+  await signInThroughUi(page, server, recruiter.email);
+
+  await expect(page).toHaveURL('/search');
+});
+
+test('a wrong code is refused', async ({ page, server }) => {
+  const code = await requestCodeThroughUi(page, server, EMAIL);
+  await page.getByLabel('Six-digit code').fill(code === '000000' ? '111111' : '000000');
+
+  await expect(page.getByText('Code invalid or expired')).toBeVisible();
+});
+
+test('no sign-in step has an axe violation', async ({ page, server }) => {
+  await page.getByLabel('Email address').waitFor();
+  await expectNoAxeViolations(page);
+
+  const code = await requestCodeThroughUi(page, server, EMAIL);
+  await expectNoAxeViolations(page);
+
+  await page.getByLabel('Six-digit code').fill(code);
+  await page.getByText('This choice is permanent.').waitFor();
+  await expectNoAxeViolations(page);
+});
