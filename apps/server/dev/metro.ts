@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { LOOPBACK_ADDRESS, probeFreePort, waitForHttpServer } from './local-servers';
 
@@ -29,7 +30,10 @@ export async function startMetro(publicUrl: string): Promise<string> {
       },
     },
   );
-  metro.stdout.pipe(process.stdout);
+  createInterface(metro.stdout).on('line', (line) => {
+    // Metro's own address is hidden, because the app cannot reach the API from there.
+    if (!line.startsWith('Waiting on')) console.log(line);
+  });
   metro.once('exit', (exitCode) => process.exit(exitCode ?? 1));
   process.once('exit', () => metro.kill());
 
