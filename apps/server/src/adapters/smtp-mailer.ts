@@ -2,7 +2,7 @@ import { SECOND_MS } from '@onhand/core/durations';
 import nodemailer from 'nodemailer';
 import { type Mailer, RecipientRejectedError } from '../lib/ports';
 
-const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
+const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
 /** Excludes 5.7.x, which reports the sender's own relay or login problem. */
 const BAD_MAILBOX_REPLY = /^55[013](?![ -]5\.7\.)/;
 
@@ -11,13 +11,17 @@ interface SmtpError extends Error {
   response?: string;
 }
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+export function createSmtpMailer(
+  smtpUrl: string,
+  from: string,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Mailer {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   });
   return {
     async sendMail(mail) {

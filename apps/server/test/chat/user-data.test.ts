@@ -66,6 +66,7 @@ test('members who block each other can delete their accounts at once', async () 
   await seeker.put(`/me/blocks/${recruiter.id}`);
   const responses = await Promise.all([recruiter.delete('/me'), seeker.delete('/me')]);
   expect(responses).toMatchObject([{ status: 204 }, { status: 204 }]);
+  expect(server.logLines.join()).not.toContain('deadlock');
 });
 
 test('deletion erases the support conversation', async () => {
@@ -99,6 +100,6 @@ test.each(['recruiter', 'seeker'] as const)(
       expect(responses[deletionIndex].status).toBe(204);
       expect(responses.filter(({ status }) => status >= 500)).toEqual([]);
     }
-    expect(server.logLines.filter((line) => line.includes('deadlock'))).toEqual([]);
+    expect(server.logLines.join()).not.toContain('deadlock');
   },
 );

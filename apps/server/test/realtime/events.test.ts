@@ -19,7 +19,7 @@ test("a message reaches the recipient and the sender's other devices", async () 
   );
   const { body: message } = await sendText(recruiter, id, '😀'.repeat(2000));
   for (const client of clients) {
-    expect(await client.waitForFrame('message.new')).toEqual({ type: 'message.new', message });
+    await client.expectFrame({ type: 'message.new', message });
   }
 });
 
@@ -27,7 +27,8 @@ test('a read position reaches the sender', async () => {
   const { recruiter, seeker, id, url } = await createConversation(server);
   const client = await openAuthenticatedSocket(origin, recruiter);
   await seeker.post(`${url}/read`, { seq: 1 });
-  expect(await client.waitForFrame('message.read')).toMatchObject({
+  await client.expectFrame({
+    type: 'message.read',
     conversation_id: id,
     reader_role: 'seeker',
     seq: 1,
@@ -39,8 +40,8 @@ test("a user receives no event of others' conversations", async () => {
   const otherRecruiter = await createRecruiter(server);
   const client = await openAuthenticatedSocket(origin, otherRecruiter);
   await sendText(recruiter, id);
-  await openConversation(otherRecruiter, seeker);
-  await client.waitForFrame('conversation.changed');
+  const { body: ownConversation } = await openConversation(otherRecruiter, seeker);
+  await client.expectFrame({ type: 'conversation.changed', conversation_id: ownConversation.id });
   expect(client.frames.map(({ type }) => type)).toEqual(['ready', 'conversation.changed']);
 });
 
@@ -48,14 +49,14 @@ test('a block reports the conversation as changed', async () => {
   const { recruiter, seeker, id } = await createConversation(server);
   const client = await openAuthenticatedSocket(origin, seeker);
   await recruiter.put(`/me/blocks/${seeker.id}`);
-  expect(await client.waitForFrame('conversation.changed')).toMatchObject({ conversation_id: id });
+  await client.expectFrame({ type: 'conversation.changed', conversation_id: id });
 });
 
 test('a deletion reports the conversation as changed', async () => {
   const { recruiter, seeker, id } = await createConversation(server);
   const client = await openAuthenticatedSocket(origin, seeker);
   await recruiter.delete('/me');
-  expect(await client.waitForFrame('conversation.changed')).toMatchObject({ conversation_id: id });
+  await client.expectFrame({ type: 'conversation.changed', conversation_id: id });
 });
 
 test('an event reaches more users than one NOTIFY payload can name', async () => {
@@ -66,14 +67,14 @@ test('an event reaches more users than one NOTIFY payload can name', async () =>
   await runTransaction(server.services, async (context) =>
     publishUserEvent(context, userIds, event),
   );
-  expect(await client.waitForFrame(event.type)).toEqual(event);
+  await client.expectFrame(event);
 });
 
 describe('sessions', () => {
   test("a cookie authenticates a socket from the app's origin", async () => {
     const { token } = await signIn(server, 'seeker');
     const client = await openSocket(origin, { cookie: `session=${token}`, origin });
-    expect(await client.waitForFrame('ready')).toEqual({ type: 'ready' });
+    await client.expectFrame({ type: 'ready' });
   });
 
   test('a cookie from another origin is refused', async () => {
@@ -96,7 +97,7 @@ describe('sessions', () => {
     await phone.post('/auth/sign-out');
     expect(await phoneClient.closeCode).toBe(CLOSE_CODES.sessionEnded);
     laptopClient.sendFrame({ type: 'ping' });
-    expect(await laptopClient.waitForFrame('pong')).toEqual({ type: 'pong' });
+    await laptopClient.expectFrame({ type: 'pong' });
   });
 
   test('deleting the account closes its sockets', async () => {

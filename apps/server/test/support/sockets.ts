@@ -25,17 +25,14 @@ export async function openSocket(origin: string, headers: Record<string, string>
     frames,
     closeCode,
     sendFrame: (frame: object) => socket.send(JSON.stringify(frame)),
-    waitForFrame: (type: ServerFrame['type']) =>
-      waitUntil(() => {
-        expect(frames.map((frame) => frame.type)).toContain(type);
-        return frames.find((frame) => frame.type === type);
-      }),
+    expectFrame: (expected: ServerFrame) =>
+      waitUntil(() => expect(frames).toContainEqual(expected)),
   };
 }
 
 export async function openAuthenticatedSocket(origin: string, { token }: Account) {
   const client = await openSocket(origin);
   client.sendFrame({ type: 'authenticate', token });
-  await client.waitForFrame('ready');
+  await client.expectFrame({ type: 'ready' });
   return client;
 }

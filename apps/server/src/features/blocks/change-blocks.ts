@@ -79,6 +79,15 @@ export async function anonymizeBlocks(
   { db, config, now }: TransactionContext,
   user: User,
 ): Promise<void> {
+  // Key order keeps two users who block each other from deadlocking when both are deleted.
+  await db
+    .selectFrom('blocks')
+    .select('blocker_id')
+    .where(({ or }) => or({ blocker_id: user.id, blocked_id: user.id }))
+    .orderBy('blocker_id')
+    .orderBy('blocked_id')
+    .forUpdate()
+    .execute();
   await db
     .updateTable('blocks')
     .set({

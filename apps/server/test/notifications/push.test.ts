@@ -1,0 +1,136 @@
+import { DAY_MS, MINUTE_MS } from '@onhand/core/durations';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { signIn } from '../support/accounts';
+import { createEmptyConversation, createRecruiter, sendText } from '../support/chat';
+import { runDueJobs, runScheduledJob } from '../support/jobs';
+import { setUpTestServer } from '../support/test-server';
+
+const PUSH_TOKEN = 'ExponentPushToken[seeker]';
+
+const server = await setUpTestServer();
+afterEach(() => vi.restoreAllMocks());
+
+async function createConversationWithDevice() {
+  const conversation = await createEmptyConversation(server);
+  await conversation.seeker.put('/me/device', { push_token: PUSH_TOKEN });
+  return conversation;
+}
+
+async function queuePush(text?: string) {
+  const conversation = await createConversationWithDevice();
+  await sendText(conversation.recruiter, conversation.id, text);
+  return conversation;
+}
+
+function listRows(table: 'devices' | 'pending_notifications') {
+  return server.db.selectFrom(table).selectAll().execute();
+}
+
+async function deliverPushes() {
+  await runDueJobs(server);
+  return server.pushes;
+}
+
+test('a message is pushed by a job, not by its request', async () => {
+  const { id } = await queuePush();
+  expect(server.pushes).toEqual([]);
+  expect(await deliverPushes()).toEqual([
+    {
+      to: PUSH_TOKEN,
+      title: 'Chez Paul',
+      body: 'Hello',
+      data: { conversationId: id, path: `/thread/${id}` },
+    },
+  ]);
+});
+
+test("the longest message fits the push service's 4,096 bytes", async () => {
+  await queuePush('😀'.repeat(2000));
+  const [push] = await deliverPushes();
+  expect(Buffer.byteLength(JSON.stringify(push))).toBeLessThan(4096);
+});
+
+describe('a queued push is cancelled', () => {
+  test('by the settings toggle', async () => {
+    const { seeker } = await queuePush();
+    await seeker.put('/me/settings', { notifications_enabled: false });
+    expect(await deliverPushes()).toEqual([]);
+  });
+
+  test('by signing out', async () => {
+    const { seeker } = await queuePush();
+    await seeker.post('/auth/sign-out');
+    expect(await deliverPushes()).toEqual([]);
+  });
+
+  test('by unregistering the device', async () => {
+    const { seeker } = await queuePush();
+    await seeker.delete('/me/device');
+    expect(await deliverPushes()).toEqual([]);
+  });
+
+  test('by a block', async () => {
+    const { seeker, recruiter } = await queuePush();
+    await seeker.put(`/me/blocks/${recruiter.id}`);
+    expect(await deliverPushes()).toEqual([]);
+  });
+
+  test('when another account registers the same token', async () => {
+    await queuePush();
+    const otherSeeker = await signIn(server, 'seeker');
+    await otherSeeker.put('/me/device', { push_token: PUSH_TOKEN });
+    expect(await deliverPushes()).toEqual([]);
+  });
+
+  test("and erased when the sender's account is deleted", async () => {
+    const { recruiter } = await queuePush();
+    await recruiter.delete('/me');
+    expect(await listRows('pending_notifications')).toEqual([]);
+  });
+});
+
+test('an expired session gets no push', async () => {
+  const { recruiter, id } = await createConversationWithDevice();
+  server.clock.advanceTime(30 * DAY_MS);
+  expect((await sendText(await createRecruiter(server, recruiter.email), id)).status).toBe(200);
+  expect(await deliverPushes()).toEqual([]);
+});
+
+test('a failed push is dropped and its token is kept', async () => {
+  vi.spyOn(server.services.push, 'sendPushMessages').mockRejectedValue(new Error('Status 500'));
+  await queuePush();
+  await runDueJobs(server);
+  expect(await listRows('pending_notifications')).toEqual([]);
+  expect(await listRows('devices')).toHaveLength(1);
+});
+
+test('a token is deleted when its ticket says unregistered', async () => {
+  vi.spyOn(server.services.push, 'sendPushMessages').mockResolvedValue([
+    { status: 'unregistered' },
+  ]);
+  await queuePush();
+  await runDueJobs(server);
+  expect(await listRows('devices')).toEqual([]);
+});
+
+describe('receipts', () => {
+  async function pushAndCheckReceipt() {
+    await queuePush();
+    await runDueJobs(server);
+    server.clock.advanceTime(15 * MINUTE_MS);
+    await runScheduledJob(server, 'check_push_receipts');
+  }
+
+  test('an unregistered token is deleted', async () => {
+    vi.spyOn(server.services.push, 'findUnregisteredReceiptIds').mockImplementation(
+      async (receiptIds) => receiptIds,
+    );
+    await pushAndCheckReceipt();
+    expect(await listRows('devices')).toEqual([]);
+  });
+
+  test('a working token is kept', async () => {
+    await pushAndCheckReceipt();
+    expect(await listRows('devices')).toMatchObject([{ push_token: PUSH_TOKEN, receipt_id: null }]);
+  });
+});
