@@ -12,6 +12,12 @@ const UNCOMPILED_PACKAGES = [
 function createProject(platform) {
   const preset = `jest-expo/${platform}`;
   const { transform } = require(`${preset}/jest-preset`);
+  const [transformer, babelOptions] = transform[SCRIPT_PATTERN];
+  // jest runs CommonJS, so `import()` has to become `require`.
+  const scriptTransform = [
+    transformer,
+    { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
   return {
     displayName: platform,
     preset,
@@ -22,7 +28,7 @@ function createProject(platform) {
       '\\.css$': '<rootDir>/test/support/empty-stylesheet.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
     },
-    transform: { '\\.mjs$': transform[SCRIPT_PATTERN] },
+    transform: { [SCRIPT_PATTERN]: scriptTransform, '\\.mjs$': scriptTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

@@ -1,6 +1,7 @@
 import 'dayjs/locale/fr';
 
 import { MARKET } from '@onhand/core/catalog/market';
+import type { Slot } from '@onhand/core/cv/content';
 import type { SalaryPeriod } from '@onhand/core/cv/salary';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@onhand/core/durations';
 import type { Locale } from '@onhand/core/locale';
@@ -67,4 +68,20 @@ export function formatWeekday(
   const date = dayjs().day(weekday + 1);
   const name = date.locale(locale).format(WEEKDAY_TEMPLATES[width]);
   return name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+/** "Sat 9 Jan" or "sam. 9 janv.", for a `date` written YYYY-MM-DD. */
+export function formatDate(date: string, locale: Locale): string {
+  return dayjs(date).locale(locale).format('ddd D MMM');
+}
+
+/** "19:00 – 23:00" or "19:00 – 02:00 next day". An end at or before the start is on the next day. */
+export function formatHours(hours: Pick<Slot, 'start_time' | 'end_time'>, locale: Locale): string {
+  const { start_time: start, end_time: end } = hours;
+  return i18n.getFixedT(locale, 'cv')(end > start ? 'hours' : 'hoursOvernight', { start, end });
+}
+
+/** "Waiter · Lyon". Missing parts are left out. */
+export function joinDetails(parts: readonly (string | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
 }

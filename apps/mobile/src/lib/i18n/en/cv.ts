@@ -6,6 +6,8 @@ export const cv = {
     seasonal: 'Seasonal',
     internship: 'Internship',
   },
+  hours: '{{start}} – {{end}}',
+  hoursOvernight: '{{start}} – {{end}} next day',
   salary: {
     hour: '{{amount}}/h',
     month: '{{amount}}/month',

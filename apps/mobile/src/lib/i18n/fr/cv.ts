@@ -8,6 +8,8 @@ export const cv: Translation<'cv'> = {
     seasonal: 'Saisonnier',
     internship: 'Stage',
   },
+  hours: '{{start}} – {{end}}',
+  hoursOvernight: '{{start}} – {{end}} le lendemain',
   salary: {
     hour: '{{amount}}/h',
     month: '{{amount}}/mois',
