@@ -1,0 +1,23 @@
+import type { OwnCv } from '@onhand/core/contract/own-cv';
+
+import { i18n } from '@/lib/i18n/i18n';
+import { queryClient } from '@/lib/query/query-client';
+import { showToast } from '@/ui/toast';
+
+import { ranksQuery, serverCvQuery, storeServerCv } from './queries';
+
+const t = i18n.getFixedT(null, 'editor');
+
+/** Stores the CV that a save returned, and reports the XP and rank that it earned. */
+export async function announceSave(savedCv: OwnCv): Promise<void> {
+  const previousXp = queryClient.getQueryData(serverCvQuery.queryKey)?.xp ?? savedCv.xp;
+  storeServerCv(savedCv);
+  const xp = savedCv.xp - previousXp;
+  if (xp <= 0) return showToast(t('saved.plain'));
+
+  const [mainRank] = await queryClient.fetchQuery(ranksQuery).catch(() => []);
+  const message = mainRank?.is_visible
+    ? t('saved.xpAndRank', { xp, position: mainRank.position })
+    : i18n.t('xpGain', { xp });
+  showToast(message, 'xp');
+}

@@ -1,0 +1,50 @@
+import { ownCvEndpoints, type OwnCv } from '@onhand/core/contract/own-cv';
+import { stackEndpoints } from '@onhand/core/contract/stack';
+import { xpEndpoints } from '@onhand/core/contract/xp';
+import { toXpRules } from '@onhand/core/cv/xp';
+import { queryOptions } from '@tanstack/react-query';
+
+import { callApi } from '@/lib/api/call-api';
+import { queryClient } from '@/lib/query/query-client';
+import { getUser } from '@/lib/session/session-store';
+
+/** The prefix of every query that a change to the CV outdates. */
+const OWN_CV_KEY = 'own-cv';
+
+export const serverCvQuery = queryOptions({
+  queryKey: [OWN_CV_KEY, 'content'],
+  queryFn: ({ signal }) => callApi(ownCvEndpoints.getOwnCv, { signal }),
+  meta: { persist: true },
+});
+
+/** The first item is the main activity in the first city. */
+export const ranksQuery = queryOptions({
+  queryKey: [OWN_CV_KEY, 'ranks'],
+  queryFn: async ({ signal }) => (await callApi(stackEndpoints.listRanks, { signal })).items,
+  meta: { persist: true },
+});
+
+export const nextStepsQuery = queryOptions({
+  queryKey: [OWN_CV_KEY, 'next-steps'],
+  queryFn: async ({ signal }) => (await callApi(stackEndpoints.listNextSteps, { signal })).items,
+  meta: { persist: true },
+});
+
+export const xpRulesQuery = queryOptions({
+  queryKey: ['xp-rules'],
+  queryFn: async ({ signal }) =>
+    toXpRules((await callApi(xpEndpoints.listXpRules, { signal })).items),
+  meta: { persist: true },
+});
+
+export function refreshOwnCv(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [OWN_CV_KEY] });
+}
+
+/** Shows the response to a write at once. The refetch corrects responses that arrive reordered. */
+export function storeServerCv(cv: OwnCv): void {
+  // A response can arrive after its account has signed out.
+  if (cv.id !== getUser()?.id) return;
+  queryClient.setQueryData(serverCvQuery.queryKey, cv);
+  void refreshOwnCv();
+}

@@ -1,0 +1,11 @@
+type RunTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that starts each task after the previous one has settled. */
+export function createSerialQueue(): RunTask {
+  let previousTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = previousTask.then(task, task);
+    previousTask = result;
+    return result;
+  };
+}
