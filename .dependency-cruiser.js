@@ -11,7 +11,7 @@ export default {
       name: 'source-imports-no-development-dependency',
       severity: 'error',
       from: { path: '^(apps|packages)/[^/]+/src/' },
-      to: { dependencyTypes: ['npm-dev'], dependencyTypesNot: ['type-only'] },
+      to: { dependencyTypes: ['npm-dev', 'npm-no-pkg'], dependencyTypesNot: ['type-only'] },
     },
     {
       name: 'apps-are-independent',
@@ -50,6 +50,13 @@ export default {
       scope: 'folder',
       from: { path: '^apps/[^/]+/src/features/[^/]+$' },
       to: { path: '^apps/[^/]+/src/features/[^/]+$', circular: true },
+    },
+    {
+      name: 'feature-subdirectories-are-private',
+      comment: 'no-feature-cycles cannot see a cycle that enters a feature through a subdirectory.',
+      severity: 'error',
+      from: { path: '^(apps/[^/]+/src/features/[^/]+)/' },
+      to: { path: '^apps/[^/]+/src/features/[^/]+/[^/]+/', pathNot: '^$1/' },
     },
   ],
   options: {

@@ -3,6 +3,7 @@ import type { User } from '@onhand/core/contract/account';
 import type { Role } from '@onhand/core/contract/endpoint';
 import type { CvSection } from '@onhand/core/cv/content';
 import { CITY_IDS } from '../../apps/server/dev/demo/content/areas';
+import { DEMO_RECRUITER_PROFILE } from '../../apps/server/dev/demo/demo-accounts';
 import { type ApiClient, createApiClient } from './api-client';
 import type { ProductionServer } from './production-server';
 
@@ -13,11 +14,6 @@ const MINIMAL_CV = {
   identity: { first_name: 'Inès' },
   activities: { activity_ids: [WAITER] },
   locations: { city_ids: [LYON] },
-};
-const RECRUITER_PROFILE = {
-  company_name: 'Le Comptoir Vert',
-  business_type: 'restaurant',
-  contact_name: 'Camille',
 };
 
 export interface Account extends ApiClient {
@@ -63,12 +59,12 @@ export async function createVisibleSeeker(
   return seeker;
 }
 
-/** Creates a recruiter with a complete profile. `profile` replaces some of its fields. */
+/** Creates a recruiter for Le Comptoir Vert. `profile` replaces fields of that profile. */
 export async function createRecruiter(
   server: ProductionServer,
   profile: object = {},
 ): Promise<Account> {
   const recruiter = await signIn(server, 'recruiter');
-  await recruiter.put('/me/recruiter-profile', { ...RECRUITER_PROFILE, ...profile });
+  await recruiter.put('/me/recruiter-profile', { ...DEMO_RECRUITER_PROFILE, ...profile });
   return recruiter;
 }

@@ -2,7 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { startPushServer } from '../../apps/server/dev/local-push-server';
 import { LOOPBACK_ADDRESS, probeFreePort } from '../../apps/server/dev/local-servers';
+import { type LocalSmtpServer, startSmtpServer } from '../../apps/server/dev/local-smtp-server';
 import {
   createNamedDatabase,
   dropNamedDatabase,
@@ -11,8 +13,6 @@ import {
 import { type Settings, settingsSchema } from '../../apps/server/src/lib/config';
 import type { PushMessage } from '../../apps/server/src/lib/ports';
 import { runAdminCommand, spawnServer } from './built-programs';
-import { startPushServer } from './push-server';
-import { type LocalSmtpServer, startSmtpServer } from './smtp-server';
 
 export interface ProductionServer extends Pick<LocalSmtpServer, 'listMails'> {
   url: string;

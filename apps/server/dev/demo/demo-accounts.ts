@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@onhand/core/contract/endpoint';
+import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
 import { CITY_IDS } from './content/areas';
 import { getActivityByName } from './content/trade';
 import type { DemoCandidate } from './demo-candidate';
@@ -7,6 +8,12 @@ import type { DemoCandidate } from './demo-candidate';
 export const DEMO_EMAILS: Record<Role, string> = {
   seeker: 'seeker@example.com',
   recruiter: 'recruiter@example.com',
+};
+
+export const DEMO_RECRUITER_PROFILE: RecruiterProfile = {
+  company_name: 'Le Comptoir Vert',
+  business_type: 'restaurant',
+  contact_name: 'Camille',
 };
 
 /** Partly complete, so that Home has both a rank and sections to suggest. */

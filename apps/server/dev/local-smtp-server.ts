@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { listenOnPort, LOOPBACK_ADDRESS } from '../../apps/server/dev/local-servers';
+import { listenOnPort, LOOPBACK_ADDRESS } from './local-servers';
 
 export interface LocalSmtpServer {
   url: string;

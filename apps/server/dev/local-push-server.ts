@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fastify from 'fastify';
-import { LOOPBACK_ADDRESS } from '../../apps/server/dev/local-servers';
-import type { PushMessage } from '../../apps/server/src/lib/ports';
+import { LOOPBACK_ADDRESS } from './local-servers';
+import type { PushMessage } from '../src/lib/ports';
 
 interface LocalPushServer {
   url: string;
