@@ -1,15 +1,14 @@
 import { ROLES, type Role } from '@onhand/core/contract/endpoint';
 import type { Href } from 'expo-router';
 
+import { parseInternalPath } from './internal-path';
+
 export interface SignInIntent {
   /** The internal address, with its query, to open after sign-in. */
   next?: string;
   /** Preselected for a new account. A user with the other role is not sent to `next`. */
   role?: Role;
 }
-
-/** One leading slash, then a letter: browsers read `//host` and `/\host` as another origin. */
-const INTERNAL_PATH = /^\/[a-z]/;
 
 export function getSignInHref({ next, role }: SignInIntent = {}): Href {
   return { pathname: '/sign-in', params: { ...(next && { next }), ...(role && { role }) } };
@@ -24,7 +23,7 @@ export function parseSignInIntent({
   role?: unknown;
 }): SignInIntent {
   return {
-    next: typeof next === 'string' && INTERNAL_PATH.test(next) ? next : undefined,
+    next: parseInternalPath(next),
     role: ROLES.find((knownRole) => knownRole === role),
   };
 }

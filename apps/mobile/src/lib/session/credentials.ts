@@ -14,6 +14,8 @@ export const credentials: Credentials = {
     return currentToken ? { Authorization: `Bearer ${currentToken}` } : {};
   },
 
+  getToken: () => currentToken,
+
   async restore(hasStoredUser) {
     // The iOS keychain survives a reinstall, whereas the stored user does not.
     if (!hasStoredUser) await SecureStore.deleteItemAsync(TOKEN_KEY);

@@ -4,6 +4,7 @@ import type { Credentials } from './credentials-types';
 export const credentials: Credentials = {
   cookieMode: 'same-origin',
   getHeaders: () => ({}),
+  getToken: () => null,
   restore: () => Promise.resolve(true),
   save: () => Promise.resolve(),
   clear: () => Promise.resolve(),
