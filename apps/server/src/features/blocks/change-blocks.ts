@@ -83,7 +83,7 @@ export async function anonymizeBlocks(
   await db
     .selectFrom('blocks')
     .select('blocker_id')
-    .where(({ or }) => or({ blocker_id: user.id, blocked_id: user.id }))
+    .where((builder) => builder.or({ blocker_id: user.id, blocked_id: user.id }))
     .orderBy('blocker_id')
     .orderBy('blocked_id')
     .forUpdate()

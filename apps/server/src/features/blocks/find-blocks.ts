@@ -45,12 +45,12 @@ export async function isContactBlocked(
   const block = await db
     .selectFrom('blocks')
     .select('blocker_id')
-    .where(({ and, or }) =>
-      or(
+    .where((builder) =>
+      builder.or(
         directions.map(({ blockerIds, blockedIds }) =>
-          and([
+          builder.and([
             isAnyOf('blocker_id', blockerIds),
-            or([
+            builder.or([
               isAnyOf('blocked_id', blockedIds),
               isAnyOf('blocked_email_hash', getEmailHashes(blockedIds)),
             ]),

@@ -16,7 +16,7 @@ export async function loadMessages(
   const rows = await db
     .selectFrom('messages')
     .selectAll()
-    .where(({ and, or }) => or(keys.map((key) => and(key))))
+    .where((builder) => builder.or(keys.map((key) => builder.and(key))))
     .execute();
   return rows.map(toMessage);
 }
