@@ -11,7 +11,12 @@ const COMPRESSIBLE_FILE = /\.(js|css|html|json|svg|ttf)$/;
 
 async function bundleServer(): Promise<void> {
   await build({
-    entryPoints: { main: 'src/main.ts', admin: 'src/cli/admin.ts' },
+    entryPoints: {
+      main: 'src/main.ts',
+      admin: 'src/cli/admin.ts',
+      // run-parser.ts forks this file by name, from the directory that it is in itself.
+      'parser-process': 'src/features/cv-import/parser-process.ts',
+    },
     outdir: OUTPUT_DIRECTORY,
     bundle: true,
     splitting: true,

@@ -29,10 +29,15 @@ export function parseMonth(input: string): string | null {
   const year = parseYear(yearText);
   const monthNumber = parseMonthNumber(monthText);
   if (year === null || monthNumber === null) return null;
+  return formatMonth(year, monthNumber);
+}
+
+export function formatMonth(year: number, monthNumber: number): string {
   return `${year}-${String(monthNumber).padStart(2, '0')}`;
 }
 
-function parseMonthNumber(text: string): number | null {
+/** Converts "6", "juin" or "sept", in folded text, to a number from 1 to 12. */
+export function parseMonthNumber(text: string): number | null {
   const monthNumber = Number(text);
   if (monthNumber >= 1 && monthNumber <= 12) return monthNumber;
   if (text.length < MIN_ABBREVIATION_LENGTH) return null;

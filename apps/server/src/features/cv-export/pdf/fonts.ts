@@ -1,0 +1,28 @@
+import { createRequire } from 'node:module';
+import type { TextStyle } from './theme';
+
+/** Characters that each font has no glyph for, from the fonts' character maps. */
+const MISSING_IN_FIGTREE =
+  /[^\n -~\u00a0-\u0113\u0116-\u0127\u012e-\u0137\u0141-\u0148\u0150-\u0161\u016a-\u017e\u0218-\u021b–—‘’“”•…€™−]/u;
+const MISSING_IN_NOTO_SANS =
+  /[^\n -~\u00a0-\u0377\u0384-\u038a\u038c\u038e-\u03a1\u03a3-\u03e1\u03f0-\u052f\u0900-\u097f\u1e00-\u1eff\u2010-\u205e\u20a0-\u20c0\u2100-\u215f−]/gu;
+
+const require = createRequire(import.meta.url);
+
+/** Removes emoji and other characters that would print as empty boxes. */
+export function toPrintableText(text: string): string {
+  return text
+    .replace(/[^\S\n\u00a0]/g, ' ')
+    .replace(MISSING_IN_NOTO_SANS, '')
+    .replace(/ {2,}/g, ' ')
+    .replace(/^ | $| (?=[.,](?:\s|$))/gm, '');
+}
+
+/** One font sets the whole of `text`, so that "Nguyễn" does not change typeface mid-word. */
+export function getFontPath(text: string, weight: TextStyle['weight']): string {
+  return require.resolve(
+    MISSING_IN_FIGTREE.test(text)
+      ? `@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`
+      : `@expo-google-fonts/figtree/${weight}/Figtree_${weight}.ttf`,
+  );
+}

@@ -1,0 +1,70 @@
+import { findMaximum } from '../find-maximum';
+import { joinLines, type Line } from '../line';
+import { isContactDetail } from '../vocabulary/contact-details';
+import { EDUCATION_VOCABULARY, JOB_VOCABULARY } from '../vocabulary/entry-words';
+import type { SectionKind } from '../vocabulary/headings';
+import { getFinalYear } from '../vocabulary/periods';
+import type { CvFields } from './build-draft';
+import { extractEntries } from './extract-entries';
+import { extractCertificates, extractLanguages, extractSkills } from './extract-skills';
+import { findFirstName } from './find-first-name';
+import { isDescription } from './split-entries';
+import { splitSections } from './split-sections';
+
+const MIN_SUMMARY_WORD_COUNT = 12;
+
+export function extractFields(lines: Line[]): CvFields {
+  const sections = splitSections(lines);
+  const listSections = (kind: SectionKind): Line[][] =>
+    sections.filter((section) => section.kind === kind).map((section) => section.lines);
+  const headerLines = listSections('contact').flat();
+  const skillSections = listSections('skills');
+  const summaryLines = listSections('summary').flat();
+  const motivationLines = summaryLines.length > 0 ? summaryLines : headerLines.filter(isProse);
+  const bodyFont = findDominantFont([
+    ...headerLines,
+    ...skillSections.flat(),
+    ...lines.filter(isDescription),
+  ]);
+
+  return {
+    firstName: findFirstName(lines, headerLines),
+    // A number under another heading is an employer's or a referee's.
+    phoneTexts: [...headerLines, ...summaryLines].map((line) => line.text),
+    headerTexts: headerLines.filter((line) => !isProse(line)).map((line) => line.text),
+    motivation: joinLines(motivationLines.filter((line) => !isContactDetail(line.text))),
+    experiences: listSections('experience')
+      .flatMap((section) => extractEntries(section, { vocabulary: JOB_VOCABULARY, bodyFont }))
+      .map(({ title, organization, period, description }) => ({
+        title,
+        employer: organization,
+        ...period,
+        description,
+      })),
+    education: listSections('education')
+      .flatMap((section) => extractEntries(section, { vocabulary: EDUCATION_VOCABULARY, bodyFont }))
+      .map(({ title, organization, period }) => ({
+        title,
+        school: organization,
+        year: getFinalYear(period),
+      })),
+    skills: [
+      ...skillSections.flatMap(extractSkills),
+      ...extractCertificates([
+        ...listSections('certificates').flat(),
+        ...headerLines,
+        ...listSections('other').flat(),
+      ]),
+      ...listSections('languages').flatMap(extractLanguages),
+    ],
+  };
+}
+
+function isProse({ text }: Line): boolean {
+  return text.split(' ').length >= MIN_SUMMARY_WORD_COUNT && !/[\t|•·@]|\d{5}/.test(text);
+}
+
+function findDominantFont(lines: Line[]): string {
+  const fonts = [...new Set(lines.map((line) => line.font))];
+  return findMaximum(fonts, (font) => lines.filter((line) => line.font === font).length) ?? '';
+}

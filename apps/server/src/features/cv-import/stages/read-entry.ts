@@ -1,0 +1,102 @@
+import { createLine, joinLines, type Line } from '../line';
+import { isAnnotation, isContractTerm } from '../vocabulary/annotations';
+import { type EntryVocabulary, scoreAsTitle } from '../vocabulary/entry-words';
+import { findPeriod, type Period, removePeriod, UNKNOWN_PERIOD } from '../vocabulary/periods';
+import { isDescription } from './split-entries';
+import { splitHeader } from './split-header';
+
+export interface EntryContext {
+  vocabulary: EntryVocabulary;
+  /** The font of most lines. Any other font is emphasis. */
+  bodyFont: string;
+}
+
+export interface Entry {
+  /** The title and the organization, in the document's order. Either can be missing. */
+  fields: string[];
+  period: Period;
+  description: string;
+}
+
+/** The labels of form-like CVs, such as Europass. */
+const FIELD_LABEL =
+  /^(?:dates?|p[ée]riode|poste(?: occupé)?|fonction[^\t:]*|entreprise|employeur|société|dipl[ôo]me|[ée]tablissement|intitulé[^\t:]*|nom et [^\t:]*|position|job title|occupation[^\t:]*|employer|company|name and [^\t:]*) ?(?::\s*|\t(?!.*\d{4}$)|(?<=dates?)\t)/i;
+/** In "Serveur, Le Zinc : service en salle", the description starts in lower case after a colon. */
+const INLINE_DESCRIPTION = / ?: (?=\p{Ll})/u;
+
+export function removeFieldLabel(line: Line): Line {
+  return { ...line, text: line.text.replace(FIELD_LABEL, '') };
+}
+
+/** Separates the lines of one job or diploma into its header fields, period and description. */
+export function readEntry(lines: Line[], context: EntryContext): Entry {
+  const dateIndex = lines.findIndex(
+    (line, index) => (index === 0 || !line.isBullet) && findPeriod(line.text),
+  );
+  const headerTexts: string[] = [];
+  const descriptionLines: Line[] = [];
+
+  lines.forEach((line, index) => {
+    const text = index === dateIndex ? removePeriod(line.text) : line.text;
+    const isBelowDate = index > Math.max(dateIndex, 0);
+    if (isBelowDate && descriptionLines.length > 0) {
+      descriptionLines.push(line);
+    } else if (isAnnotation(text) && !isContractTitle(text, headerTexts, context)) {
+      return;
+    } else if (!isBelowDate || continuesHeader(line, headerTexts, context)) {
+      headerTexts.push(text);
+    } else {
+      descriptionLines.push(line);
+    }
+  });
+
+  const parts = listHeaderParts(headerTexts, context);
+  return {
+    fields: parts.slice(0, 2),
+    period: findPeriod(lines[dateIndex]?.text ?? '')?.period ?? UNKNOWN_PERIOD,
+    description: joinLines([
+      ...parts.slice(2).map((part) => createLine(part)),
+      ...descriptionLines,
+    ]),
+  };
+}
+
+/** "Extra" or "Stage" at the top of an entry is its title. */
+function isContractTitle(
+  text: string,
+  headerTexts: string[],
+  { vocabulary }: EntryContext,
+): boolean {
+  return headerTexts.length === 0 && isContractTerm(text) && scoreAsTitle(text, vocabulary) > 0;
+}
+
+/** Tests whether a line below the date holds a field that `headerTexts` still lacks. */
+function continuesHeader(
+  line: Line,
+  headerTexts: string[],
+  { vocabulary, bodyFont }: EntryContext,
+): boolean {
+  const [firstText, secondText] = headerTexts;
+  if (line.isBullet || secondText !== undefined) return false;
+  if (firstText === undefined) return true;
+  if (isDescription(line) || line.text.endsWith(':')) return false;
+  const fields = splitHeader(firstText, vocabulary);
+  if (fields.length < 2 || line.font !== bodyFont) return true;
+  const hasOrganization = fields.some((field) => scoreAsTitle(field, vocabulary) < 0);
+  const hasTitle = fields.some((field) => scoreAsTitle(field, vocabulary) > 0);
+  const score = scoreAsTitle(line.text, vocabulary);
+  return (score < -1 && !hasOrganization) || (score > 0 && !hasTitle);
+}
+
+/** Returns the two fields, then any other text of the header. */
+function listHeaderParts(headerTexts: string[], { vocabulary }: EntryContext): string[] {
+  const [text = ''] = headerTexts;
+  if (headerTexts.length > 1) {
+    return headerTexts.map(
+      (header) => header.split('\t').find((cell) => !isAnnotation(cell)) ?? header,
+    );
+  }
+  const [header = '', ...inlineDescription] = text.split(INLINE_DESCRIPTION);
+  const fields = splitHeader(header, vocabulary);
+  return fields.length > 1 ? [...fields, ...inlineDescription] : splitHeader(text, vocabulary);
+}

@@ -1,0 +1,170 @@
+import { ACTIVITIES } from '@onhand/core/catalog/activities';
+import { SKILL_LABELS } from '@onhand/core/catalog/skill-labels';
+import { getSkillKey } from '@onhand/core/catalog/skills';
+import type { CvDraft } from '@onhand/core/contract/cv-document';
+import type { CvContent } from '@onhand/core/cv/content';
+import { CV_LIMITS } from '@onhand/core/cv/limits';
+import { type Locale, LOCALES } from '@onhand/core/locale';
+import { formatMonth } from '@onhand/core/validation/month';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { toJsonResume } from '../../src/features/cv-export/json-resume';
+import { renderCvPdf } from '../../src/features/cv-export/pdf/render-cv-pdf';
+import { parseDocument } from '../../src/features/cv-import/parse-document';
+import { EMPTY_CV, LONGEST_CV, TYPICAL_CV } from './sample-cvs';
+
+const cvUrl = 'https://onhand.test/cv/1';
+
+const monthArbitrary = fc
+  .tuple(fc.integer({ min: 1990, max: 2026 }), fc.integer({ min: 1, max: 12 }))
+  .map(([year, month]) => formatMonth(year, month));
+
+const experienceArbitrary = fc
+  .record({
+    id: fc.uuid(),
+    title: fc.oneof(
+      fc.constantFrom(
+        ...ACTIVITIES.flatMap(({ name, frenchForms }) => [name.en, name.fr, frenchForms.feminine]),
+      ),
+      fc.constantFrom(
+        'Extra',
+        'Bénévolat',
+        'Serveur - Barman',
+        'Vendeuse, rayon sport',
+        'plonge',
+        'Vendanges 2021',
+        'Runner (CDD)',
+        'SERVEUR',
+      ),
+    ),
+    employer: fc.constantFrom(
+      'Chez Paul',
+      'Orange',
+      'Café de Paris',
+      'H&M',
+      'Phở Nguyễn',
+      'Acme, Inc.',
+      'le zinc',
+      'Sport 2000',
+      'Dupont - Traiteur',
+      'Boulanger',
+      'Freelance',
+      'Paris 2024',
+      'McDonald’s',
+    ),
+    description: fc.constantFrom(
+      '',
+      'Service en salle',
+      'Employée du mois en 2022',
+      '- Caisse\n- Formation',
+      'Formation\n\nResponsable du bar',
+      '2019 : ouverture du second site',
+      'Compétences : caisse, accueil',
+      TYPICAL_CV.motivation,
+    ),
+    months: fc.tuple(monthArbitrary, monthArbitrary).map((months) => months.toSorted()),
+    isCurrent: fc.boolean(),
+  })
+  .map(({ months, isCurrent, ...job }) => ({
+    ...job,
+    start_month: months[0],
+    end_month: isCurrent ? null : months[1],
+  }));
+
+const educationArbitrary = fc.record({
+  id: fc.uuid(),
+  title: fc.constantFrom(
+    'CAP Cuisine',
+    'BTS MCO - option vente',
+    'Bac +2',
+    'Formation HACCP',
+    'BA, English',
+    'Hygiène alimentaire',
+    'Licence',
+  ),
+  school: fc.constantFrom(
+    'Lycée Ampère',
+    'Université Lyon 2',
+    'AFPA',
+    'Uniwersytet Łódzki',
+    'Ferrandi',
+    'École 42',
+    'Formation Plus',
+  ),
+  year: fc.integer({ min: 1970, max: 2030 }),
+});
+
+const cvArbitrary = fc
+  .tuple(
+    fc.constantFrom(EMPTY_CV, TYPICAL_CV),
+    fc.record({
+      first_name: fc.constantFrom(
+        'Inès',
+        'Łukasz',
+        'Nguyễn',
+        'Jean-Baptiste',
+        'Anne Sophie',
+        'N’Golo',
+        'Nancy',
+        'Олена',
+        'léa',
+      ),
+      experiences: fc.array(experienceArbitrary, { maxLength: CV_LIMITS.experienceCount }),
+      education: fc.array(educationArbitrary, { maxLength: 4 }),
+      skills: fc.uniqueArray(
+        fc.oneof(
+          fc.constantFrom(...Object.values(SKILL_LABELS).map(({ fr }) => fr)),
+          fc.constantFrom(
+            'Informatique',
+            'Formation',
+            'Word, Excel',
+            'latte art',
+            'C++',
+            'Anglais : B2',
+          ),
+        ),
+        { maxLength: CV_LIMITS.skillCount, selector: getSkillKey },
+      ),
+    }),
+  )
+  .map(([baseCv, fields]) => ({ ...baseCv, ...fields }));
+
+function summarizeCv(cv: CvContent | CvDraft) {
+  return {
+    firstName: cv.first_name,
+    skills: cv.skills.map(getSkillKey),
+    experiences: cv.experiences.map(({ title, employer, start_month, end_month, description }) => ({
+      title,
+      employer,
+      start_month,
+      end_month,
+      descriptionWords: description.match(/[\p{L}\d]+/gu),
+    })),
+    education: cv.education.map(({ title, school, year }) => ({ title, school, year })),
+  };
+}
+
+describe.each([
+  ['PDF', (cv: CvContent, locale: Locale) => renderCvPdf({ cv, cvUrl, locale, photo: null })],
+  [
+    'JSON Resume',
+    (cv: CvContent, locale: Locale) =>
+      Buffer.from(JSON.stringify(toJsonResume({ cv, cvUrl, locale }))),
+  ],
+])('the %s export', (_name, exportCv) => {
+  async function expectRoundTrip(cv: CvContent, locale: Locale) {
+    const draft = await parseDocument(await exportCv(cv, locale));
+    expect(summarizeCv(draft)).toEqual(summarizeCv(cv));
+  }
+
+  test('of any CV imports back to the same content', async () => {
+    await fc.assert(fc.asyncProperty(cvArbitrary, fc.constantFrom(...LOCALES), expectRoundTrip), {
+      seed: 7,
+      numRuns: 30,
+    });
+  });
+
+  test('of the longest CV imports back to the same content', async () => {
+    await expectRoundTrip(LONGEST_CV, 'fr');
+  });
+});
