@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { HomeScreen } from '@/features/home/home-screen';
 import { RequireUser } from '@/lib/navigation/require-user';
-import { Screen } from '@/ui/screen';
 
 export default function HomeRoute(): ReactNode {
-  const { t } = useTranslation();
   return (
     <RequireUser role="seeker">
-      <Screen title={t('tabs.home')} />
+      <HomeScreen />
     </RequireUser>
   );
 }

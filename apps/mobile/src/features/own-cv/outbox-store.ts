@@ -23,11 +23,7 @@ interface OutboxState {
 
 const STOPPED_STATE: OutboxState = { outbox: null, entries: null };
 
-const useOutboxStore = create<OutboxState>(() => STOPPED_STATE);
-
-export function useOutboxEntries(): OutboxEntries | null {
-  return useOutboxStore((state) => state.entries);
-}
+export const useOutboxStore = create<OutboxState>(() => STOPPED_STATE);
 
 export function getOutbox(): Outbox {
   const { outbox } = useOutboxStore.getState();

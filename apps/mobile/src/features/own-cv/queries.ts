@@ -9,7 +9,7 @@ import { queryClient } from '@/lib/query/query-client';
 import { getUser } from '@/lib/session/session-store';
 
 /** The prefix of every query that a change to the CV outdates. */
-const OWN_CV_KEY = 'own-cv';
+export const OWN_CV_KEY = 'own-cv';
 
 export const serverCvQuery = queryOptions({
   queryKey: [OWN_CV_KEY, 'content'],

@@ -2,7 +2,7 @@ import type { OwnCv } from '@onhand/core/contract/own-cv';
 import { applyEntries, type OutboxEntries } from '@onhand/core/outbox/entries';
 import { useQuery } from '@tanstack/react-query';
 
-import { useOutboxEntries } from './outbox-store';
+import { useOutboxStore } from './outbox-store';
 import { serverCvQuery } from './queries';
 
 interface OwnCvState {
@@ -14,7 +14,7 @@ interface OwnCvState {
 
 export function useOwnCv(): OwnCvState {
   const { data: serverCv, error } = useQuery(serverCvQuery);
-  const entries = useOutboxEntries();
+  const entries = useOutboxStore((state) => state.entries);
   const cv = serverCv && entries ? applyEntries(serverCv, entries) : undefined;
   return { cv, entries: entries ?? {}, error };
 }

@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { confirmLosingEdits } from '@/features/own-cv/confirm-losing-edits';
 import { resetNavigation } from '@/lib/navigation/reset-navigation';
 import { signOut } from '@/lib/session/session-actions';
 import { ListGroup, ListRow } from '@/ui/list';
@@ -15,6 +16,11 @@ export function SignOutSection(): ReactNode {
     onSuccess: () => resetNavigation('/'),
     onError: showErrorToast,
   });
+
+  async function confirmSignOut(): Promise<void> {
+    if (await confirmLosingEdits()) signOutMutation.mutate();
+  }
+
   return (
     <ListGroup>
       <ListRow
@@ -22,7 +28,7 @@ export function SignOutSection(): ReactNode {
         title={t('account.signOut')}
         trailing={null}
         isDisabled={signOutMutation.isPending}
-        onPress={() => signOutMutation.mutate()}
+        onPress={() => void confirmSignOut()}
       />
     </ListGroup>
   );

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { Chip, ChipGroup } from '@/ui/chip';
 import { Field, type FieldProps } from '@/ui/field';
 import { ListGroup } from '@/ui/list';
 import { RadioGroup, type RadioOption } from '@/ui/radio-group';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { SwitchRow } from '@/ui/switch-row';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
+import { TimeField } from '@/ui/time-field';
 
 import { useBoundField } from './form-context';
 
@@ -48,8 +50,47 @@ function BoundSegmentedControl({ options, ...labelProps }: ChoiceProps): ReactNo
   );
 }
 
+function BoundTimeField(labelProps: LabelProps): ReactNode {
+  return <TimeField {...labelProps} {...useBoundField<string>()} />;
+}
+
+interface ChipOption {
+  value: string | number;
+  label: string;
+  accessibilityLabel?: string;
+}
+
+function BoundCheckboxChips({
+  options,
+  ...labelProps
+}: LabelProps & { options: readonly ChipOption[] }): ReactNode {
+  const { value: selectedValues, error, onChange } = useBoundField<ChipOption['value'][]>();
+
+  function toggleValue(value: ChipOption['value']): void {
+    const otherValues = selectedValues.filter((selectedValue) => selectedValue !== value);
+    onChange(selectedValues.includes(value) ? otherValues : [...otherValues, value]);
+  }
+
+  return (
+    <Field {...labelProps} error={error}>
+      <ChipGroup label={labelProps.label}>
+        {options.map(({ value, ...chipProps }) => (
+          <Chip
+            key={value}
+            {...chipProps}
+            isSelected={selectedValues.includes(value)}
+            onPress={() => toggleValue(value)}
+          />
+        ))}
+      </ChipGroup>
+    </Field>
+  );
+}
+
 export const fieldComponents = {
   TextField: BoundTextField,
+  TimeField: BoundTimeField,
+  CheckboxChips: BoundCheckboxChips,
   Switch: BoundSwitch,
   RadioGroup: BoundRadioGroup,
   SegmentedControl: BoundSegmentedControl,

@@ -26,7 +26,6 @@ export const editor = {
   overview: {
     required: 'The essentials',
     optional: 'Stand out',
-    earned: '{{xp, number}} XP earned',
     completion: 'CV {{percent}}% complete',
   },
   saved: {
@@ -70,6 +69,7 @@ export const editor = {
     makeMain: 'Make {{label}} the main one',
   },
   identity: {
+    question: 'Who are you?',
     firstName: 'First name',
     phone: 'Phone (optional)',
     phoneHint: 'Never shown on your public CV.',
@@ -81,8 +81,8 @@ export const editor = {
   photo: {
     title: 'Photo',
     hint: 'A clear, friendly face. It is saved as soon as you choose it.',
-    camera: 'Take a photo',
-    library: 'Choose a photo',
+    camera: 'Camera',
+    library: 'Library',
     remove: 'Remove the photo',
     removeTitle: 'Remove your photo?',
     removeMessage: 'You will lose the XP that it earned until you add another.',
@@ -135,7 +135,7 @@ export const editor = {
     start: 'Start month',
     end: 'End month',
     monthPlaceholder: 'MM/YYYY',
-    endHint: 'Leave it empty if you still work there.',
+    endHint: 'Empty if ongoing',
     description: 'What you did (optional)',
     now: 'now',
   },

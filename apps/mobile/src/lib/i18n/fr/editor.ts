@@ -28,7 +28,6 @@ export const editor: Translation<'editor'> = {
   overview: {
     required: 'L’essentiel',
     optional: 'Pour vous démarquer',
-    earned: '{{xp, number}} XP gagnés',
     completion: 'CV complet à {{percent}}\u00a0%',
   },
   saved: {
@@ -37,7 +36,11 @@ export const editor: Translation<'editor'> = {
     offline: 'Enregistré sur cet appareil. L’envoi se fera au retour du réseau.',
   },
   sync: {
-    status: { pending: 'non synchronisé', conflict: 'Version à choisir', refused: 'Non enregistré' },
+    status: {
+      pending: 'non synchronisé',
+      conflict: 'Version à choisir',
+      refused: 'Non enregistré',
+    },
     rejected: '{{section}}\u00a0: vos modifications ne sont pas encore enregistrées.',
     review: 'Vérifier',
     pending_one:
@@ -75,6 +78,7 @@ export const editor: Translation<'editor'> = {
     makeMain: 'Mettre {{label}} en premier',
   },
   identity: {
+    question: 'Qui êtes-vous\u00a0?',
     firstName: 'Prénom',
     phone: 'Téléphone (facultatif)',
     phoneHint: 'Jamais affiché sur votre CV public.',
@@ -86,11 +90,12 @@ export const editor: Translation<'editor'> = {
   photo: {
     title: 'Photo',
     hint: 'Un visage net et souriant. Elle est enregistrée dès que vous la choisissez.',
-    camera: 'Prendre une photo',
-    library: 'Choisir une photo',
+    camera: 'Appareil photo',
+    library: 'Galerie',
     remove: 'Supprimer la photo',
     removeTitle: 'Supprimer votre photo\u00a0?',
-    removeMessage: 'Vous perdrez les XP qu’elle rapporte jusqu’à ce que vous en ajoutiez une autre.',
+    removeMessage:
+      'Vous perdrez les XP qu’elle rapporte jusqu’à ce que vous en ajoutiez une autre.',
     removeConfirm: 'Supprimer',
     preparing: 'Préparation de votre photo…',
     uploading: 'Envoi de votre photo…',
@@ -140,7 +145,7 @@ export const editor: Translation<'editor'> = {
     start: 'Mois de début',
     end: 'Mois de fin',
     monthPlaceholder: 'MM/AAAA',
-    endHint: 'Laissez vide si vous y travaillez encore.',
+    endHint: 'Vide si en cours',
     description: 'Vos missions (facultatif)',
     now: 'aujourd’hui',
   },

@@ -1,0 +1,122 @@
+import type { Experience } from '@onhand/core/cv/content';
+import { CV_LIMITS } from '@onhand/core/cv/limits';
+import { experienceInputSchema, sectionSchemas } from '@onhand/core/cv/section-schemas';
+import dayjs from 'dayjs';
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { summarizeExperience, type RowSummary } from '@/features/own-cv/row-summaries';
+import { useLocale } from '@/lib/i18n/locale';
+
+import type { FieldsProps, SectionForm } from './form-types';
+import { RowListField } from './row-list-field';
+
+type ExperienceRow = Record<keyof Experience, string>;
+
+interface ExperiencesValues {
+  experiences: ExperienceRow[];
+}
+
+function createBlankRow(): ExperienceRow {
+  const id = randomUUID();
+  return { id, title: '', employer: '', start_month: '', end_month: '', description: '' };
+}
+
+function formatMonthInput(month: string | null): string {
+  return month ? dayjs(month).format('MM/YYYY') : '';
+}
+
+function toRow(experience: Experience): ExperienceRow {
+  return {
+    ...experience,
+    start_month: formatMonthInput(experience.start_month),
+    end_month: formatMonthInput(experience.end_month),
+  };
+}
+
+function ExperiencesFields({ form }: FieldsProps<ExperiencesValues>): ReactNode {
+  const { t } = useTranslation('editor');
+  const locale = useLocale();
+
+  function summarizeRow(row: ExperienceRow): RowSummary | undefined {
+    const experience = experienceInputSchema.safeParse(row).data;
+    return experience && summarizeExperience(experience, locale);
+  }
+
+  // A numeric keypad has no slash. Android has no such type, and shows its full keyboard.
+  const monthProps = {
+    placeholder: t('experiences.monthPlaceholder'),
+    keyboardType: 'numbers-and-punctuation',
+  } as const;
+
+  const renderFields = (index: number): ReactNode => (
+    <>
+      <form.AppField name={`experiences[${index}].title`}>
+        {(field) => (
+          <field.TextField label={t('experiences.title')} autoComplete="organization-title" />
+        )}
+      </form.AppField>
+      <form.AppField name={`experiences[${index}].employer`}>
+        {(field) => (
+          <field.TextField
+            label={t('experiences.employer')}
+            autoComplete="organization"
+            autoCapitalize="words"
+          />
+        )}
+      </form.AppField>
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <form.AppField name={`experiences[${index}].start_month`}>
+            {(field) => <field.TextField {...monthProps} label={t('experiences.start')} />}
+          </form.AppField>
+        </View>
+        <View className="flex-1">
+          <form.AppField name={`experiences[${index}].end_month`}>
+            {(field) => (
+              <field.TextField
+                {...monthProps}
+                label={t('experiences.end')}
+                hint={t('experiences.endHint')}
+              />
+            )}
+          </form.AppField>
+        </View>
+      </View>
+      <form.AppField name={`experiences[${index}].description`}>
+        {(field) => (
+          <field.TextField
+            multiline
+            label={t('experiences.description')}
+            counterLimit={CV_LIMITS.descriptionLength}
+          />
+        )}
+      </form.AppField>
+    </>
+  );
+
+  return (
+    <form.AppField name="experiences">
+      {() => (
+        <RowListField
+          section="experiences"
+          limit={CV_LIMITS.experienceCount}
+          hint={t('experiences.note')}
+          createRow={createBlankRow}
+          summarizeRow={summarizeRow}
+          renderFields={renderFields}
+        />
+      )}
+    </form.AppField>
+  );
+}
+
+export const experiencesForm: SectionForm<'experiences', ExperiencesValues> = {
+  schema: sectionSchemas.experiences,
+  toValues: ({ experiences }) => ({
+    experiences: experiences.length === 0 ? [createBlankRow()] : experiences.map(toRow),
+  }),
+  Fields: ExperiencesFields,
+};

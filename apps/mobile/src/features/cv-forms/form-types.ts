@@ -1,0 +1,20 @@
+import type { CvContent, CvSection, SectionContents } from '@onhand/core/cv/content';
+import type { Locale } from '@onhand/core/locale';
+import type { ComponentType } from 'react';
+import type { ZodType } from 'zod';
+
+import type { AppFormApi } from '@/lib/form/use-app-form';
+
+export interface FieldsProps<Values> {
+  form: AppFormApi<Values>;
+  /** The whole CV, from which suggestions are derived. */
+  cv: CvContent;
+}
+
+/** A section's form, independent of the screen around it and of where the result goes. */
+export interface SectionForm<Section extends CvSection, Values = SectionContents[Section]> {
+  /** Converts the typed values to the section's canonical content. */
+  schema: ZodType<SectionContents[Section]>;
+  toValues: (cv: CvContent, locale: Locale) => Values;
+  Fields: ComponentType<FieldsProps<Values>>;
+}

@@ -1,0 +1,34 @@
+import type { Education, Experience } from '@onhand/core/cv/content';
+import { WEEKDAYS } from '@onhand/core/cv/slots';
+import type { Locale } from '@onhand/core/locale';
+
+import { formatHours, formatMonth, formatWeekday, joinDetails } from '@/lib/i18n/format';
+import { i18n } from '@/lib/i18n/i18n';
+
+import type { WeeklyHours } from './weekly-hours';
+
+export interface RowSummary {
+  title: string;
+  subtitle: string;
+}
+
+export function summarizeExperience(experience: Experience, locale: Locale): RowSummary {
+  const { title, employer, start_month, end_month } = experience;
+  const t = i18n.getFixedT(locale, 'editor');
+  const end = end_month ? formatMonth(end_month, locale) : t('experiences.now');
+  const period = `${formatMonth(start_month, locale)} – ${end}`;
+  return { title, subtitle: joinDetails([employer, period]) };
+}
+
+export function summarizeEducation({ title, school, year }: Education): RowSummary {
+  return { title, subtitle: joinDetails([school, String(year)]) };
+}
+
+export function summarizeHours(hours: WeeklyHours, locale: Locale): RowSummary {
+  const weekdays = WEEKDAYS.filter((weekday) => hours.weekdays.includes(weekday));
+  const title =
+    weekdays.length === WEEKDAYS.length
+      ? i18n.getFixedT(locale, 'editor')('slots.everyDay')
+      : weekdays.map((weekday) => formatWeekday(weekday, locale, 'short')).join(', ');
+  return { title, subtitle: formatHours(hours, locale) };
+}
