@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { runTransaction } from '../../src/db/transaction';
+import { lockMembership } from '../../src/features/chat/memberships';
+import { appendMessage } from '../../src/features/chat/send-message';
 import type { Account } from '../support/accounts';
 import { createConversation, createEmptyConversation, sendText } from '../support/chat';
 import { setUpTestServer } from '../support/test-server';
@@ -32,6 +35,17 @@ test('concurrent retries of one client_id all return the one stored message', as
   );
   const { items } = (await recruiter.get(`${url}/messages`)).body;
   for (const { body } of responses) expect([body]).toEqual(items);
+});
+
+test('a message appended in a transaction that rolls back leaves no gap in seq', async () => {
+  const { recruiter, id } = await createEmptyConversation(server);
+  const transaction = runTransaction(server.services, async (context) => {
+    const sender = await lockMembership(context.db, { id: recruiter.id, role: 'recruiter' }, id);
+    await appendMessage(context, sender, { client_id: randomUUID(), kind: 'text', text: 'Hello' });
+    throw new Error('Rollback');
+  });
+  await expect(transaction).rejects.toThrow('Rollback');
+  expect((await sendText(recruiter, id)).body.seq).toBe(1);
 });
 
 test.each([
