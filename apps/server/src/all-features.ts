@@ -9,11 +9,15 @@ import { cvExportFeature } from './features/cv-export/feature';
 import { cvImportFeature } from './features/cv-import/feature';
 import { cvFeature } from './features/cv/feature';
 import { healthFeature } from './features/health/feature';
+import { idleSeekersFeature } from './features/idle-seekers/feature';
 import { notificationsFeature } from './features/notifications/feature';
+import { offersFeature } from './features/offers/feature';
 import { photosFeature } from './features/photos/feature';
 import { rateLimitsFeature } from './features/rate-limits/feature';
 import { createRealtimeFeature } from './features/realtime/feature';
 import { recruitersFeature } from './features/recruiters/feature';
+import { savedSearchesFeature } from './features/saved-searches/feature';
+import { shortlistFeature } from './features/shortlist/feature';
 import { stackFeature } from './features/stack/feature';
 import { xpFeature } from './features/xp/feature';
 import type { Feature } from './lib/feature';
@@ -33,6 +37,10 @@ const productFeatures: Feature[] = [
   availabilityFeature,
   cvImportFeature,
   cvExportFeature,
+  offersFeature,
+  shortlistFeature,
+  savedSearchesFeature,
+  idleSeekersFeature,
   // Last, because erasing a CV locks stack_counts rows, which every transaction locks last.
   cvFeature,
 ];

@@ -26,4 +26,6 @@ export interface Feature {
   eraseUserData?: (context: TransactionContext, user: User) => Promise<void>;
   /** Runs in the transaction that adds or removes a block, with both users locked. */
   handleBlockChange?: (context: TransactionContext, change: BlockChange) => Promise<void>;
+  /** Runs in the transaction that suspends the locked user. */
+  handleSuspension?: (context: TransactionContext, user: User) => Promise<void>;
 }

@@ -10,9 +10,14 @@ import { saveSectionEndpoints } from './cv-sections';
 import { deviceEndpoints } from './device';
 import type { Endpoint } from './endpoint';
 import { healthEndpoints } from './health';
+import { offerEndpoints } from './offer';
 import { ownCvEndpoints } from './own-cv';
 import { recruiterEndpoints } from './recruiter';
+import { reportEndpoints } from './report';
+import { savedSearchEndpoints } from './saved-search';
+import { shortlistEndpoints } from './shortlist';
 import { stackEndpoints } from './stack';
+import { verificationEndpoints } from './verification';
 import { xpEndpoints } from './xp';
 
 /** For the server and its tools. The app imports single groups, to keep its bundles small. */
@@ -32,6 +37,11 @@ export const ENDPOINT_GROUPS: Record<string, Record<string, Endpoint>> = {
   device: deviceEndpoints,
   availability: availabilityEndpoints,
   cvDocument: cvDocumentEndpoints,
+  offer: offerEndpoints,
+  shortlist: shortlistEndpoints,
+  savedSearch: savedSearchEndpoints,
+  report: reportEndpoints,
+  verification: verificationEndpoints,
 };
 
 export const ALL_ENDPOINTS = Object.values(ENDPOINT_GROUPS).flatMap((group) =>

@@ -28,6 +28,16 @@ export const ERRORS = {
   unreadable_document: { status: 422, message: 'The document is damaged.' },
   empty_document: { status: 422, message: 'The document holds no text.' },
   document_too_large: { status: 413, message: 'The document exceeds a parsing limit.' },
+  offer_full: { status: 409, message: 'Every place of the offer is taken.' },
+  offer_closed: { status: 409, message: "The offer's state does not allow this action." },
+  shift_conflict: { status: 409, message: 'The period overlaps an accepted shift.' },
+  shift_not_ended: { status: 409, message: 'The shift can be confirmed only after ends_at.' },
+  candidate_unavailable: {
+    status: 409,
+    message: 'A candidate in candidate_ids cannot be contacted; see fields.',
+  },
+  account_suspended: { status: 403, message: 'The account is suspended.' },
+  email_taken: { status: 409, message: 'Another account has this email.' },
   internal_error: { status: 500, message: 'The server failed to handle the request.' },
   service_unavailable: { status: 503, message: 'A dependency is unavailable; retry later.' },
 } as const;

@@ -5,6 +5,10 @@ import { rankingMigration } from './004-ranking';
 import { notificationsMigration } from './005-notifications';
 import { chatMigration } from './006-chat';
 import { availabilityMigration } from './007-availability';
+import { offersMigration } from './008-offers';
+import { recruiterListsMigration } from './009-recruiter-lists';
+import { staffMigration } from './010-staff';
+import { moderationMigration } from './011-moderation';
 
 /** SQL scripts, applied in name order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -15,4 +19,8 @@ export const MIGRATIONS: Record<string, string> = {
   '005-notifications': notificationsMigration,
   '006-chat': chatMigration,
   '007-availability': availabilityMigration,
+  '008-offers': offersMigration,
+  '009-recruiter-lists': recruiterListsMigration,
+  '010-staff': staffMigration,
+  '011-moderation': moderationMigration,
 };

@@ -3,8 +3,12 @@ import type { AvailabilityTables } from './availability';
 import type { CandidateTables } from './candidates';
 import type { CatalogTables } from './catalog';
 import type { ChatTables } from './chat';
+import type { ModerationTables } from './moderation';
 import type { NotificationTables } from './notification';
+import type { OfferTables } from './offer';
 import type { RankingTables } from './ranking';
+import type { RecruiterListTables } from './recruiter-list';
+import type { StaffTables } from './staff';
 
 export type Tables = AccountTables &
   CandidateTables &
@@ -12,4 +16,8 @@ export type Tables = AccountTables &
   RankingTables &
   NotificationTables &
   ChatTables &
-  AvailabilityTables;
+  AvailabilityTables &
+  OfferTables &
+  RecruiterListTables &
+  StaffTables &
+  ModerationTables;

@@ -1,0 +1,1 @@
+export type RecruiterListTables = Record<never, never>;
