@@ -38,6 +38,11 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/*/dev/**'],
+    // Stand-ins implement asynchronous ports without any I/O.
+    rules: { '@typescript-eslint/require-await': 'off' },
+  },
+  {
     files: ['e2e/**'],
     // Browser tests are linted with types to catch a missing await, but need no annotations.
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },

@@ -1,5 +1,5 @@
 import { expectNoAxeViolations } from '../support/accessibility';
-import { signIn } from '../support/accounts';
+import { createRecruiter } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { requestCodeThroughUi, signInThroughUi, signUpThroughUi } from '../support/sign-in';
 
@@ -28,7 +28,7 @@ test('a new user can change the preselected role', async ({ page, server }) => {
 });
 
 test('an existing account keeps its role', async ({ page, server }) => {
-  const recruiter = await signIn(server, 'recruiter');
+  const recruiter = await createRecruiter(server);
   await signInThroughUi(page, server, recruiter.email);
 
   await expect(page).toHaveURL('/search');

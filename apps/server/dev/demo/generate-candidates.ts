@@ -15,8 +15,6 @@ const RANDOM_SEED = 1;
 const TRADES = [...HOSPITALITY_TRADES, ...COMMERCE_TRADES, ...SERVICE_TRADES];
 const SUBURB_RADIUS_KM = 20;
 const SUBURB_COUNT = 8;
-/** Portraits are reused in rotation, so they rarely repeat within one trade and area. */
-const PORTRAITS_PER_GENDER = 150;
 const MIN_IDLE_MS = 2 * MINUTE_MS;
 const MAX_IDLE_MS = 5 * DAY_MS;
 
@@ -41,9 +39,7 @@ function generateCandidate(
   return {
     email: `candidate${index + 1}@example.com`,
     locale: persona.locale,
-    portrait: hasPortrait
-      ? { gender: persona.gender, index: (index + 1) % PORTRAITS_PER_GENDER }
-      : null,
+    portrait: hasPortrait ? { gender: persona.gender, index: persona.portraitIndex } : null,
     isAvailable: faker.datatype.boolean(0.88),
     // Log-uniform, so that minutes, hours and days are all common.
     idleMs: Math.round(MIN_IDLE_MS * (MAX_IDLE_MS / MIN_IDLE_MS) ** faker.number.float()),
@@ -54,15 +50,16 @@ function generateCandidate(
 /** Returns the same people on every call. Only the dates in their CVs follow `now`. */
 export function generateCandidates(now: Date): DemoCandidate[] {
   const faker = new SimpleFaker({ seed: RANDOM_SEED });
-  const personas = AREAS.flatMap(({ cityId, candidateCount }) => {
+  const candidates: DemoCandidate[] = [];
+  for (const { cityId, candidateCount } of AREAS) {
     const area = getArea(cityId);
-    return TRADES.flatMap((trade) => {
-      const count = Math.round((candidateCount * trade.sharePct) / 100);
-      return faker.helpers.multiple(() => generatePersona(faker, area, trade), { count });
-    });
-  });
-  return [
-    DEMO_SEEKER,
-    ...personas.map((persona, index) => generateCandidate(faker, persona, index, now)),
-  ];
+    for (const trade of TRADES) {
+      const endIndex = candidates.length + Math.round((candidateCount * trade.sharePct) / 100);
+      for (let index = candidates.length; index < endIndex; index++) {
+        const persona = generatePersona(faker, area, trade, index);
+        candidates.push(generateCandidate(faker, persona, index, now));
+      }
+    }
+  }
+  return [DEMO_SEEKER, ...candidates];
 }

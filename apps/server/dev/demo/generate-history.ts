@@ -7,7 +7,7 @@ const MONTH_FORMAT = 'yyyy-MM';
 const MAX_EXPERIENCE_COUNT = 5;
 const SHORT_COURSES = [
   { title: 'Sauveteur secouriste du travail', school: 'Centre de formation Bellerive' },
-  { title: 'Anglais professionnel, niveau B1', school: 'Cours du soir municipaux' },
+  { title: 'Gestes et postures au travail', school: 'Cours du soir municipaux' },
 ];
 
 /** Returns jobs that do not overlap, the latest first. */

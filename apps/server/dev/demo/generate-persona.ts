@@ -2,8 +2,11 @@ import type { SimpleFaker } from '@faker-js/faker';
 import type { Activity } from '@onhand/core/catalog/activities';
 import type { City } from '@onhand/core/catalog/cities';
 import type { Locale } from '@onhand/core/locale';
+import { FIRST_NAMES } from './content/first-names';
 import { getActivityByName, type Trade } from './content/trade';
 import type { Gender } from './demo-candidate';
+
+const PORTRAITS_PER_GENDER = 100;
 
 export interface Area {
   center: City;
@@ -12,7 +15,9 @@ export interface Area {
 
 /** The traits that keep the sections of one CV consistent with each other. */
 export interface Persona {
+  firstName: string;
   gender: Gender;
+  portraitIndex: number;
   locale: Locale;
   trade: Trade;
   activities: Activity[];
@@ -44,9 +49,21 @@ function chooseCities(faker: SimpleFaker, { center, suburbs }: Area): City[] {
   ]);
 }
 
-export function generatePersona(faker: SimpleFaker, area: Area, trade: Trade): Persona {
+/** Names and portraits rotate with `index`, so they rarely repeat within one stack. */
+export function generatePersona(
+  faker: SimpleFaker,
+  area: Area,
+  trade: Trade,
+  index: number,
+): Persona {
+  const gender = index % 2 === 0 ? 'feminine' : 'masculine';
+  const indexInGender = Math.floor(index / 2);
+  const firstNames = FIRST_NAMES[gender];
   return {
-    gender: faker.helpers.arrayElement(['feminine', 'masculine']),
+    firstName: firstNames[indexInGender % firstNames.length] ?? '',
+    gender,
+    // Portrait 0 is the demo seeker's.
+    portraitIndex: 1 + (indexInGender % PORTRAITS_PER_GENDER),
     locale: faker.datatype.boolean(0.1) ? 'en' : 'fr',
     trade,
     activities: chooseActivities(faker, trade),

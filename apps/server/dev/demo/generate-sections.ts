@@ -6,7 +6,6 @@ import {
   type SectionContents,
   type Slot,
 } from '@onhand/core/cv/content';
-import { FIRST_NAMES } from './content/first-names';
 import { CLOSING_SENTENCES, STRENGTH_SENTENCES } from './content/motivations';
 import { SCHEDULES } from './content/schedules';
 import { generateEducation, generateExperiences } from './generate-history';
@@ -27,10 +26,10 @@ const CONTRACT_PROBABILITIES: Record<ContractType, number> = {
   internship: 0.04,
 };
 
-function generateIdentity(faker: SimpleFaker, { gender }: Persona): SectionContents['identity'] {
+function generateIdentity(faker: SimpleFaker, { firstName }: Persona): SectionContents['identity'] {
   const hasPhone = faker.datatype.boolean(0.85);
   return {
-    first_name: faker.helpers.arrayElement(FIRST_NAMES[gender]),
+    first_name: firstName,
     phone: hasPhone ? `${PHONE_PREFIX}${faker.string.numeric(4)}` : null,
     allow_phone: hasPhone && faker.datatype.boolean(0.75),
   };
