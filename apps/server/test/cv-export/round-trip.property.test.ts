@@ -111,20 +111,23 @@ const cvArbitrary = fc
       ),
       experiences: fc.array(experienceArbitrary, { maxLength: CV_LIMITS.experienceCount }),
       education: fc.array(educationArbitrary, { maxLength: 4 }),
-      skills: fc.uniqueArray(
-        fc.oneof(
-          fc.constantFrom(...Object.values(SKILL_LABELS).map(({ fr }) => fr)),
-          fc.constantFrom(
-            'Informatique',
-            'Formation',
-            'Word, Excel',
-            'latte art',
-            'C++',
-            'Anglais : B2',
+      skills: fc
+        .uniqueArray(
+          fc.oneof(
+            fc.constantFrom(...Object.values(SKILL_LABELS).map(({ fr }) => fr)),
+            fc.constantFrom(
+              'Informatique',
+              'Formation',
+              'Word, Excel',
+              'latte art',
+              'C++',
+              'Anglais : B2',
+            ),
           ),
-        ),
-        { maxLength: CV_LIMITS.skillCount, selector: getSkillKey },
-      ),
+          { maxLength: CV_LIMITS.skillCount, selector: getSkillKey },
+        )
+        // A lone label with a comma cannot be told from a list of two.
+        .filter((labels) => labels.length !== 1 || !labels[0].includes(',')),
     }),
   )
   .map(([baseCv, fields]) => ({ ...baseCv, ...fields }));

@@ -156,6 +156,11 @@ test('jobs without dates or employers keep those fields empty', async () => {
   ]);
 });
 
+test('a duty below a job title is not taken for the employer', async () => {
+  const draft = await parseText('Expérience\nVendangeur, septembre 2022\nCueillette du raisin');
+  expect(draft.experiences).toMatchObject([{ employer: '', description: 'Cueillette du raisin' }]);
+});
+
 test('an oversized CV gives a draft that can be saved as it is', async () => {
   const longText = 'très long \u0007😀 '.repeat(200);
   const job = { name: longText, position: longText, summary: longText, startDate: '2020-01' };

@@ -133,6 +133,59 @@ const LAYOUTS = {
     ),
   ),
 
+  'a PDF with centered headings above a margin of dates': buildPdf((pdf) => {
+    const sections = {
+      Expériences: `Depuis 01/2022 ¦ Cheffe de rang, Bouchon Tupin, Lyon (69)
+        03/2021 - 08/2021 ¦ Équipière polyvalente, Burger King, Bron (69)`,
+      Formation: '2020 ¦ CAP Cuisine - Lycée Rabelais',
+      Compétences: 'Encaissement ¦ Port du plateau | Anglais',
+    };
+    drawColumn(pdf, { edges: [30, 570] }, HEADER);
+    for (const [heading, rows] of Object.entries(sections)) {
+      drawColumn(pdf, { edges: [260, 570], top: pdf.y }, `## ${heading}`);
+      drawColumn(pdf, { edges: [30, 200, 570], top: pdf.y }, rows);
+    }
+  }),
+
+  'a PDF in which only the font separates title and employer': buildPdf((pdf) => {
+    const drawRows = (markup: string) => drawColumn(pdf, { edges: [30, 570], top: pdf.y }, markup);
+    const drawEntry = (period: string, title: string, organization: string) => {
+      drawRows(`${period} Lyon, France`);
+      pdf
+        .font('Helvetica-Bold')
+        .text(`${title} `, { continued: true })
+        .font('Helvetica')
+        .text(organization);
+    };
+    drawRows(`${HEADER}\n## Expérience`);
+    drawEntry('01/2022 – en cours', 'Cheffe de rang', 'Bouchon Tupin');
+    drawEntry('03/2021 – 08/2021', 'Équipière polyvalente', 'Burger King');
+    drawRows('## Éducation');
+    drawEntry('2020', 'CAP Cuisine', 'Lycée Rabelais');
+    drawRows(SKILLS);
+  }),
+
+  'text from a France Travail profile': Buffer.from(`${HEADER}
+    Expériences
+    Cheffe de rang
+    Janvier 2022 - En cours (3 ans 2 mois) Bouchon Tupin
+    Accueil des clients
+    Équipière polyvalente
+    Mars 2021 - Août 2021 (6 mois) Burger King
+    Formations
+    CAP Cuisine
+    2020 - CAP, BEP et équivalents
+    Lycée Rabelais
+    ${SKILLS}`),
+
+  'text without headings for its entries': Buffer.from(`${HEADER}
+    Née le 3 mai 2001
+
+    Cheffe de rang chez Bouchon Tupin depuis janvier 2022
+    Équipière polyvalente chez Burger King de mars à août 2021
+    CAP Cuisine au Lycée Rabelais en 2020
+    ${SKILLS}`),
+
   'a DOCX with the name in the page header and dates after a tab': buildDocx(
     buildParagraphs(`## Expériences
       **Cheffe de rang chez Bouchon Tupin¦Depuis janvier 2022

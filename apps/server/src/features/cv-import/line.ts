@@ -8,6 +8,8 @@ export interface Line {
   /** An opaque name, equal for lines that start in the same typeface. */
   font: string;
   fontSize: number;
+  /** Where the typeface changes within a cell, the text before the change. */
+  firstFontText?: string;
   /** Empty space above the line, in line heights. */
   spaceBefore: number;
   /** The line starts a column, so it does not continue the previous line's section. */
@@ -40,8 +42,14 @@ export function createLine(rawText: string, properties: Partial<Line> = {}): Lin
   };
 }
 
+/** Kerning can close a gap or two, as in "F O R M AT I O N". */
 export function isLetterSpaced(text: string): boolean {
-  return /^(?:\S )+\S$/u.test(text.trim()) && /[\p{L}\d] [\p{L}\d]/u.test(text);
+  const tokens = text.trim().split(' ');
+  const singleCharacterCount = tokens.filter((token) => /^[\p{L}\d]$/u.test(token)).length;
+  return (
+    tokens.every((token) => token.length <= 3) &&
+    singleCharacterCount > Math.max(2, tokens.length / 2)
+  );
 }
 
 /** Converts "M A R I E  R O U X" to "MARIE ROUX". */

@@ -37,10 +37,15 @@ function readParagraph(paragraph: DocxElement): Line[] {
   return getText(paragraph)
     .split('\n')
     .map((text) => {
-      const run = runs.find((candidate) => isRunInText(candidate, text));
+      const runIndex = runs.findIndex((candidate) => isRunInText(candidate, text));
+      const run = runs[runIndex];
+      const changeIndex = runs.findIndex(
+        (other, index) => index > runIndex && other.isBold !== run?.isBold,
+      );
       return createLine(text, {
         isBullet: Boolean(paragraph.numbering),
         font: [paragraph.styleId, run?.isBold, run?.isItalic].join(),
+        firstFontText: runs.slice(runIndex, Math.max(changeIndex, 0)).map(getText).join('').trim(),
         ...(run?.fontSize && { fontSize: run.fontSize }),
       });
     });

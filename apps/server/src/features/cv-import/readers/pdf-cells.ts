@@ -12,6 +12,7 @@ export interface Cell {
   font: string;
   /** The font of the last word, which a wrapped line continues. */
   finalFont: string;
+  firstFontText?: string;
   fontSize: number;
 }
 
@@ -71,6 +72,7 @@ function mergeFragments(fragments: Cell[]): Cell[] {
     const cell = cells.at(-1);
     const gap = cell ? (fragment.left - cell.right) / fragment.fontSize : Infinity;
     if (cell && isOnSameBaseline(cell, fragment) && Math.abs(gap) < MIN_CELL_GAP) {
+      if (fragment.font !== cell.font && gap >= MIN_WORD_GAP) cell.firstFontText ??= cell.text;
       cell.text += gap < MIN_WORD_GAP ? fragment.text : ` ${fragment.text}`;
       cell.right = fragment.right;
       cell.finalFont = fragment.finalFont;

@@ -1,8 +1,9 @@
 import { findMaximum } from '../find-maximum';
 import { findMainHeading, hasHeadingStyle } from '../heading-style';
 import { isAnnotation } from '../vocabulary/annotations';
+import { isContactDetail } from '../vocabulary/contact-details';
 import { findHeadingKind } from '../vocabulary/headings';
-import { removePeriod } from '../vocabulary/periods';
+import { findPeriod, removePeriod } from '../vocabulary/periods';
 import { type Cell, groupIntoRows, type Row } from './pdf-cells';
 
 interface Block {
@@ -17,8 +18,8 @@ interface Band {
   endIndex: number;
 }
 
-/** An annotation is a date, place or contract type: it belongs to the text beside it. */
-type CellRole = 'heading' | 'annotation' | 'content';
+/** A date or an annotation, such as a place, belongs to the text beside it. */
+type CellRole = 'heading' | 'date' | 'annotation' | 'content';
 type CellRoles = Map<Cell, CellRole>;
 
 /** Returns blocks of rows in reading order. */
@@ -31,7 +32,8 @@ export function splitColumns(rows: Row[]): Block[] {
 function getCellRole(cell: Cell, mainHeading: Cell | undefined): CellRole {
   const { text } = cell;
   if (findHeadingKind(text) && hasHeadingStyle(cell, mainHeading)) return 'heading';
-  return isAnnotation(removePeriod(text)) ? 'annotation' : 'content';
+  if (!isAnnotation(removePeriod(text))) return 'content';
+  return findPeriod(text) ? 'date' : 'annotation';
 }
 
 function splitBlock(block: Block, roles: CellRoles): Block[] {
@@ -58,15 +60,17 @@ function splitBlock(block: Block, roles: CellRoles): Block[] {
   return blocks.flatMap((part) => splitBlock(part, roles));
 }
 
-/** A band starts at the first row that has more than an annotation to the right of `gutter`. */
+/** A band starts at the first row that has a heading or content to the right of `gutter`. */
 function listBands(rows: Row[], gutter: number, roles: CellRoles): Band[] {
+  const isStandalone = (cell: Cell): boolean =>
+    roles.get(cell) === 'heading' || roles.get(cell) === 'content';
   const bands: Band[] = [];
   rows.forEach((row, index) => {
     if (row.some((cell) => cell.left < gutter && cell.right > gutter)) return;
     const band = bands.at(-1);
     if (band?.endIndex === index) {
       band.endIndex++;
-    } else if (row.some((cell) => cell.left >= gutter && roles.get(cell) !== 'annotation')) {
+    } else if (row.some((cell) => cell.left >= gutter && isStandalone(cell))) {
       bands.push({ gutter, startIndex: index, endIndex: index + 1 });
     }
   });
@@ -85,11 +89,11 @@ function getSides(rows: Row[], { gutter, startIndex, endIndex }: Band): [Cell[],
 function hasTwoColumns([leftCells, rightCells]: [Cell[], Cell[]], roles: CellRoles): boolean {
   const isContent = (cell: Cell): boolean => roles.get(cell) === 'content';
   const headingIndex = rightCells.findIndex((cell) => roles.get(cell) === 'heading');
-  return (
-    headingIndex !== -1 &&
-    rightCells.slice(headingIndex).some(isContent) &&
-    leftCells.some(isContent)
-  );
+  if (headingIndex === -1 || !rightCells.slice(headingIndex).some(isContent)) return false;
+  if (leftCells.some((cell) => roles.get(cell) === 'heading')) return leftCells.some(isContent);
+  // A sidebar without headings holds contact details, and one date at most: the birth date.
+  const dateCount = leftCells.filter((cell) => roles.get(cell) === 'date').length;
+  return dateCount <= 1 && leftCells.some((cell) => isContactDetail(cell.text));
 }
 
 function measureWidth(cells: Cell[]): number {

@@ -26,8 +26,8 @@ export async function readGlyphText(page: PDFPageProxy): Promise<string> {
 
 /** PDF.js reads a letter-spaced "LÉA ROUX" as "L É A R O U X". `glyphText` has the real space. */
 export function restoreWordSpaces(text: string, glyphText: string): string {
-  const patterns = text
-    .split(' ')
-    .map((character) => character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'));
+  const patterns = Array.from(text.replaceAll(' ', '')).map((character) =>
+    character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'),
+  );
   return new RegExp(patterns.join(' ?'), 'u').exec(glyphText)?.[0] ?? text;
 }

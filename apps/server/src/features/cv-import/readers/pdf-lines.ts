@@ -40,7 +40,12 @@ function readRow(row: Row): PrintedLine[] {
   const lastCell = row.findLast((cell) => hasWords(cell.text));
   if (!firstCell || !lastCell) return [];
   const { font, fontSize } = firstCell;
-  const line = createLine(row.map((cell) => cell.text).join('\t'), { font, fontSize });
+  const firstFontText = row.find((cell) => cell.firstFontText)?.firstFontText;
+  const line = createLine(row.map((cell) => cell.text).join('\t'), {
+    font,
+    fontSize,
+    firstFontText,
+  });
   return [{ line, firstCell: { ...firstCell, left: (row[0] ?? firstCell).left }, lastCell }];
 }
 

@@ -7,10 +7,11 @@ import {
 import { scoreAsTitle } from '../vocabulary/entry-words';
 import type { Period } from '../vocabulary/periods';
 import { joinWrappedPeriods } from './join-wrapped-periods';
-import { type Entry, type EntryContext, readEntry, removeFieldLabel } from './read-entry';
+import { normalizeEntryLine } from './normalize-entry-line';
+import { type Entry, type EntryContext, readEntry } from './read-entry';
 import { splitEntries } from './split-entries';
 
-interface TitledEntry {
+export interface TitledEntry {
   title: string;
   organization: string;
   period: Period;
@@ -22,7 +23,9 @@ const MIN_DECISIVE_SCORE = 3;
 
 /** Reads the jobs or diplomas of one section. */
 export function extractEntries(sectionLines: Line[], context: EntryContext): TitledEntry[] {
-  const lines = joinWrappedPeriods(sectionLines.map(removeFieldLabel));
+  const lines = joinWrappedPeriods(
+    sectionLines.map((line) => normalizeEntryLine(line, context.vocabulary)),
+  );
   const entries = splitEntries(lines, context.vocabulary).map((entry) => readEntry(entry, context));
   const sectionScore = entries.reduce((sum, entry) => sum + scoreTitleFirst(entry, context), 0);
 

@@ -1,21 +1,26 @@
 import { findMaximum } from '../find-maximum';
 import { joinLines, type Line } from '../line';
 import { isContactDetail } from '../vocabulary/contact-details';
-import { EDUCATION_VOCABULARY, JOB_VOCABULARY } from '../vocabulary/entry-words';
+import {
+  EDUCATION_VOCABULARY,
+  type EntryVocabulary,
+  JOB_VOCABULARY,
+} from '../vocabulary/entry-words';
 import type { SectionKind } from '../vocabulary/headings';
 import { getFinalYear } from '../vocabulary/periods';
 import type { CvFields } from './build-draft';
-import { extractEntries } from './extract-entries';
+import { extractEntries, type TitledEntry } from './extract-entries';
 import { extractCertificates, extractLanguages, extractSkills } from './extract-skills';
 import { findFirstName } from './find-first-name';
+import { inferEntries } from './infer-entries';
 import { isDescription } from './split-entries';
-import { splitSections } from './split-sections';
+import { type Section, splitSections } from './split-sections';
 
 const MIN_SUMMARY_WORD_COUNT = 12;
 
 export function extractFields(lines: Line[]): CvFields {
   const sections = splitSections(lines);
-  const listSections = (kind: SectionKind): Line[][] =>
+  const listSections = (kind: Section['kind']): Line[][] =>
     sections.filter((section) => section.kind === kind).map((section) => section.lines);
   const headerLines = listSections('contact').flat();
   const skillSections = listSections('skills');
@@ -27,27 +32,36 @@ export function extractFields(lines: Line[]): CvFields {
     ...lines.filter(isDescription),
   ]);
 
+  function listEntries(kind: SectionKind, vocabulary: EntryVocabulary): TitledEntry[] {
+    const context = { vocabulary, bodyFont };
+    const entries = listSections(kind).flatMap((section) => extractEntries(section, context));
+    if (entries.length > 0) return entries;
+    return [...listSections('contact'), ...listSections('unknown')].flatMap((section) =>
+      inferEntries(section, context),
+    );
+  }
+
   return {
     firstName: findFirstName(lines, headerLines),
     // A number under another heading is an employer's or a referee's.
     phoneTexts: [...headerLines, ...summaryLines].map((line) => line.text),
     headerTexts: headerLines.filter((line) => !isProse(line)).map((line) => line.text),
     motivation: joinLines(motivationLines.filter((line) => !isContactDetail(line.text))),
-    experiences: listSections('experience')
-      .flatMap((section) => extractEntries(section, { vocabulary: JOB_VOCABULARY, bodyFont }))
-      .map(({ title, organization, period, description }) => ({
+    experiences: listEntries('experience', JOB_VOCABULARY).map(
+      ({ title, organization, period, description }) => ({
         title,
         employer: organization,
         ...period,
         description,
-      })),
-    education: listSections('education')
-      .flatMap((section) => extractEntries(section, { vocabulary: EDUCATION_VOCABULARY, bodyFont }))
-      .map(({ title, organization, period }) => ({
+      }),
+    ),
+    education: listEntries('education', EDUCATION_VOCABULARY).map(
+      ({ title, organization, period }) => ({
         title,
         school: organization,
         year: getFinalYear(period),
-      })),
+      }),
+    ),
     skills: [
       ...skillSections.flatMap(extractSkills),
       ...extractCertificates([

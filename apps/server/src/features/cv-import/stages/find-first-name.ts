@@ -40,11 +40,10 @@ export function findFirstName(lines: Line[], headerLines: Line[]): string {
   const largestLines = lines.filter((line) => line.fontSize === maxFontSize);
   // A given name and a surname can have a line each.
   const titleLines = largestLines.length <= 2 && lines.length > 2 ? largestLines : [];
-  const titleName = titleLines
-    .map(readName)
-    .filter((name) => isName(name, true))
-    .join(' ');
-  if (titleName) return pickFirstName(titleName);
+  const titleNames = titleLines.map(readName);
+  if (isName(titleNames[0] ?? '', true)) {
+    return pickFirstName(titleNames.filter((name) => isName(name, true)).join(' '));
+  }
 
   const nameLines = headerLines.filter((line) => !line.isBullet && isName(readName(line), false));
   const nameLine = findMaximum(nameLines, (line) => line.fontSize);

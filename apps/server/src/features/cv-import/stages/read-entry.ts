@@ -1,6 +1,6 @@
 import { createLine, joinLines, type Line } from '../line';
 import { isAnnotation, isContractTerm } from '../vocabulary/annotations';
-import { type EntryVocabulary, scoreAsTitle } from '../vocabulary/entry-words';
+import { type EntryVocabulary, isTask, scoreAsTitle } from '../vocabulary/entry-words';
 import { findPeriod, type Period, removePeriod, UNKNOWN_PERIOD } from '../vocabulary/periods';
 import { isDescription } from './split-entries';
 import { splitHeader } from './split-header';
@@ -18,15 +18,8 @@ export interface Entry {
   description: string;
 }
 
-/** The labels of form-like CVs, such as Europass. */
-const FIELD_LABEL =
-  /^(?:dates?|p[ée]riode|poste(?: occupé)?|fonction[^\t:]*|entreprise|employeur|société|dipl[ôo]me|[ée]tablissement|intitulé[^\t:]*|nom et [^\t:]*|position|job title|occupation[^\t:]*|employer|company|name and [^\t:]*) ?(?::\s*|\t(?!.*\d{4}$)|(?<=dates?)\t)/i;
-/** In "Serveur, Le Zinc : service en salle", the description starts in lower case after a colon. */
-const INLINE_DESCRIPTION = / ?: (?=\p{Ll})/u;
-
-export function removeFieldLabel(line: Line): Line {
-  return { ...line, text: line.text.replace(FIELD_LABEL, '') };
-}
+/** A description on the header's line starts in lower case, after a colon or in long parentheses. */
+const INLINE_DESCRIPTION = / ?: (?=\p{Ll})| (?=\(\p{Ll}.{25,}\)$)/u;
 
 /** Separates the lines of one job or diploma into its header fields, period and description. */
 export function readEntry(lines: Line[], context: EntryContext): Entry {
@@ -81,9 +74,10 @@ function continuesHeader(
   if (firstText === undefined) return true;
   if (isDescription(line) || line.text.endsWith(':')) return false;
   const fields = splitHeader(firstText, vocabulary);
-  if (fields.length < 2 || line.font !== bodyFont) return true;
+  if (line.font !== bodyFont) return true;
   const hasOrganization = fields.some((field) => scoreAsTitle(field, vocabulary) < 0);
   const hasTitle = fields.some((field) => scoreAsTitle(field, vocabulary) > 0);
+  if (fields.length < 2) return !(hasTitle && isTask(line.text));
   const score = scoreAsTitle(line.text, vocabulary);
   return (score < -1 && !hasOrganization) || (score > 0 && !hasTitle);
 }

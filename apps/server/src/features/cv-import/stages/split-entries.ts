@@ -18,6 +18,10 @@ export function isDescription({ text, isBullet }: Line): boolean {
   return isBullet || isSentence || text.length > MAX_HEADER_LENGTH;
 }
 
+function hasTitle({ text }: Line, vocabulary: EntryVocabulary): boolean {
+  return splitItems(removePeriod(text)).some((item) => scoreAsTitle(item, vocabulary) > 0);
+}
+
 /** Splits a section into jobs or diplomas. Each dated line marks one; the first shows the layout. */
 export function splitEntries(lines: Line[], vocabulary: EntryVocabulary): Line[][] {
   const dateIndexes = listDateIndexes(lines);
@@ -100,15 +104,12 @@ function findStartIndex(lines: Line[], dateIndex: number, dateIndexes: number[])
   return start?.index ?? dateIndex;
 }
 
-/** A second title in the style of the entry's first line starts another entry. */
+/** A second title in the style of the first starts another entry. */
 function startsUndatedEntry(line: Line, entry: Line[], vocabulary: EntryVocabulary): boolean {
-  const [firstLine] = entry;
-  if (!firstLine || !hasSameStyle(line, firstLine) || line.isBullet !== firstLine.isBullet)
+  const titleLine = entry.find((entryLine) => hasTitle(entryLine, vocabulary));
+  if (!titleLine || !hasSameStyle(line, titleLine) || line.isBullet !== titleLine.isBullet)
     return false;
-  const hasTitle = ({ text }: Line): boolean =>
-    splitItems(removePeriod(text)).some((item) => scoreAsTitle(item, vocabulary) > 0);
-  if (isDescription({ ...line, isBullet: false }) || !hasTitle(line) || !entry.some(hasTitle))
-    return false;
+  if (isDescription({ ...line, isBullet: false }) || !hasTitle(line, vocabulary)) return false;
   const isEntryDated = entry.some(({ text }) => findPeriod(text));
   return line.spaceBefore >= MIN_SPACE_BETWEEN_ENTRIES || !isEntryDated;
 }

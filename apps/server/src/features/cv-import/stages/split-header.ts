@@ -10,7 +10,7 @@ const FIELD_SEPARATORS = [
   / ?: /,
   /, (?![^(]*\))/,
   / \/ /,
-  / (?:au |à la |à l['’]|à |pour )(?=\p{Lu}|restaurant|lycée|camping|magasin|hôtel)/u,
+  / (?:au |à la |à l['’]|à |pour )(?=\p{Lu}|boulangerie|brasserie|camping|centre|collège|école|hôtel|lycée|magasin|mairie|restaurant|université)/u,
   / \((?=\p{Lu})|\)$/u,
 ];
 

@@ -4,7 +4,7 @@ import { findHeadingKind, type SectionKind } from '../vocabulary/headings';
 
 export interface Section {
   /** Lines that precede the first heading of the document, or of a column, are `contact`. */
-  kind: SectionKind;
+  kind: SectionKind | 'unknown';
   lines: Line[];
 }
 
@@ -30,7 +30,7 @@ export function splitSections(documentLines: Line[]): Section[] {
 
   let section: Section = { kind: 'contact', lines: [] };
   const sections = [section];
-  function startSection(kind: SectionKind, firstLines: Line[]): void {
+  function startSection(kind: Section['kind'], firstLines: Line[]): void {
     section = { kind, lines: firstLines };
     sections.push(section);
   }
@@ -49,7 +49,7 @@ export function splitSections(documentLines: Line[]): Section[] {
     } else if (kind && hasHeadingStyle({ ...line, text: label }, mainHeading)) {
       startSection(kind, contentLines);
     } else if (unknownHeadings.includes(line)) {
-      startSection('other', []);
+      startSection('unknown', []);
     } else {
       section.lines.push(line);
     }

@@ -12,8 +12,10 @@ const CONTRACT_TERM = createAlternation(String.raw`cdi cdd interim stage alterna
   extras? saisonnier saison (?:job|contrat|emploi).(?:etudiant|d.ete|saisonnier|d.apprentissage)
   temps.(?:plein|partiel) mi.temps (?:full|part).time internship seasonal temporary permanent remote
   teletravail week.ends? \d+.?(?:h|ans?|mois|semaines?|jours?|years?|yrs?|months?|mos?|weeks?)
-  obtenue? en.cours mention.(?:assez.|tres.)?bien`);
+  niveau.(?:cec.)?\d obtenue? en.cours mention.(?:assez.|tres.)?bien`);
 const CONTRACT_TERMS = new RegExp(`^(?:en )?${CONTRACT_TERM}(?: (?:de |a )?${CONTRACT_TERM})*$`);
+/** France Travail states levels such as "CAP, BEP et équivalents". */
+const DIPLOMA_LEVEL = / (?:et|ou) équivalents?$/;
 const TRAILING_PARENTHESES = /\s*\(([^()]*)\)$/;
 const PROPER_NOUN = /^\p{Lu}[\p{L}-]+(?: \p{Lu}[\p{L}-]+)?$/u;
 
@@ -26,7 +28,9 @@ export function isContractTerm(text: string): boolean {
 export function isAnnotation(text: string): boolean {
   const isAnnotationItem = (item: string): boolean =>
     !hasWords(item) || isContractTerm(item) || isCertainPlace(item);
-  return isCertainPlace(text) || splitItems(text).every(isAnnotationItem);
+  return (
+    isCertainPlace(text) || DIPLOMA_LEVEL.test(text) || splitItems(text).every(isAnnotationItem)
+  );
 }
 
 export function removeTrailingItems(text: string, isRemovable: (item: string) => boolean): string {

@@ -20,9 +20,9 @@ export const JOB_VOCABULARY: EntryVocabulary = {
     ...CATALOG_JOB_WORDS,
     ...splitWords(`adjoint adjointe agent aide apprenti apprentie assistant assistante bénévole chargé
       chargée conseiller conseillère directeur directrice employé employée équipier équipière extra
-      garde gérant gérante gestionnaire ingénieur intérimaire job manœuvre mise opérateur opératrice
+      garde gérant gérante gestionnaire ingénieur intérimaire job manœuvre opérateur opératrice
       ouvrier ouvrière professeur responsable saisonnier saisonnière stage stagiaire technicien
-      technicienne sitting vente advisor analyst apprentice associate attendant clerk consultant
+      technicienne sitting advisor analyst apprentice associate attendant clerk consultant
       coordinator designer developer director engineer executive hostess intern lead leader manager
       member officer operative operator porter representative server specialist staff supervisor
       teacher technician trainee volunteer waitress worker`),
@@ -42,7 +42,7 @@ export const JOB_VOCABULARY: EntryVocabulary = {
 export const EDUCATION_VOCABULARY: EntryVocabulary = {
   titleWords: new Set(
     splitWords(`attestation bac baccalauréat bafa bep bp bpjeps brevet bts but caces cap certificat
-      certification cqp daeu deaes deug deust diplôme dnb doctorat dut formation licence maîtrise master
+      certification cqp daeu deaes deug deust diplôme dnb doctorat dut licence maîtrise master
       mc mention permis sst titre ba bachelor bachelors bsc btec certificate degree diploma gcse gcses
       ged level levels ma mba msc nvq phd bs sc`),
   ),
@@ -65,4 +65,17 @@ export function scoreAsTitle(
   if (organizationWords.has(firstWord)) return -2;
   if (words.some((word) => organizationWords.has(word))) return -1;
   return words.some((word) => titleWords.has(word)) ? 1 : 0;
+}
+
+const TASK_WORDS = new Set(
+  splitWords(`accompagnement accueil accueillir aide animation assurer chargement conseil conseiller
+    contrôle création cueillette encadrement encaissement entretien gérer gestion livraison mise
+    nettoyage organisation participation préparation préparer prise réalisation réception service
+    suivi surveillance tenue vente assisted delivered handled helped looked maintained managed prepared
+    responsible served worked`),
+);
+
+/** Tests whether `text` starts like a duty, such as "Accueil des clients". */
+export function isTask(text: string): boolean {
+  return TASK_WORDS.has(splitWords(text)[0] ?? '');
 }
