@@ -74,14 +74,15 @@ export function Button({ variant = 'primary', className, ...props }: ButtonProps
 /** A round button that shows only `icon`; `label` is its accessible name. */
 export function IconButton({
   variant = 'plain',
+  iconSize = 24,
   className,
   ...props
-}: ButtonProps & { icon: IconComponent }): ReactNode {
+}: ButtonProps & { icon: IconComponent; iconSize?: number }): ReactNode {
   return (
     <ButtonFrame
       {...props}
       variant={variant}
-      iconSize={24}
+      iconSize={iconSize}
       className={clsx('h-11 w-11 rounded-full', className)}
     />
   );

@@ -23,10 +23,11 @@ export function SelectField({
   onPress,
   ...fieldProps
 }: SelectFieldProps): ReactNode {
+  const text = value ?? placeholder;
   return (
     <Field {...fieldProps}>
       <Touchable
-        aria-label={`${fieldProps.label}, ${value ?? placeholder}`}
+        aria-label={text === fieldProps.label ? text : `${fieldProps.label}, ${text}`}
         aria-haspopup="dialog"
         onPress={onPress}
         className={clsx(
@@ -41,7 +42,7 @@ export function SelectField({
           numberOfLines={1}
           className="flex-1"
         >
-          {value ?? placeholder}
+          {text}
         </Text>
         <Icon icon={ChevronDown} size={18} />
       </Touchable>

@@ -1,3 +1,29 @@
 import type { Translation } from '../translation';
 
-export const cvDetail: Translation<'cvDetail'> = {};
+export const cvDetail: Translation<'cvDetail'> = {
+  title: 'CV',
+  available: 'Disponible',
+  noLongerAvailable: 'N’est plus disponible',
+  lastActive: 'en ligne {{timeAgo}}',
+  currentJob: 'aujourd’hui',
+  share: 'Partager ce CV',
+  shareTitle: 'CV · {{name}}',
+  linkCopied: 'Lien copié',
+  sections: {
+    availability: 'Disponibilités',
+    experience: 'Expérience',
+    skills: 'Compétences',
+    education: 'Formation',
+  },
+  dayParts: {
+    morning: 'Matin',
+    afternoon: 'Après-midi',
+    evening: 'Soir',
+    night: 'Nuit',
+  },
+  unavailable: {
+    title: 'Indisponible pour le moment',
+    message: 'Un CV n’est visible que lorsque la personne est disponible.',
+    action: 'Revenir en arrière',
+  },
+};

@@ -1,0 +1,1 @@
+export { CvDetailScreen as default } from '@/features/cv-detail/cv-detail-screen';

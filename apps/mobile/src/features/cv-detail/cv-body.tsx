@@ -1,0 +1,89 @@
+import { isCertificate, translateSkill } from '@onhand/core/catalog/skills';
+import type { PublicCv } from '@onhand/core/contract/candidates';
+import type { Experience } from '@onhand/core/cv/content';
+import Award from 'lucide-react-native/icons/award';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatMonth, joinDetails } from '@/lib/i18n/format';
+import { useLocale } from '@/lib/i18n/locale';
+import { Card } from '@/ui/card';
+import { ListGroup, ListRow } from '@/ui/list';
+import { Section } from '@/ui/section';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+
+import { AvailabilityCard } from './availability-card';
+import { CvHeader } from './cv-header';
+
+function ExperienceRow({ experience }: { experience: Experience }): ReactNode {
+  const { t } = useTranslation('cvDetail');
+  const locale = useLocale();
+  const { title, employer, start_month, end_month, description } = experience;
+  const start = formatMonth(start_month, locale);
+  const end = end_month ? formatMonth(end_month, locale) : t('currentJob');
+  return (
+    <>
+      <ListRow title={title} subtitle={joinDetails([employer, `${start} – ${end}`])} />
+      {description !== '' && (
+        <Text variant="small" className="-mt-2 pb-3">
+          {description}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** A whole CV as recruiters read it, without its empty sections. It also accepts an `OwnCv`. */
+export function CvBody({ cv }: { cv: Omit<PublicCv, 'can_call'> }): ReactNode {
+  const { t } = useTranslation('cvDetail');
+  const locale = useLocale();
+
+  return (
+    <View className="gap-4">
+      <CvHeader summary={cv} />
+      {cv.motivation !== '' && (
+        <Card>
+          <Text>{cv.motivation}</Text>
+        </Card>
+      )}
+      {cv.slots.length > 0 && (
+        <Section title={t('sections.availability')}>
+          <AvailabilityCard slots={cv.slots} />
+        </Section>
+      )}
+      {cv.experiences.length > 0 && (
+        <Section title={t('sections.experience')}>
+          <ListGroup>
+            {cv.experiences.map((experience) => (
+              <ExperienceRow key={experience.id} experience={experience} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      {cv.skills.length > 0 && (
+        <Section title={t('sections.skills')}>
+          <View className="flex-row flex-wrap gap-1.5">
+            {cv.skills.map((skill) => (
+              <Tag
+                key={skill}
+                label={translateSkill(skill, locale)}
+                icon={isCertificate(skill) ? Award : undefined}
+              />
+            ))}
+          </View>
+        </Section>
+      )}
+      {cv.education.length > 0 && (
+        <Section title={t('sections.education')}>
+          <ListGroup>
+            {cv.education.map(({ id, title, school, year }) => (
+              <ListRow key={id} title={title} subtitle={joinDetails([school, String(year)])} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ContactActions } from '@/features/contact/contact-actions';
+import { navigateBack } from '@/lib/navigation/navigate-back';
+import { useUser } from '@/lib/session/session-store';
+import { Button } from '@/ui/button';
+import { OfflineBanner } from '@/ui/offline-banner';
+import { Screen } from '@/ui/screen';
+
+import { CvContent } from './cv-content';
+import { getCachedCard, usePublicCv } from './cv-queries';
+import { ShareCvButton } from './share-cv-button';
+
+export function CvDetailScreen(): ReactNode {
+  const { t } = useTranslation('cvDetail');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const cvQuery = usePublicCv(id);
+  const cv = cvQuery.data;
+  const isSeeker = useUser()?.role === 'seeker';
+
+  return (
+    <Screen
+      title={cv?.first_name ?? t('title')}
+      titleContent={null}
+      backFallback="/search"
+      headerActions={cv && <ShareCvButton cv={cv} />}
+      footer={cv && !isSeeker && <ContactActions candidateId={cv.id} canCall={cv.can_call} />}
+    >
+      <OfflineBanner />
+      <CvContent
+        cvQuery={cvQuery}
+        card={getCachedCard(id)}
+        unavailableAction={
+          <Button label={t('unavailable.action')} onPress={() => navigateBack('/search')} />
+        }
+      />
+    </Screen>
+  );
+}

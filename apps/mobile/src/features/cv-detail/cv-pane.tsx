@@ -1,0 +1,46 @@
+import type { Card } from '@onhand/core/contract/stack';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { ContactActions } from '@/features/contact/contact-actions';
+import { useUser } from '@/lib/session/session-store';
+
+import { CvContent } from './cv-content';
+import { usePublicCv } from './cv-queries';
+import { ShareCvButton } from './share-cv-button';
+
+interface CvPaneProps {
+  candidateId: string;
+  card: Card | undefined;
+}
+
+/** A CV beside a list, on wide screens. */
+export function CvPane({ candidateId, card }: CvPaneProps): ReactNode {
+  const { t } = useTranslation('cvDetail');
+  const cvQuery = usePublicCv(candidateId);
+  const cv = cvQuery.data;
+  const isSeeker = useUser()?.role === 'seeker';
+
+  return (
+    <View role="region" aria-label={t('title')} className="flex-1">
+      <ScrollView
+        tabIndex={0}
+        className="web:!-outline-offset-2"
+        contentContainerClassName="w-full max-w-readable grow self-center px-4 pb-6 pt-5"
+      >
+        <View className="h-11 flex-row justify-end">{cv && <ShareCvButton cv={cv} />}</View>
+        <View className="grow gap-4">
+          <CvContent cvQuery={cvQuery} card={card} />
+        </View>
+      </ScrollView>
+      {cv && !isSeeker && (
+        <View className="border-t border-line bg-surface">
+          <View className="w-full max-w-readable self-center px-4 py-3">
+            <ContactActions candidateId={cv.id} canCall={cv.can_call} />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { candidateEndpoints, type PublicCv } from '@onhand/core/contract/candidates';
+import type { Card } from '@onhand/core/contract/stack';
+import { SECOND_MS } from '@onhand/core/durations';
+import { uuidSchema } from '@onhand/core/validation/primitives';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { callApi } from '@/lib/api/call-api';
+import { hasErrorCode } from '@/lib/api/errors';
+import { queryClient } from '@/lib/query/query-client';
+
+const POLL_INTERVAL_MS = 10 * SECOND_MS;
+
+async function fetchPublicCv(id: string, signal: AbortSignal): Promise<PublicCv | null> {
+  if (!uuidSchema.safeParse(id).success) return null;
+  try {
+    return await callApi(candidateEndpoints.getPublicCv, { params: { id }, signal });
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) return null;
+    throw error;
+  }
+}
+
+/** The data is null for a hidden or unknown CV, which also replaces the copy on the device. */
+export function usePublicCv(candidateId: string): UseQueryResult<PublicCv | null> {
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: ['public-cv', candidateId],
+    queryFn: ({ signal }) => fetchPublicCv(candidateId, signal),
+    staleTime: 0,
+    // Polling without data would alternate the error state with the skeleton.
+    refetchInterval: ({ state }) => isFocused && state.data !== undefined && POLL_INTERVAL_MS,
+    meta: { persist: true },
+  });
+}
+
+/** Call before opening a CV, so that its header shows without waiting for the server. */
+export function cacheCard(card: Card): void {
+  queryClient.setQueryData(['opened-card'], card);
+}
+
+export function getCachedCard(candidateId: string): Card | undefined {
+  const card = queryClient.getQueryData<Card>(['opened-card']);
+  return card?.id === candidateId ? card : undefined;
+}

@@ -1,0 +1,85 @@
+import type { Card } from '@onhand/core/contract/stack';
+import { hashKey } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import FileUser from 'lucide-react-native/icons/file-user';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CvPane } from '@/features/cv-detail/cv-pane';
+import { cacheCard } from '@/features/cv-detail/cv-queries';
+import { EmptyState } from '@/ui/empty-state';
+import { OfflineBanner } from '@/ui/offline-banner';
+import { Screen } from '@/ui/screen';
+import { ScreenHeader } from '@/ui/screen-header';
+import { useIsWide } from '@/ui/use-is-wide';
+
+import { useSaveRecentSearch } from './recent-searches';
+import { SearchControls } from './search-controls';
+import { SearchPrompt } from './search-prompt';
+import { StackList } from './stack-list';
+import { isCompleteSearch } from './stack-search';
+import { useStack } from './use-stack';
+import { useStackSearch } from './use-stack-search';
+
+function openCvScreen(card: Card): void {
+  cacheCard(card);
+  router.push(`/cv/${card.id}`);
+}
+
+function openCvPane(card: Card): void {
+  router.setParams({ cv: card.id });
+}
+
+export function StackScreen(): ReactNode {
+  const { t } = useTranslation('stack');
+  const isWide = useIsWide();
+  const search = useStackSearch();
+  const stack = useStack(search);
+  useSaveRecentSearch(search);
+  const { cv: selectedId = stack.cards[0]?.id } = useLocalSearchParams<{ cv?: string }>();
+
+  return (
+    <Screen
+      isHeaderHidden
+      isScrollable={false}
+      width={isWide ? 'full' : 'readable'}
+      title={t('title')}
+    >
+      <View className="flex-1 flex-row">
+        <View className={isWide ? 'w-1/2 max-w-[440px]' : 'flex-1'}>
+          <ScreenHeader title={t('title')} />
+          <SearchControls search={search} resolvedPeriod={stack.changes?.period} />
+          <View className="px-4">
+            <OfflineBanner />
+          </View>
+          {isCompleteSearch(search) ? (
+            <StackList
+              // Another search starts at the top.
+              key={hashKey([search])}
+              search={search}
+              stack={stack}
+              highlightedId={isWide ? selectedId : undefined}
+              onPressCard={isWide ? openCvPane : openCvScreen}
+            />
+          ) : (
+            <SearchPrompt />
+          )}
+        </View>
+        {isWide && (
+          <View className="flex-1 border-l border-line">
+            {selectedId ? (
+              <CvPane
+                key={selectedId}
+                candidateId={selectedId}
+                card={stack.cards.find((card) => card.id === selectedId)}
+              />
+            ) : (
+              <EmptyState icon={FileUser} title={t('pane.title')} message={t('pane.message')} />
+            )}
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}

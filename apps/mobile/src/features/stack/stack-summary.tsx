@@ -1,0 +1,43 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { IconButton } from '@/ui/button';
+import { Text } from '@/ui/text';
+
+import { formatTotal } from './format-total';
+import type { Stack } from './use-stack';
+
+/** The row above the cards: the number of matches, and the actions on the whole stack. */
+export function StackSummary({ stack }: { stack: Stack }): ReactNode {
+  const { t } = useTranslation('stack');
+  const { changes } = stack;
+
+  return (
+    <View className="min-h-9 flex-row items-center gap-2">
+      <Text role="status" variant="small" color="muted" className="flex-1">
+        {changes && (
+          <>
+            <Text variant="smallStrong">
+              {t('total.available', { count: changes.total, total: formatTotal(changes, t) })}
+            </Text>
+            {changes.total > 1 && ` · ${t('total.order')}`}
+          </>
+        )}
+      </Text>
+      {/* Browsers have no pull-to-refresh control. */}
+      {Platform.OS === 'web' && (
+        <IconButton
+          variant="ghost"
+          icon={RotateCw}
+          iconSize={18}
+          label={t('refresh')}
+          isLoading={stack.isRefreshing}
+          onPress={stack.refreshPages}
+          className="-mr-2"
+        />
+      )}
+    </View>
+  );
+}
