@@ -4,6 +4,8 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { type Search, selectMatches } from './search';
 
+const CAPPED_TOTAL: StackTotal = { total: FILTERED_TOTAL_CAP, is_total_capped: true };
+
 export async function countMatches(db: Database, search: Search): Promise<StackTotal> {
   if (!search.hasRadius && search.conditions.length === 0) {
     const { total } = await db
@@ -15,6 +17,13 @@ export async function countMatches(db: Database, search: Search): Promise<StackT
     return { total, is_total_capped: false };
   }
 
+  if (search.hasRadius) {
+    // A large city reaches the cap alone, and is much cheaper to count.
+    const centerSearch = { ...search, hasRadius: false, cityIds: [search.center.id] };
+    const centerTotal = await countMatches(db, centerSearch);
+    if (centerTotal.is_total_capped || centerTotal.total > FILTERED_TOTAL_CAP) return CAPPED_TOTAL;
+  }
+
   // DISTINCT before LIMIT would read every match. This many entries always exceed the cap.
   const maxEntriesPerCandidate = Math.min(search.cityIds.length, CV_LIMITS.cityCount);
   const cappedMatches = selectMatches(db, search)
@@ -24,8 +33,5 @@ export async function countMatches(db: Database, search: Search): Promise<StackT
     .selectFrom(cappedMatches.as('matches'))
     .select(sql<number>`count(distinct candidate_id)`.as('count'))
     .executeTakeFirstOrThrow();
-  return {
-    total: Math.min(count, FILTERED_TOTAL_CAP),
-    is_total_capped: count > FILTERED_TOTAL_CAP,
-  };
+  return count > FILTERED_TOTAL_CAP ? CAPPED_TOTAL : { total: count, is_total_capped: false };
 }

@@ -4,7 +4,13 @@ import { getSlotDurationMinutes, MINUTES_PER_DAY, toMinuteOfDay } from '@onhand/
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { FreeHoursColumns } from '../../db/tables/ranking';
 import type { Candidate } from '../candidates/candidate';
-import { type MinuteRange, toLocalRange, toUtcRange } from '../periods/local-time';
+import {
+  listLocalRanges,
+  type MinuteRange,
+  type Period,
+  toLocalRange,
+  toUtcRange,
+} from '../periods/local-time';
 
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 /** 1970-01-05 is the first Monday of the epoch. */
@@ -28,14 +34,12 @@ export function buildFreeHoursColumns(candidate: Candidate): FreeHoursColumns {
 }
 
 /**
- * Matches the entries that are free during `utcRange`, which their city's clock shows as
- * `localRanges`. The dated columns are too large for the index. Reading them in a subquery keeps
- * the scan index-only for the many entries that have none.
+ * Matches the entries that are free throughout `period`. The dated columns are too large for the
+ * index, so a subquery reads them from any of the candidate's entries. The scan stays index-only
+ * for the many entries that have none.
  */
-export function buildFreeHoursCondition(
-  utcRange: MinuteRange,
-  localRanges: MinuteRange[],
-): Expression<SqlBool> {
+export function buildFreeHoursCondition(period: Period, timeZone: string): Expression<SqlBool> {
+  const localRanges = listLocalRanges(period, timeZone);
   const weeklyMinutes = formatMultirange(localRanges.flatMap(toWeeklyRanges));
   const localMinutes = formatMultirange(localRanges);
   const isCoveredBySlots = sql`weekly_minutes @> ${weeklyMinutes}::int4multirange`;
@@ -43,10 +47,8 @@ export function buildFreeHoursCondition(
     case when has_dated_minutes then (
       select (${isCoveredBySlots} or free_local_minutes @> ${localMinutes}::int4multirange)
         and not blocked_local_minutes && ${localMinutes}::int4multirange
-        and not booked_utc_minutes && ${formatMultirange([utcRange])}::int4multirange
-      from stack_entries as dated
-      where (dated.candidate_id, dated.activity_id, dated.city_id)
-        = (stack_entries.candidate_id, stack_entries.activity_id, stack_entries.city_id)
+        and not booked_utc_minutes && ${formatMultirange([toUtcRange(period)])}::int4multirange
+      from stack_entries as dated where dated.candidate_id = stack_entries.candidate_id limit 1
     ) else ${isCoveredBySlots} end`;
 }
 

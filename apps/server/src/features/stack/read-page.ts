@@ -26,11 +26,12 @@ export async function readStackPage(
   // One row past the page tells whether another page follows.
   const pageRequest = { cursor, offset, rowCount: STACK_PAGE_SIZE + 1 };
   const readRows = search.hasRadius ? readRadiusRows : readCityRows;
-  const [rows, total] = await Promise.all([
-    readRows(db, search, pageRequest),
-    countMatches(db, search),
-  ]);
+  const rows = await readRows(db, search, pageRequest);
   const lastRow = rows.length > STACK_PAGE_SIZE ? rows[STACK_PAGE_SIZE - 1] : undefined;
+  const isOnlyPage = !lastRow && !cursor && offset === 0;
+  const total = isOnlyPage
+    ? { total: rows.length, is_total_capped: false }
+    : await countMatches(db, search);
   return serializePage(rows.slice(0, STACK_PAGE_SIZE), {
     next_cursor: lastRow ? encodeStackCursor(lastRow) : null,
     ...total,

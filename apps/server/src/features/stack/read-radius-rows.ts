@@ -11,6 +11,8 @@ import {
   SORT_KEY,
 } from './stack-order';
 
+type RadiusRow = PageRow & { city_id: number };
+
 /**
  * Merges the stacks of many cities. It reads each city's first match, then reads on only in the
  * cities whose first match can reach the page. A candidate has the same sort key in every city,
@@ -28,7 +30,7 @@ export async function readRadiusRows(
     .select(SORT_COLUMNS)
     .orderBy(SORT_KEY);
 
-  const { rows } = await sql<PageRow>`
+  const { rows } = await sql<RadiusRow>`
     with ranked_cities as (
       select city.id, city.distance_rank, dense_rank() over (order by ${SORT_KEY}) as best_position
       from unnest(${search.cityIds}::integer[]) with ordinality as city (id, distance_rank)
@@ -42,18 +44,16 @@ export async function readRadiusRows(
       order by ${SORT_KEY}, city.distance_rank
       offset ${offset} limit ${rowCount}
     )
-    select ${SORT_KEY}, (
-      select card_json from stack_entries
-      where candidate_id = page.candidate_id
-        and activity_id = ${search.activityId} and city_id = page.city_id
-    ) as card_json
+    select ${SORT_KEY}, city_id,
+      (select card_json from stack_entries where candidate_id = page.candidate_id limit 1)
     from page
     order by ${SORT_KEY}`.execute(db);
-  return rows.map((row) => ({ ...row, card_json: addDistance(row.card_json, search) }));
+  return rows.map((row) => ({ ...row, card_json: buildCardJson(row, search) }));
 }
 
-function addDistance(cardJson: string, { center }: Search): string {
-  const card = JSON.parse(cardJson) as Card;
-  const distanceKm = getDistanceKm(center, getRequestedCity(card.city_id));
-  return JSON.stringify({ ...card, distance_km: Math.round(distanceKm * 10) / 10 } satisfies Card);
+/** A candidate's cards differ only in `city_id`, so `card_json` may be from any of their entries. */
+function buildCardJson({ card_json, city_id }: RadiusRow, { center }: Search): string {
+  const card = JSON.parse(card_json) as Card;
+  const distance_km = Math.round(getDistanceKm(center, getRequestedCity(city_id)) * 10) / 10;
+  return JSON.stringify({ ...card, city_id, distance_km } satisfies Card);
 }

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { findActivity } from '@onhand/core/catalog/activities';
 import { type City, findCity } from '@onhand/core/catalog/cities';
 import { listCitiesWithin } from '@onhand/core/catalog/geography';
@@ -9,7 +8,6 @@ import { isAnyOf } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { createFieldError } from '../../lib/api-error';
-import { listLocalRanges, type Period, toUtcRange } from '../periods/local-time';
 import { describePeriod, resolvePeriod, trimElapsedMinutes } from '../periods/resolve-period';
 import { buildFilterConditions } from './filters';
 import { buildFreeHoursCondition } from './free-hours';
@@ -36,7 +34,7 @@ export function buildSearch(query: SearchQuery, now: Date): Search {
   const requestedPeriod = resolvePeriod(query, center.timeZone, now);
   const period = requestedPeriod && trimElapsedMinutes(requestedPeriod, now);
   const conditions = buildFilterConditions(query);
-  if (period) conditions.push(buildPeriodCondition(period, center, cities));
+  if (period) conditions.push(buildFreeHoursCondition(period, center.timeZone));
 
   return {
     activityId: query.activity_id,
@@ -74,21 +72,4 @@ export function selectMatchesInAnyCity(db: Database, search: Search): EntryQuery
     .selectFrom('stack_entries')
     .where('activity_id', '=', search.activityId)
     .where((builder) => builder.and(search.conditions));
-}
-
-/** Each entry is matched in its own city's time, which can differ across a border. */
-function buildPeriodCondition(period: Period, center: City, cities: City[]): Expression<SqlBool> {
-  const utcRange = toUtcRange(period);
-  const centerRanges = listLocalRanges(period, center.timeZone);
-  let condition = buildFreeHoursCondition(utcRange, centerRanges);
-
-  for (const timeZone of new Set(cities.map((city) => city.timeZone))) {
-    const localRanges = listLocalRanges(period, timeZone);
-    if (isDeepStrictEqual(localRanges, centerRanges)) continue;
-    const cityIds = cities.filter((city) => city.timeZone === timeZone).map((city) => city.id);
-    condition = sql`
-      case when ${isAnyOf('city_id', cityIds)}
-      then ${buildFreeHoursCondition(utcRange, localRanges)} else ${condition} end`;
-  }
-  return condition;
 }
