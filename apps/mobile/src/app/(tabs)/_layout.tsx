@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useUnreadCount } from '@/features/chat/chat-queries';
 import { TabNavigator } from '@/features/shell/tab-navigator';
 
 export default function TabsLayout(): ReactNode {
-  return <TabNavigator />;
+  const unreadCount = useUnreadCount();
+  return <TabNavigator badgeCounts={{ messages: unreadCount }} />;
 }

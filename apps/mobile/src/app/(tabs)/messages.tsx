@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { ConversationsScreen } from '@/features/chat/conversations/conversations-screen';
 import { RequireUser } from '@/lib/navigation/require-user';
-import { Screen } from '@/ui/screen';
 
 export default function MessagesRoute(): ReactNode {
-  const { t } = useTranslation();
   return (
     <RequireUser>
-      <Screen title={t('tabs.messages')} />
+      <ConversationsScreen />
     </RequireUser>
   );
 }

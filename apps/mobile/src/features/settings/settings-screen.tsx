@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteAccountSection } from '@/features/account/delete-account-section';
+import { PrivacySection } from '@/features/account/privacy-section';
+import { SupportSection } from '@/features/chat/support-section';
+import { BusinessSection } from '@/features/contact/business-section';
+import { NotificationsSection } from '@/features/notifications/notifications-section';
 import { useUser } from '@/lib/session/session-store';
 import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
@@ -16,8 +21,13 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('title')}>
       <OfflineBanner />
       <AccountSection />
+      {user?.role === 'recruiter' && <BusinessSection />}
+      {user && <NotificationsSection />}
+      {user && <SupportSection />}
       <LanguageSection />
+      {user && <PrivacySection />}
       {user && <SignOutSection />}
+      {user && <DeleteAccountSection user={user} />}
     </Screen>
   );
 }

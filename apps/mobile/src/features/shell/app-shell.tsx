@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
 import { startConnectivityMonitor } from '@/lib/connectivity';
+import { useServerEventsConnection } from '@/lib/events/server-events';
 import { startCachePersistence } from '@/lib/query/cache-persistence';
 import { queryClient } from '@/lib/query/query-client';
 import { useLocaleSync } from '@/lib/session/use-locale-sync';
@@ -21,6 +22,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => startConnectivityMonitor(), []);
   useEffect(() => startCachePersistence(), []);
   useLocaleSync();
+  useServerEventsConnection();
 
   const isReady = useStartup();
   useEffect(() => {

@@ -1,6 +1,7 @@
 import type { User } from '@onhand/core/contract/account';
 import { create } from 'zustand';
 
+import { deleteSharedFiles } from '../files/save-file';
 import { clearAccountStorage, createStoredValue } from '../storage';
 import { credentials } from './credentials';
 
@@ -79,4 +80,5 @@ export async function expireSession(): Promise<void> {
 export async function eraseSession(userId: string): Promise<void> {
   await endSession('signed_out');
   await clearAccountStorage(userId);
+  deleteSharedFiles();
 }

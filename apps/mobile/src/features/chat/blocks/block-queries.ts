@@ -1,0 +1,26 @@
+import { blockEndpoints, type Block } from '@onhand/core/contract/block';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '@/lib/api/call-api';
+import { queryClient } from '@/lib/query/query-client';
+
+import { chatKeys } from '../chat-queries';
+
+export function useBlocks(): UseQueryResult<Block[]> {
+  return useQuery({
+    queryKey: chatKeys.blocks,
+    queryFn: async ({ signal }) => (await callApi(blockEndpoints.listBlocks, { signal })).items,
+  });
+}
+
+// A block also changes CVs and calls, so both functions invalidate more than the chat's queries.
+
+export async function blockUser(userId: string): Promise<void> {
+  await callApi(blockEndpoints.blockUser, { params: { user_id: userId } });
+  void queryClient.invalidateQueries();
+}
+
+export async function unblockUser(userId: string): Promise<void> {
+  await callApi(blockEndpoints.unblockUser, { params: { user_id: userId } });
+  await queryClient.invalidateQueries();
+}

@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUser } from '@/lib/session/session-store';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ErrorState } from '@/ui/error-state';
+import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
+
+import { useConversations } from '../chat-queries';
+import { ConversationRow } from './conversation-row';
+
+const NEXT_STEP_PATHS = { seeker: '/my-cv', recruiter: '/search' };
+
+function NoConversations(): ReactNode {
+  const { t } = useTranslation('chat');
+  const role = useUser()?.role;
+  if (!role) return null;
+  return (
+    <EmptyState icon={MessageCircle} title={t('empty.title')} message={t(`empty.${role}.message`)}>
+      <Button
+        variant="soft"
+        label={t(`empty.${role}.action`)}
+        onPress={() => router.navigate(NEXT_STEP_PATHS[role])}
+      />
+    </EmptyState>
+  );
+}
+
+interface ConversationListProps {
+  selectedId: string | undefined;
+  onSelect: (conversationId: string) => void;
+}
+
+export function ConversationList({ selectedId, onSelect }: ConversationListProps): ReactNode {
+  const { data: conversations, error, refetch, hasNextPage, fetchNextPage } = useConversations();
+
+  if (!conversations) {
+    if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
+    return (
+      <SkeletonGroup className="gap-2 px-4 py-1">
+        <Skeleton className="h-20" />
+        <Skeleton className="h-20" />
+        <Skeleton className="h-20" />
+      </SkeletonGroup>
+    );
+  }
+  if (conversations.length === 0) return <NoConversations />;
+
+  return (
+    <FlashList
+      data={conversations}
+      extraData={selectedId}
+      keyExtractor={(conversation) => conversation.id}
+      renderItem={({ item }) => (
+        <ConversationRow
+          conversation={item}
+          isSelected={item.id === selectedId}
+          onPress={() => onSelect(item.id)}
+        />
+      )}
+      // Otherwise a conversation that moves to the top would be placed above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => {
+        if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      }}
+    />
+  );
+}

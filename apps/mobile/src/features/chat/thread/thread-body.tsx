@@ -1,0 +1,75 @@
+import type { Conversation } from '@onhand/core/contract/chat';
+import type { Role } from '@onhand/core/contract/endpoint';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ErrorState } from '@/ui/error-state';
+import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
+import { useAnnouncement } from '@/ui/use-announcement';
+
+import { MessageList } from './message-list';
+import { QuickReplies, ThreadStarters } from './suggestions';
+import { useThreadHistory } from './thread-history';
+import { getLastContiguousSeq } from './thread-reducer';
+import { buildThreadRows } from './thread-rows';
+import type { ThreadStore } from './thread-store';
+import { useMarkRead } from './use-mark-read';
+
+export function ThreadSkeleton(): ReactNode {
+  return (
+    <View className="flex-1 justify-end">
+      <SkeletonGroup className="gap-3 p-4">
+        <Skeleton className="h-16 w-3/4" />
+        <Skeleton className="h-10 w-1/2 self-end" />
+        <Skeleton className="h-10 w-2/3" />
+      </SkeletonGroup>
+    </View>
+  );
+}
+
+interface ThreadBodyProps {
+  conversation: Conversation;
+  store: ThreadStore;
+  ownRole: Role;
+  onSend: (text: string) => void;
+}
+
+export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyProps): ReactNode {
+  const { kind, is_closed, read_seq, counterpart_read_seq } = conversation;
+  const history = useThreadHistory(store);
+  const messages = useStore(store, (state) => state.messages);
+  const pendingMessages = useStore(store, (state) => state.pendingMessages);
+  const rows = useMemo(
+    () => buildThreadRows({ messages, pendingMessages }, ownRole, counterpart_read_seq),
+    [counterpart_read_seq, messages, ownRole, pendingMessages],
+  );
+
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const contiguousSeq = getLastContiguousSeq(messages) ?? 0;
+  const lastUnreadMessage = messages.findLast(
+    ({ sender_role, seq }) => sender_role !== ownRole && seq > read_seq && seq <= contiguousSeq,
+  );
+  useMarkRead(conversation, isAtEnd && lastUnreadMessage ? lastUnreadMessage.seq : 0);
+  useAnnouncement(lastUnreadMessage?.text);
+
+  if (rows.length === 0) {
+    if (history.data) return !is_closed && <ThreadStarters kind={kind} onSend={onSend} />;
+    if (!history.error) return <ThreadSkeleton />;
+    return <ErrorState error={history.error} onRetry={() => void history.refetch()} />;
+  }
+
+  const isReplyDue = kind === 'hire' && !is_closed && rows.at(-1)?.status === 'incoming';
+  return (
+    <>
+      <MessageList
+        store={store}
+        rows={rows}
+        hasOlderMessages={(messages[0]?.seq ?? 1) > 1}
+        isAtEnd={isAtEnd}
+        onIsAtEndChange={setIsAtEnd}
+      />
+      {isReplyDue && <QuickReplies ownRole={ownRole} onSend={onSend} />}
+    </>
+  );
+}

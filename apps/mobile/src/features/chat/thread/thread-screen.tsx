@@ -1,0 +1,118 @@
+import type { Conversation } from '@onhand/core/contract/chat';
+import type { Role } from '@onhand/core/contract/endpoint';
+import type { Href } from 'expo-router';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CallButton } from '@/features/call/call-button';
+import { requestPushPermissionOnce } from '@/features/notifications/push-permission';
+import { hasErrorCode } from '@/lib/api/errors';
+import { useUser } from '@/lib/session/session-store';
+import { EmptyState } from '@/ui/empty-state';
+import { ErrorState } from '@/ui/error-state';
+import { OfflineBanner } from '@/ui/offline-banner';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { useConversation } from '../chat-queries';
+import { useCounterpartName } from '../counterpart';
+import { Composer } from './composer';
+import { sendMessage } from './send-message';
+import { ThreadBody, ThreadSkeleton } from './thread-body';
+import { ThreadMenu } from './thread-menu';
+import { getThreadStore } from './thread-store';
+import { ThreadTitle } from './thread-title';
+
+interface NavigationProps {
+  /** Omitted beside the list of conversations, where the thread has no back button. */
+  backFallback?: Href;
+  /** Leaves the thread after a block has hidden it. */
+  onClose: () => void;
+}
+
+function LoadedThread({
+  conversation,
+  ownRole,
+  backFallback,
+  onClose,
+}: NavigationProps & { conversation: Conversation; ownRole: Role }): ReactNode {
+  const { t } = useTranslation('chat');
+  const { counterpart } = conversation;
+  const name = useCounterpartName(counterpart);
+  const store = getThreadStore(conversation.id);
+
+  function sendText(text: string): void {
+    sendMessage(store, ownRole, text);
+    // Someone who has just written is waiting for an answer, so the request explains itself.
+    void requestPushPermissionOnce();
+  }
+
+  const headerActions = counterpart && counterpart.role !== 'support' && (
+    <>
+      {conversation.can_call && <CallButton candidateId={counterpart.id} />}
+      <ThreadMenu counterpartId={counterpart.id} name={name} onBlocked={onClose} />
+    </>
+  );
+  const closedNotice = (
+    <Text variant="small" color="muted" className="py-3 text-center">
+      {t(counterpart ? 'thread.closed' : 'thread.closedByDeletion')}
+    </Text>
+  );
+
+  return (
+    <Screen
+      title={name}
+      titleContent={<ThreadTitle counterpart={counterpart} />}
+      backFallback={backFallback}
+      headerActions={headerActions}
+      isScrollable={false}
+      footer={conversation.is_closed ? closedNotice : <Composer store={store} onSend={sendText} />}
+    >
+      <View className="px-4">
+        <OfflineBanner />
+      </View>
+      <ThreadBody conversation={conversation} store={store} ownRole={ownRole} onSend={sendText} />
+    </Screen>
+  );
+}
+
+export function ThreadScreen({
+  conversationId,
+  ...navigationProps
+}: NavigationProps & { conversationId: string }): ReactNode {
+  const { t } = useTranslation('chat');
+  const ownRole = useUser()?.role;
+  const { data: conversation, error, refetch } = useConversation(conversationId);
+  const isMissing = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed');
+
+  if (conversation && ownRole && !isMissing) {
+    return (
+      <LoadedThread
+        key={conversationId}
+        conversation={conversation}
+        ownRole={ownRole}
+        {...navigationProps}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('thread.title')}
+      backFallback={navigationProps.backFallback}
+      isScrollable={false}
+    >
+      {!error && <ThreadSkeleton />}
+      {error && !isMissing && <ErrorState error={error} onRetry={() => void refetch()} />}
+      {isMissing && (
+        <EmptyState
+          icon={MessageCircleOff}
+          title={t('thread.missingTitle')}
+          message={t('thread.missingMessage')}
+        />
+      )}
+    </Screen>
+  );
+}
