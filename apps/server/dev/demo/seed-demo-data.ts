@@ -3,12 +3,19 @@ import type { DemoCandidate } from './demo-candidate';
 import { generateCandidates } from './generate-candidates';
 import type { SeedContext, SeedStep } from './seed-step';
 import { seedCandidates } from './steps/candidates';
+import { seedConversations } from './steps/conversations';
 import { refreshLastUse } from './steps/last-use';
 import { seedPortraits } from './steps/portraits';
-import { seedRecruiter } from './steps/recruiter';
+import { seedRecruiters } from './steps/recruiter';
 
 /** In dependency order. A feature adds its demo data as one more file in `steps/`. */
-const SEED_STEPS: SeedStep[] = [seedCandidates, seedPortraits, refreshLastUse, seedRecruiter];
+const SEED_STEPS: SeedStep[] = [
+  seedCandidates,
+  seedPortraits,
+  refreshLastUse,
+  seedRecruiters,
+  seedConversations,
+];
 
 interface SeedOptions extends Pick<SeedContext, 'reportProgress'> {
   /** Defaults to all of them. */
