@@ -6,7 +6,7 @@ import { healthEndpoints } from '@onhand/core/contract/health';
 import { toFieldErrors } from '@onhand/core/validation/field-errors';
 import type { ZodType } from 'zod';
 
-import { ApiError } from '@/lib/api/errors';
+import { ApiError, NetworkError } from '@/lib/api/errors';
 
 interface ApiRequest<Target extends Endpoint> {
   params: ParsedInput<Target, 'params'>;
@@ -73,7 +73,7 @@ class InMemoryApi {
   private usersByAuthorization = new Map<string | null, User>();
   private sessionCount = 0;
 
-  /** Sets or replaces an endpoint's handler. To refuse a request, it throws an `ApiError`. */
+  /** Sets or replaces a handler. It throws `ApiError` to refuse, or `NetworkError` to disconnect. */
   setHandler<Target extends Endpoint>(endpoint: Target, handler: Handler<Target>) {
     this.handlers.set(endpoint, handler);
   }
@@ -89,6 +89,10 @@ class InMemoryApi {
     const token = `secret-token-${++this.sessionCount}`;
     this.usersByAuthorization.set(`Bearer ${token}`, user);
     return { token, user };
+  }
+
+  findUser(token: string) {
+    return this.usersByAuthorization.get(`Bearer ${token}`);
   }
 
   revokeSessions() {
@@ -115,6 +119,7 @@ class InMemoryApi {
       return new Response(JSON.stringify(body));
     } catch (error) {
       if (error instanceof ApiError) return toErrorResponse(error);
+      if (error instanceof NetworkError) throw new TypeError('Network request failed');
       console.error('An in-memory API handler threw', error);
       return toErrorResponse(new ApiError('internal_error'));
     }

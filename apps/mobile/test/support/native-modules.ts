@@ -11,3 +11,6 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('expo-secure-store', () => jest.requireActual('./secure-store'));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-notifications', () => jest.requireActual('./expo-notifications').expoNotifications);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

@@ -1,10 +1,11 @@
 import path from 'node:path';
 
 import type { User } from '@onhand/core/contract/account';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { queryClient } from '@/lib/query/query-client';
 import { startSession, useSessionStore } from '@/lib/session/session-store';
@@ -47,7 +48,20 @@ export async function terminateApp() {
   queryClient.clear();
   resetSessionState();
   onlineManager.setOnline(true);
+  focusManager.setFocused(undefined);
   jest.clearAllTimers();
+}
+
+/** Moves the app to the background or the foreground. */
+export async function setAppState(appState: AppStateStatus) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => {
+    calls.forEach(([eventName, listener], index) => {
+      const isRemoved = results[index]!.value.remove.mock.calls.length > 0;
+      if (eventName === 'change' && !isRemoved) listener(appState);
+    });
+  });
+  await advanceTime();
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {

@@ -1,4 +1,5 @@
 import type { User } from '@onhand/core/contract/account';
+import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
 
 export const seeker: User = {
   id: '00000000-0000-4000-8000-000000000001',
@@ -14,4 +15,10 @@ export const recruiter: User = {
   role: 'recruiter',
   locale: 'en',
   notifications_enabled: true,
+};
+
+export const recruiterProfile: RecruiterProfile = {
+  company_name: 'Le Comptoir Vert',
+  business_type: 'restaurant',
+  contact_name: 'Camille',
 };

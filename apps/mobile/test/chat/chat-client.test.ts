@@ -1,0 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
+import { chat } from '../support/in-memory-chat';
+import { recruiter, seeker } from '../support/users';
+import { CHAT_CLIENT_SUITE } from './chat-client-suite';
+
+test.each(Object.entries(CHAT_CLIENT_SUITE))('in-memory ChatClient: %s', (_name, runTest) =>
+  runTest({
+    recruiter: chat.createClient(recruiter),
+    otherRecruiter: chat.createClient({ id: randomUUID(), role: 'recruiter' }),
+    seeker: chat.createClient(seeker),
+    seekerId: seeker.id,
+  }),
+);
