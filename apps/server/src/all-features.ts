@@ -16,9 +16,11 @@ import { photosFeature } from './features/photos/feature';
 import { rateLimitsFeature } from './features/rate-limits/feature';
 import { createRealtimeFeature } from './features/realtime/feature';
 import { recruitersFeature } from './features/recruiters/feature';
+import { reportsFeature } from './features/reports/feature';
 import { savedSearchesFeature } from './features/saved-searches/feature';
 import { shortlistFeature } from './features/shortlist/feature';
 import { stackFeature } from './features/stack/feature';
+import { verificationFeature } from './features/verification/feature';
 import { xpFeature } from './features/xp/feature';
 import type { Feature } from './lib/feature';
 
@@ -41,6 +43,8 @@ const productFeatures: Feature[] = [
   shortlistFeature,
   savedSearchesFeature,
   idleSeekersFeature,
+  reportsFeature,
+  verificationFeature,
   // Last, because erasing a CV locks stack_counts rows, which every transaction locks last.
   cvFeature,
 ];

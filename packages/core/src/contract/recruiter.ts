@@ -16,6 +16,7 @@ export const recruiterProfileSchema = z
     company_name: z.string(),
     business_type: z.enum(BUSINESS_TYPES),
     contact_name: z.string(),
+    is_verified: z.boolean().optional().describe('Set by staff. Present in every response.'),
   })
   .meta({ id: 'RecruiterProfile' });
 export type RecruiterProfile = z.infer<typeof recruiterProfileSchema>;

@@ -13,12 +13,9 @@ export const recruitersFeature: Feature = {
       return profile;
     }),
 
-    defineRoute(recruiterEndpoints.saveProfile, async ({ services, session, body }) => {
-      await runTransaction(services, (context) =>
-        saveRecruiterProfile(context, session.user.id, body),
-      );
-      return body;
-    }),
+    defineRoute(recruiterEndpoints.saveProfile, ({ services, session, body }) =>
+      runTransaction(services, (context) => saveRecruiterProfile(context, session.user.id, body)),
+    ),
   ],
 
   async exportUserData({ db }, user) {
