@@ -3,7 +3,7 @@ import { type City, findCity } from '@onhand/core/catalog/cities';
 import { listCitiesWithin } from '@onhand/core/catalog/geography';
 import type { ResolvedPeriod } from '@onhand/core/contract/period';
 import type { SearchQuery } from '@onhand/core/contract/stack';
-import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
 import { isAnyOf } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
