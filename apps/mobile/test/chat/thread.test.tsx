@@ -49,9 +49,9 @@ describe('reading', () => {
   });
 
   test('separates days', async () => {
+    await openThread();
     jest.setSystemTime(new Date().setHours(12) + DAY_MS);
     await sendMessagesAs(recruiter, 'Still looking');
-    await openThread();
     expect(screen.getByText('Yesterday')).toBeOnTheScreen();
     expect(screen.getByText('Today')).toBeOnTheScreen();
   });

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { useCall } from '@/features/call/use-call';
 import { openThread } from '@/features/chat/open-thread';
-import { useUser } from '@/lib/session/session-store';
 import { Button } from '@/ui/button';
 
 import { useContactFlow } from './use-contact-flow';
@@ -16,16 +15,14 @@ interface ContactActionsProps {
   canCall: boolean;
 }
 
-/** A CV's Call and Message buttons. Seekers see neither. */
+/** A CV's Call and Message buttons, for visitors and recruiters. */
 export function ContactActions({ candidateId, canCall }: ContactActionsProps): ReactNode {
   const { t } = useTranslation('contact');
-  const isSeeker = useUser()?.role === 'seeker';
   const { startCall, phoneSheet } = useCall(candidateId);
   const { startAction, pendingAction } = useContactFlow(candidateId, (action) =>
     action === 'call' ? startCall() : openThread({ kind: 'hire', candidate_id: candidateId }),
   );
 
-  if (isSeeker) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
       {canCall && (

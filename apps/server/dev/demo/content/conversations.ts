@@ -31,8 +31,12 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
   {
     emails: { recruiter: DEMO_EMAILS.recruiter, seeker: 'candidate1@example.com' },
     messages: [
-      ['recruiter', 2950, 'Bonjour, nous cherchons un renfort le samedi midi. Cela vous tente ?'],
-      ['seeker', 2900, 'Bonjour, oui ! Combien de couverts faites-vous ?'],
+      [
+        'recruiter',
+        2950,
+        'Bonjour, nous cherchons un renfort le samedi midi. Cela vous tente\u00a0?',
+      ],
+      ['seeker', 2900, 'Bonjour, oui\u00a0! Combien de couverts faites-vous\u00a0?'],
       ['recruiter', 1480, 'Environ 80, terrasse comprise. Passez nous voir quand vous voulez.'],
     ],
   },
@@ -47,8 +51,8 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
   {
     emails: { recruiter: DEMO_EMAILS.recruiter, seeker: 'candidate2@example.com' },
     messages: [
-      ['recruiter', 130, 'Bonjour, quelles sont vos disponibilités cette semaine ?'],
-      ['seeker', 75, 'Bonjour ! Jeudi et vendredi, à partir de 18 h.'],
+      ['recruiter', 130, 'Bonjour, quelles sont vos disponibilités cette semaine\u00a0?'],
+      ['seeker', 75, 'Bonjour\u00a0! Jeudi et vendredi, à partir de 18 h.'],
     ],
     unreadBy: 'recruiter',
   },

@@ -1,11 +1,13 @@
 import type { Conversation } from '@onhand/core/contract/chat';
 import type { Role } from '@onhand/core/contract/endpoint';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ErrorState } from '@/ui/error-state';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
+import { Text } from '@/ui/text';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { MessageList } from './message-list';
@@ -36,6 +38,7 @@ interface ThreadBodyProps {
 }
 
 export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyProps): ReactNode {
+  const { t } = useTranslation('chat');
   const { kind, is_closed, read_seq, counterpart_read_seq } = conversation;
   const history = useThreadHistory(store);
   const messages = useStore(store, (state) => state.messages);
@@ -69,6 +72,10 @@ export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyP
         isAtEnd={isAtEnd}
         onIsAtEndChange={setIsAtEnd}
       />
+      {/* For browsers' screen readers. The list cannot be a live region: it recycles rows. */}
+      <Text role="status" className="native:hidden web:sr-only">
+        {lastUnreadMessage && t('thread.newMessage')}
+      </Text>
       {isReplyDue && <QuickReplies ownRole={ownRole} onSend={onSend} />}
     </>
   );

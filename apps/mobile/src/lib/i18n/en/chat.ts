@@ -28,6 +28,7 @@ export const chat = {
   thread: {
     title: 'Conversation',
     listLabel: 'Message history',
+    newMessage: 'New message',
     viewCv: 'View CV',
     options: 'Conversation options',
     loadOlder: 'Earlier messages',

@@ -30,6 +30,7 @@ export const chat: Translation<'chat'> = {
   thread: {
     title: 'Conversation',
     listLabel: 'Historique des messages',
+    newMessage: 'Nouveau message',
     viewCv: 'Voir le CV',
     options: 'Options de la conversation',
     loadOlder: 'Messages précédents',
