@@ -12,9 +12,27 @@ const publicCvSchema = cvContentSchema
     is_available: z.boolean(),
     last_active_at: z.iso.datetime(),
     can_call: z.boolean(),
+    verified_shift_count: z
+      .int()
+      .optional()
+      .describe('Shifts that verified businesses confirmed as worked'),
   })
   .meta({ id: 'PublicCv' });
 export type PublicCv = z.infer<typeof publicCvSchema>;
+
+/** What a recruiter sees of a candidate in their own lists, even while the CV is hidden. */
+export const candidateSummarySchema = z
+  .object({
+    id: z.string(),
+    first_name: z.string(),
+    is_available: z.boolean().describe('The CV is in the stacks, so an offer can be sent'),
+    can_view_cv: z.boolean(),
+    can_call: z.boolean(),
+    photo_url: z.string().nullable().describe('A thumbnail; null unless can_view_cv'),
+    main_activity_id: z.int().nullable().describe('Null unless can_view_cv'),
+  })
+  .meta({ id: 'CandidateSummary' });
+export type CandidateSummary = z.infer<typeof candidateSummarySchema>;
 
 export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];

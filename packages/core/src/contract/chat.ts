@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { uuidSchema } from '../validation/primitives';
 import { createQueryNumberSchema } from '../validation/query';
 import { createTextSchema } from '../validation/text';
+import { candidateSummarySchema } from './candidates';
 import { createListSchema, cursorSchema, type Endpoint, ROLES } from './endpoint';
 import { recruiterProfileSchema } from './recruiter';
 
@@ -31,8 +32,9 @@ export const messageSchema = z
     seq: z.int().describe('Starts at 1 and has no gaps within a conversation'),
     client_id: z.string(),
     sender_role: memberRoleSchema,
-    kind: z.enum(['text']),
-    text: z.string(),
+    kind: z.enum(['text', 'offer']),
+    text: z.string().describe("For an offer, a one-line summary in the sender's language"),
+    offer_id: z.string().optional().describe('Present when kind is offer'),
     created_at: z.iso.datetime(),
   })
   .meta({ id: 'Message' });
@@ -41,11 +43,7 @@ export type Message = z.infer<typeof messageSchema>;
 const counterpartSchema = z.discriminatedUnion('role', [
   z.object({
     role: z.literal('seeker'),
-    id: z.string(),
-    first_name: z.string(),
-    can_view_cv: z.boolean(),
-    photo_url: z.string().nullable().describe('A thumbnail; null unless can_view_cv'),
-    main_activity_id: z.int().nullable().describe('Null unless can_view_cv'),
+    ...candidateSummarySchema.omit({ is_available: true, can_call: true }).shape,
   }),
   z.object({ role: z.literal('recruiter'), id: z.string(), ...recruiterProfileSchema.shape }),
   z.object({ role: z.literal('support') }),

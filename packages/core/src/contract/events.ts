@@ -47,5 +47,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   }),
   // The conversation was created, closed, hidden or restored.
   z.object({ type: z.literal('conversation.changed'), conversation_id: z.string() }),
+  // The offer was received, or something that the recipient sees of it has changed.
+  z.object({ type: z.literal('offer.changed'), offer_id: z.string() }),
 ]);
 export type ServerFrame = z.infer<typeof serverFrameSchema>;

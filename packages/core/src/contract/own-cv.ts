@@ -3,11 +3,17 @@ import { CV_SECTIONS, cvContentSchema } from '../cv/content';
 import { CV_LIMITS } from '../cv/limits';
 import type { Endpoint } from './endpoint';
 
+export const IDLE_DAYS = { reminder: 10, switchOff: 14 } as const;
+
 export const ownCvSchema = cvContentSchema
   .extend({
     id: z.string(),
     photo_url: z.string().nullable().describe('Relative to the API origin'),
     is_available: z.boolean(),
+    is_off_for_idleness: z
+      .boolean()
+      .optional()
+      .describe('The server switched availability off. Moving the switch clears it.'),
     is_visible: z.boolean(),
     xp: z.int(),
     completion_pct: z.int(),

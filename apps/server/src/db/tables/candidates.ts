@@ -30,6 +30,8 @@ export interface CandidateTables extends CvListTables {
     salary_period: SalaryPeriod | null;
     motivation: Generated<string>;
     is_available: Generated<boolean>;
+    is_off_for_idleness: Generated<boolean>;
+    idle_reminded_at: Date | null;
     section_revisions: Generated<Partial<Record<CvSection, number>>>;
     streak_day_count: Generated<number>;
     streak_last_date: string | null;

@@ -35,6 +35,9 @@ export interface ChatTables {
     /** When to mail this member about unread messages. */
     mail_due_at: Date | null;
   };
-  messages: Omit<Message, 'created_at'> & { created_at: Date };
+  messages: Omit<Message, 'offer_id' | 'created_at'> & {
+    offer_id: string | null;
+    created_at: Date;
+  };
   phone_reveals: { recruiter_id: string; candidate_id: string; revealed_at: Date };
 }

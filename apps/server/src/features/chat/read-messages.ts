@@ -4,8 +4,8 @@ import type { CompleteRow } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import { loadMembership, type Member } from './memberships';
 
-export function toMessage(row: CompleteRow<'messages'>): Message {
-  return { ...row, created_at: row.created_at.toISOString() };
+export function toMessage({ offer_id, ...row }: CompleteRow<'messages'>): Message {
+  return { ...row, ...(offer_id && { offer_id }), created_at: row.created_at.toISOString() };
 }
 
 /** Does not check membership. */

@@ -72,8 +72,11 @@ export async function appendMessage(
     .where('id', '=', conversation_id)
     .returning('last_seq')
     .executeTakeFirstOrThrow();
-  const row = { ...content, conversation_id, seq, sender_role: sender.role, created_at: now };
-  await db.insertInto('messages').values(row).execute();
+  const row = await db
+    .insertInto('messages')
+    .values({ ...content, conversation_id, seq, sender_role: sender.role, created_at: now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
   await updateMembers(context, sender);
   publishMessage(context, sender, seq);
   return toMessage(row);
