@@ -1,8 +1,8 @@
 import { deflateSync } from 'node:zlib';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { runTransaction } from '../../src/db/transaction';
 import { IMPORT_LIMITS, IMPORT_RATE_LIMIT } from '../../src/features/cv-import/limits';
-import { runParser } from '../../src/features/cv-import/run-parser';
+import { parserQueue, runParser } from '../../src/features/cv-import/run-parser';
 import { recordRateLimitEvents } from '../../src/features/rate-limits/rate-limits';
 import { createVisibleSeeker, signIn } from '../support/accounts';
 import { setUpTestServer } from '../support/test-server';
@@ -56,6 +56,17 @@ test('an import over the hourly limit is refused', async () => {
   });
   await runTransaction(server.services, (context) => recordRateLimitEvents(context, buckets));
   expect((await seeker.post(IMPORT_URL, CV_TEXT)).body.code).toBe('rate_limited');
+});
+
+test('an import is refused while the queue is full', async () => {
+  const seeker = await signIn(server, 'seeker');
+  parserQueue.pause();
+  onTestFinished(() => parserQueue.start().onIdle());
+  void parserQueue.addAll(Array(IMPORT_LIMITS.queueLength).fill(() => {}));
+  expect(await seeker.post(IMPORT_URL, CV_TEXT)).toMatchObject({
+    status: 503,
+    headers: { 'retry-after': '5' },
+  });
 });
 
 test('the parser is stopped at its timeout', async () => {

@@ -111,6 +111,7 @@ test.each([
     ),
   ],
   ['text with a blank line after each line', ENGLISH_CV, ENGLISH_CV.replaceAll('\n', '\n\n')],
+  ['JSON in a code fence', JSON_RESUME, ['```json', JSON_RESUME, '```'].join('\n')],
   ['JSON with a byte-order mark', JSON_RESUME, `\ufeff${JSON_RESUME}`],
   ['JSON with Windows line ends', JSON_RESUME, JSON_RESUME.replaceAll('\n', '\r\n')],
 ])('%s gives the same draft', async (_name, original, variant) => {

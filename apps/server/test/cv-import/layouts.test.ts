@@ -255,3 +255,26 @@ test('a bullet that wraps in a PDF is one line of the description', async () => 
     '• Employée du mois en 2023',
   ]);
 });
+
+test('an employer and a title side by side are both read', async () => {
+  const document = await buildPdf((pdf) =>
+    drawColumn(
+      pdf,
+      { edges: [30, 170, 570] },
+      `## Expérience
+      **Club Med ¦ **Réceptionniste
+      Tignes ¦ Accueil des clients
+      2020 - 2022`,
+    ),
+  );
+  expect((await parseDocument(document)).experiences).toMatchObject([
+    { title: 'Réceptionniste', employer: 'Club Med' },
+  ]);
+});
+
+test('a given name below a larger surname is the first name', async () => {
+  const document = await buildPdf((pdf) =>
+    pdf.fontSize(28).text('MOREAU').fontSize(20).text('Apolline').fontSize(10).text('Toulouse'),
+  );
+  expect((await parseDocument(document)).first_name).toBe('Apolline');
+});

@@ -1,14 +1,11 @@
 import { cvDocumentEndpoints } from '@onhand/core/contract/cv-document';
-import PQueue from 'p-queue';
 import { runTransaction } from '../../db/transaction';
 import { defineRoute } from '../../http/route';
 import { ApiError } from '../../lib/api-error';
 import type { Feature } from '../../lib/feature';
 import { consumeRateLimits, refundRateLimitEvents } from '../rate-limits/rate-limits';
 import { IMPORT_LIMITS, IMPORT_RATE_LIMIT } from './limits';
-import { runParser } from './run-parser';
-
-const parserQueue = new PQueue({ concurrency: IMPORT_LIMITS.concurrency });
+import { parserQueue, runParser } from './run-parser';
 
 export const cvImportFeature: Feature = {
   routes: [

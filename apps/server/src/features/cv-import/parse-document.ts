@@ -13,6 +13,8 @@ import { extractFields } from './stages/extract-fields';
 const PDF_HEADER_SEARCH_BYTES = 1024;
 /** Word stores a password-protected DOCX in an OLE container, as a stream of this name. */
 const ENCRYPTED_DOCX_STREAM_NAME = Buffer.from('EncryptedPackage', 'utf16le');
+/** A Markdown code fence or a comment line, which pasted JSON often comes with. */
+const PASTE_WRAPPER_LINE = /^(?:```|\/\/).*$/gm;
 const JSON_START = /^\s*(\{|\[\s*[[\]{"\d])/;
 
 export async function parseDocument(bytes: Buffer): Promise<CvDraft> {
@@ -24,7 +26,7 @@ async function readFields(bytes: Buffer): Promise<CvFields> {
   if (header.startsWith('PK\x03\x04')) return parseLines(await readDocx(bytes));
   if (header.includes('%PDF-')) return parseLines(await readPdf(bytes));
   if (bytes.includes(ENCRYPTED_DOCX_STREAM_NAME)) throw new ApiError('encrypted_document');
-  const text = decodeText(bytes);
+  const text = decodeText(bytes).replace(PASTE_WRAPPER_LINE, '');
   return JSON_START.test(text) ? readJsonResume(text) : parseLines(readText(text));
 }
 

@@ -1,7 +1,9 @@
 import { fork } from 'node:child_process';
 import type { CvDraft } from '@onhand/core/contract/cv-document';
 import type { ErrorCode } from '@onhand/core/contract/errors';
+import PQueue from 'p-queue';
 import { ApiError } from '../../lib/api-error';
+import { IMPORT_LIMITS } from './limits';
 
 export interface ParserRequest {
   bytes: Buffer;
@@ -15,6 +17,8 @@ export type ParserResponse = { draft: CvDraft } | { errorCode: ErrorCode };
  * `process.execArgv`, and with it the TypeScript loader of a parent that runs from source.
  */
 const PARSER_ENTRY_POINT = new URL('parser-process', import.meta.url);
+
+export const parserQueue = new PQueue({ concurrency: IMPORT_LIMITS.concurrency });
 
 /** Parses in a child process: a worker thread's memory limit would not cover inflated buffers. */
 export function runParser(

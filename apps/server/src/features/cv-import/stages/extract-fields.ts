@@ -1,4 +1,3 @@
-import { findMaximum } from '../find-maximum';
 import { joinLines, type Line } from '../line';
 import { isContactDetail } from '../vocabulary/contact-details';
 import {
@@ -26,14 +25,11 @@ export function extractFields(lines: Line[]): CvFields {
   const skillSections = listSections('skills');
   const summaryLines = listSections('summary').flat();
   const motivationLines = summaryLines.length > 0 ? summaryLines : headerLines.filter(isProse);
-  const bodyFont = findDominantFont([
-    ...headerLines,
-    ...skillSections.flat(),
-    ...lines.filter(isDescription),
-  ]);
+  const bodyLines = [...headerLines, ...skillSections.flat(), ...lines.filter(isDescription)];
+  const bodyFonts = new Set(bodyLines.map((line) => line.font));
 
   function listEntries(kind: SectionKind, vocabulary: EntryVocabulary): TitledEntry[] {
-    const context = { vocabulary, bodyFont };
+    const context = { vocabulary, bodyFonts };
     const entries = listSections(kind).flatMap((section) => extractEntries(section, context));
     if (entries.length > 0) return entries;
     return [...listSections('contact'), ...listSections('unknown')].flatMap((section) =>
@@ -76,9 +72,4 @@ export function extractFields(lines: Line[]): CvFields {
 
 function isProse({ text }: Line): boolean {
   return text.split(' ').length >= MIN_SUMMARY_WORD_COUNT && !/[\t|•·@]|\d{5}/.test(text);
-}
-
-function findDominantFont(lines: Line[]): string {
-  const fonts = [...new Set(lines.map((line) => line.font))];
-  return findMaximum(fonts, (font) => lines.filter((line) => line.font === font).length) ?? '';
 }

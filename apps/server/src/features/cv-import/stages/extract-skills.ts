@@ -12,7 +12,7 @@ const CATEGORY_LABEL = /^[^:,]{1,30}:\s*/;
 const LEVEL =
   /^(?:[abc][12]|\d+ ?%|\d\/\d+|debutante?|intermediaire|avancee?|confirmee?|experte?|courant|notions|bilingue|beginner|intermediate|advanced|fluent|native|basic)$/;
 const DRIVING_LICENCE =
-  /(?:\bpermis(?: de conduire)?[\s:]+|^(?=. - véhicule))([A-D]E?)(?![\p{L}'’])/giu;
+  /(?:\bpermis(?: de conduire)?[\s:]+|^(?=.$|. - véhicule))([A-D]E?)(?![\p{L}'’])/giu;
 
 const LANGUAGE_CODES =
   'ar bm bn de el en es fa fr he hi it ja kab ko ln nl pl pt ro ru sq sv ta th tr uk ur vi wo zh';

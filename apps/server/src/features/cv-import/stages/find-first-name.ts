@@ -11,6 +11,7 @@ const FIRST_NAME_FIELD =
 const NAME_PREFIX =
   /^(?:(?:nom|name|full name)\b[^:\t]{0,20}[:\t]|(?:curriculum vit(?:ae|æ)|cv|r[ée]sum[ée]|europass)(?: de| of)?(?!\p{L})|(?:m|mr|mrs|ms|mme|mlle|monsieur|madame)\.? |.*(?:je m['’]appelle|my name is))/iu;
 const NAME = /^\p{L}[\p{L}\p{M}'’.-]*(?: \p{L}[\p{L}\p{M}'’.-]*){0,4}$/u;
+const MIN_TITLE_FONT_SIZE = 18;
 const NAME_PARTICLE = /^(?:de|du|da|dos|di|le|la|el|al|ben|van|von|der|d['’].+)$/i;
 
 /** Returns the given name of "Marie Roux", "ROUX Marie" or "ROUX MARIE". */
@@ -38,8 +39,10 @@ export function findFirstName(lines: Line[], headerLines: Line[]): string {
 
   const maxFontSize = Math.max(...lines.map((line) => line.fontSize));
   const largestLines = lines.filter((line) => line.fontSize === maxFontSize);
-  // A given name and a surname can have a line each.
-  const titleLines = largestLines.length <= 2 && lines.length > 2 ? largestLines : [];
+  const titleLines =
+    largestLines.length <= 2 && lines.length > 2
+      ? lines.filter((line) => isInTitle(line, maxFontSize))
+      : [];
   const titleNames = titleLines.map(readName);
   if (isName(titleNames[0] ?? '', true)) {
     return pickFirstName(titleNames.filter((name) => isName(name, true)).join(' '));
@@ -48,6 +51,13 @@ export function findFirstName(lines: Line[], headerLines: Line[]): string {
   const nameLines = headerLines.filter((line) => !line.isBullet && isName(readName(line), false));
   const nameLine = findMaximum(nameLines, (line) => line.fontSize);
   return nameLine ? pickFirstName(readName(nameLine)) : '';
+}
+
+/** A given name and a surname can have a line each, in two large sizes. */
+function isInTitle({ text, fontSize }: Line, maxFontSize: number): boolean {
+  const isLargeWord =
+    fontSize >= MIN_TITLE_FONT_SIZE && !text.includes(' ') && !findHeadingKind(text);
+  return fontSize === maxFontSize || isLargeWord;
 }
 
 function readName({ text }: Line): string {

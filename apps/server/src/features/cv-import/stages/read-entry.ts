@@ -7,8 +7,8 @@ import { splitHeader } from './split-header';
 
 export interface EntryContext {
   vocabulary: EntryVocabulary;
-  /** The font of most lines. Any other font is emphasis. */
-  bodyFont: string;
+  /** The fonts in use outside entry headers. A line in any other font is a header field. */
+  bodyFonts: Set<string>;
 }
 
 export interface Entry {
@@ -67,14 +67,14 @@ function isContractTitle(
 function continuesHeader(
   line: Line,
   headerTexts: string[],
-  { vocabulary, bodyFont }: EntryContext,
+  { vocabulary, bodyFonts }: EntryContext,
 ): boolean {
   const [firstText, secondText] = headerTexts;
   if (line.isBullet || secondText !== undefined) return false;
   if (firstText === undefined) return true;
   if (isDescription(line) || line.text.endsWith(':')) return false;
   const fields = splitHeader(firstText, vocabulary);
-  if (line.font !== bodyFont) return true;
+  if (!bodyFonts.has(line.font)) return true;
   const hasOrganization = fields.some((field) => scoreAsTitle(field, vocabulary) < 0);
   const hasTitle = fields.some((field) => scoreAsTitle(field, vocabulary) > 0);
   if (fields.length < 2) return !(hasTitle && isTask(line.text));
@@ -86,11 +86,17 @@ function continuesHeader(
 function listHeaderParts(headerTexts: string[], { vocabulary }: EntryContext): string[] {
   const [text = ''] = headerTexts;
   if (headerTexts.length > 1) {
-    return headerTexts.map(
-      (header) => header.split('\t').find((cell) => !isAnnotation(cell)) ?? header,
-    );
+    const [firstRow = [], ...otherRows] = headerTexts.map(listFieldCells);
+    // An organization and a title side by side leave the rows below them to the description.
+    const hasBothFields = firstRow.slice(1).some((cell) => scoreAsTitle(cell, vocabulary) !== 0);
+    return [...firstRow.slice(0, hasBothFields ? 2 : 1), ...otherRows.flat()];
   }
   const [header = '', ...inlineDescription] = text.split(INLINE_DESCRIPTION);
   const fields = splitHeader(header, vocabulary);
   return fields.length > 1 ? [...fields, ...inlineDescription] : splitHeader(text, vocabulary);
+}
+
+function listFieldCells(text: string): string[] {
+  const cells = text.split('\t').filter((cell) => !isAnnotation(cell));
+  return cells.length > 0 ? cells : [text];
 }

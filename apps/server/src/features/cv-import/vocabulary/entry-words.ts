@@ -75,7 +75,11 @@ const TASK_WORDS = new Set(
     responsible served worked`),
 );
 
-/** Tests whether `text` starts like a duty, such as "Accueil des clients". */
+const MIN_PHRASE_WORD_COUNT = 6;
+
+/** Tests for a duty, such as "Accueil des clients", or a long phrase with no proper noun. */
 export function isTask(text: string): boolean {
-  return TASK_WORDS.has(splitWords(text)[0] ?? '');
+  const words = splitWords(text);
+  const isPlainPhrase = words.length >= MIN_PHRASE_WORD_COUNT && !/.\p{Lu}/u.test(text);
+  return isPlainPhrase || TASK_WORDS.has(words[0] ?? '');
 }
