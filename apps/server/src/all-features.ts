@@ -20,6 +20,7 @@ import { reportsFeature } from './features/reports/feature';
 import { savedSearchesFeature } from './features/saved-searches/feature';
 import { shortlistFeature } from './features/shortlist/feature';
 import { stackFeature } from './features/stack/feature';
+import { createStaffFeature } from './features/staff/feature';
 import { verificationFeature } from './features/verification/feature';
 import { xpFeature } from './features/xp/feature';
 import type { Feature } from './lib/feature';
@@ -49,7 +50,11 @@ const productFeatures: Feature[] = [
   cvFeature,
 ];
 const userDataFeatures = [createBlocksFeature(productFeatures), ...productFeatures];
-export const ALL_FEATURES = [...userDataFeatures, createAccountFeature(userDataFeatures)];
+export const ALL_FEATURES = [
+  ...userDataFeatures,
+  createAccountFeature(userDataFeatures),
+  createStaffFeature(userDataFeatures),
+];
 
 export const ALL_ROUTES = ALL_FEATURES.flatMap((feature) => feature.routes ?? []);
 export const ALL_JOBS = ALL_FEATURES.flatMap((feature) => feature.jobs ?? []);

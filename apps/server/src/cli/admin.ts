@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { migrateDatabase } from '../db/migrate';
 import { exitWithError } from '../lib/operator-error';
 import { runWithDatabase } from './run-with-database';
+import { addStaffCommands } from './staff-commands';
 import { addXpCommands } from './xp-commands';
 
 const program = new Command('npm run admin --');
@@ -14,5 +15,6 @@ program
     console.log('The database is up to date.');
   });
 addXpCommands(program);
+addStaffCommands(program);
 
 program.parseAsync().catch(exitWithError);

@@ -2,7 +2,11 @@ import { createHmac } from 'node:crypto';
 import type { Config } from './config';
 
 /** `purpose` separates the uses of the secret, so a hash from one is worthless in another. */
-export function computeKeyedHash(config: Config, purpose: string, ...values: string[]): string {
+export function computeKeyedHash(
+  config: Pick<Config, 'sessionSecret'>,
+  purpose: string,
+  ...values: string[]
+): string {
   return createHmac('sha256', config.sessionSecret)
     .update(JSON.stringify([purpose, ...values]))
     .digest('base64url');

@@ -7,12 +7,18 @@ const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Runs `npm run admin` as its own process. Rejects, with `stderr`, on a non-zero exit code. */
 export function runAdminCommand(server: TestServer, ...commandArguments: string[]) {
+  const { config } = server.services;
   return promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', 'src/cli/admin.ts', ...commandArguments],
     {
       cwd: SERVER_DIRECTORY,
-      env: { ...process.env, DATABASE_URL: server.services.config.databaseUrl },
+      env: {
+        ...process.env,
+        DATABASE_URL: config.databaseUrl,
+        PUBLIC_URL: config.publicUrl,
+        SESSION_SECRET: config.sessionSecret,
+      },
     },
   );
 }

@@ -19,7 +19,7 @@ export const staffMigration = `
   -- A trigger, so that operator commands close the session's sockets too.
   create function notify_staff_session_ended() returns trigger language plpgsql as $$
     begin
-      perform pg_notify('staff_session_ended', '');
+      perform pg_notify('support_events', '{"type":"resync"}');
       return null;
     end
   $$;

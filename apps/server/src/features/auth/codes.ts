@@ -19,33 +19,45 @@ import { getCodeRequestBuckets, getWrongCodeBuckets } from './sign-in-limits';
 
 const MAX_FAILED_ATTEMPTS_PER_CODE = 5;
 
-interface CodeRequest {
+interface CodeRecipient {
   email: string;
+  /** Codes and limits of one scope are apart from those of the app's sign-in, which has none. */
+  scope?: 'staff';
+}
+
+interface CodeRequest extends CodeRecipient {
   network: string;
   locale: Locale;
 }
 
-export interface CodeAttempt {
-  email: string;
+export interface CodeAttempt extends CodeRecipient {
   network: string;
   code: string;
+  /** Called only for a right `code`. False makes the attempt count as a wrong code. */
+  verifySecondFactor?: (context: TransactionContext) => Promise<boolean>;
 }
 
-function hashCode(config: Config, email: string, code: string): string {
-  return computeKeyedHash(config, 'sign-in-code', email, code);
+/** A valid email holds no colon, so two scopes never share a key. */
+function getRecipientKey({ email, scope }: CodeRecipient): string {
+  return scope ? `${scope}:${email}` : email;
+}
+
+function hashCode(config: Config, recipientKey: string, code: string): string {
+  return computeKeyedHash(config, 'sign-in-code', recipientKey, code);
 }
 
 /** Replaces the email's code and mails it. It never reads `users`, so it reveals no account. */
 export async function sendCode(services: Services, request: CodeRequest): Promise<void> {
   const { email, network, locale } = request;
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const buckets = getCodeRequestBuckets(email, network);
+  const recipientKey = getRecipientKey(request);
+  const buckets = getCodeRequestBuckets(recipientKey, network);
 
   await runTransaction(services, async (context) => {
     await consumeRateLimits(context, buckets);
     const row = {
-      email_hash: hashEmail(context.config, email),
-      code_hash: hashCode(context.config, email, code),
+      email_hash: hashEmail(context.config, recipientKey),
+      code_hash: hashCode(context.config, recipientKey, code),
       failed_attempt_count: 0,
       expires_at: addMilliseconds(context.now, SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
     };
@@ -76,7 +88,7 @@ export async function redeemCode<Result extends object>(
   attempt: CodeAttempt,
   work: (context: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
-  const buckets = getWrongCodeBuckets(attempt.email, attempt.network);
+  const buckets = getWrongCodeBuckets(getRecipientKey(attempt), attempt.network);
   const result = await runTransaction(services, async (context) => {
     await checkRateLimits(context, buckets);
     if (await consumeCode(context, attempt)) return work(context);
@@ -87,11 +99,10 @@ export async function redeemCode<Result extends object>(
   return result;
 }
 
-async function consumeCode(
-  { db, config, now }: TransactionContext,
-  { email, code }: CodeAttempt,
-): Promise<boolean> {
-  const emailHash = hashEmail(config, email);
+async function consumeCode(context: TransactionContext, attempt: CodeAttempt): Promise<boolean> {
+  const { db, config, now } = context;
+  const recipientKey = getRecipientKey(attempt);
+  const emailHash = hashEmail(config, recipientKey);
   const storedCode = await db
     .selectFrom('sign_in_codes')
     .select(['code_hash', 'failed_attempt_count'])
@@ -102,8 +113,9 @@ async function consumeCode(
     .executeTakeFirst();
   if (!storedCode) return false;
 
-  const codeHash = hashCode(config, email, code);
-  if (timingSafeEqual(Buffer.from(storedCode.code_hash), Buffer.from(codeHash))) {
+  const codeHash = hashCode(config, recipientKey, attempt.code);
+  const isRightCode = timingSafeEqual(Buffer.from(storedCode.code_hash), Buffer.from(codeHash));
+  if (isRightCode && (!attempt.verifySecondFactor || (await attempt.verifySecondFactor(context)))) {
     await db.deleteFrom('sign_in_codes').where('email_hash', '=', emailHash).execute();
     return true;
   }

@@ -12,7 +12,7 @@ const COOKIE_NAME = 'session';
 const COOKIE_MAX_AGE_SECONDS = (400 * DAY_MS) / SECOND_MS;
 const READ_METHODS = ['GET', 'HEAD'];
 
-function getCookieOptions(config: Config): CookieSerializeOptions {
+export function getCookieOptions(config: Config): CookieSerializeOptions {
   return {
     path: '/',
     httpOnly: true,
