@@ -1,5 +1,7 @@
 import type { Role } from '@onhand/core/contract/endpoint';
 import type { BrowserContextOptions, Page } from '@playwright/test';
+import { DESKTOP_CONTEXT } from '../support/browser-options';
+import { getCards, WAITER_LYON_PATH } from '../support/stack-page';
 
 export interface Scene {
   /** The picture is saved as `<name>.png`. */
@@ -18,5 +20,30 @@ export const SCENES: Scene[] = [
     name: 'welcome',
     path: '/',
     preparePage: (page) => page.getByRole('button', { name: "I'm hiring" }).waitFor(),
+  },
+  {
+    name: 'stack',
+    path: `${WAITER_LYON_PATH}&radius_km=10&when=tonight`,
+    role: 'recruiter',
+    preparePage: (page) => getCards(page).filter({ hasText: 'Lyon' }).first().waitFor(),
+  },
+  {
+    name: 'cv',
+    path: WAITER_LYON_PATH,
+    role: 'recruiter',
+    async preparePage(page) {
+      await getCards(page).filter({ hasText: 'Lyon' }).first().click();
+      await page.getByRole('heading', { name: 'Experience' }).waitFor();
+    },
+  },
+  {
+    name: 'stack-desktop',
+    path: WAITER_LYON_PATH,
+    role: 'recruiter',
+    contextOptions: DESKTOP_CONTEXT,
+    async preparePage(page) {
+      await page.getByRole('button', { name: 'City, Lyon' }).waitFor();
+      await page.getByRole('heading', { name: 'Experience' }).waitFor();
+    },
   },
 ];

@@ -11,12 +11,20 @@ interface AvatarProps {
   name: string;
   /** A `photo_url` as the API returns it, or a local file URI. */
   photoUrl?: string | null;
+  /** A cached thumbnail, shown while `photoUrl` loads. */
+  thumbnailUrl?: string | null;
   size?: number;
   isRound?: boolean;
 }
 
 /** A photo, or the initial on a tinted tile. Decorative: the name is always written beside it. */
-export function Avatar({ name, photoUrl, size = 64, isRound = false }: AvatarProps): ReactNode {
+export function Avatar({
+  name,
+  photoUrl,
+  thumbnailUrl,
+  size = 64,
+  isRound = false,
+}: AvatarProps): ReactNode {
   const [failedUrl, setFailedUrl] = useState<string>();
   const [initial = ''] = name.trim().toUpperCase();
   const tintClass = TINT_CLASSES[(initial.codePointAt(0) ?? 0) % TINT_CLASSES.length];
@@ -30,6 +38,8 @@ export function Avatar({ name, photoUrl, size = 64, isRound = false }: AvatarPro
       {photoUrl && photoUrl !== failedUrl ? (
         <Image
           source={resolveApiUrl(photoUrl)}
+          placeholder={thumbnailUrl ? { uri: resolveApiUrl(thumbnailUrl) } : undefined}
+          placeholderContentFit="cover"
           recyclingKey={photoUrl}
           accessibilityLabel=""
           onError={() => setFailedUrl(photoUrl)}

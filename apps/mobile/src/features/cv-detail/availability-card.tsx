@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatHours, formatWeekday } from '@/lib/i18n/format';
+import { formatHours, formatWeekday, formatWeekdays } from '@/lib/i18n/format';
 import { useLocale } from '@/lib/i18n/locale';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
@@ -80,10 +80,8 @@ function HoursList({ slots }: SlotsProps): ReactNode {
   );
   const distinctHours = [...new Set(hoursByWeekday)].filter((hours) => hours !== '');
 
-  function formatWeekdaysWith(hours: string): string {
-    return WEEKDAYS.filter((weekday) => hoursByWeekday[weekday] === hours)
-      .map((weekday) => formatWeekday(weekday, locale))
-      .join(', ');
+  function listWeekdaysWith(hours: string): number[] {
+    return WEEKDAYS.filter((weekday) => hoursByWeekday[weekday] === hours);
   }
 
   return (
@@ -91,7 +89,7 @@ function HoursList({ slots }: SlotsProps): ReactNode {
       {distinctHours.map((hours) => (
         <View key={hours} accessible role="listitem" className="flex-row gap-3">
           <Text variant="smallStrong" className="min-w-[40%] flex-1">
-            {formatWeekdaysWith(hours)}
+            {formatWeekdays(listWeekdaysWith(hours), locale)}
           </Text>
           <Text variant="small" color="muted" className="shrink text-right">
             {hours}

@@ -21,12 +21,10 @@ export function ContractTerms({ terms }: ContractTermsProps): ReactNode {
   if (contract_types.length === 0 && !hasSalary) return null;
 
   return (
-    <View className="flex-row flex-wrap items-end gap-1.5">
-      <View className="grow basis-1/2 flex-row flex-wrap gap-1.5">
-        {contract_types.map((contractType) => (
-          <Tag key={contractType} label={t(`contractTypes.${contractType}`)} />
-        ))}
-      </View>
+    <View className="flex-row flex-wrap items-center gap-1.5">
+      {contract_types.map((contractType) => (
+        <Tag key={contractType} label={t(`contractTypes.${contractType}`)} />
+      ))}
       {hasSalary && (
         <Text variant="bodyStrong" className="ml-auto">
           {formatSalary(salary_amount, salary_period, locale)}

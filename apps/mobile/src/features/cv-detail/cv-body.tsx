@@ -35,14 +35,19 @@ function ExperienceRow({ experience }: { experience: Experience }): ReactNode {
   );
 }
 
+interface CvBodyProps {
+  cv: Omit<PublicCv, 'can_call'>;
+  thumbnailUrl?: string | null;
+}
+
 /** A whole CV as recruiters read it, without its empty sections. It also accepts an `OwnCv`. */
-export function CvBody({ cv }: { cv: Omit<PublicCv, 'can_call'> }): ReactNode {
+export function CvBody({ cv, thumbnailUrl }: CvBodyProps): ReactNode {
   const { t } = useTranslation('cvDetail');
   const locale = useLocale();
 
   return (
     <View className="gap-4">
-      <CvHeader summary={cv} />
+      <CvHeader summary={cv} thumbnailUrl={thumbnailUrl} />
       {cv.motivation !== '' && (
         <Card>
           <Text>{cv.motivation}</Text>

@@ -25,7 +25,7 @@ export function CvContent({ cvQuery, card, unavailableAction }: CvContentProps):
   const { t } = useTranslation('cvDetail');
   const { data: cv, error, refetch } = cvQuery;
 
-  if (cv) return <CvBody cv={cv} />;
+  if (cv) return <CvBody cv={cv} thumbnailUrl={card?.photo_url} />;
   if (cv === null) {
     return (
       <EmptyState

@@ -29,7 +29,12 @@ export function toCvSummary(card: Card): CvSummary {
   };
 }
 
-export function CvHeader({ summary }: { summary: CvSummary }): ReactNode {
+interface CvHeaderProps {
+  summary: CvSummary;
+  thumbnailUrl?: string | null;
+}
+
+export function CvHeader({ summary, thumbnailUrl }: CvHeaderProps): ReactNode {
   const locale = useLocale();
   const getCityName = useCityNames();
   const activityNames = summary.activity_ids.flatMap((id) => findActivity(id)?.name[locale] ?? []);
@@ -38,7 +43,12 @@ export function CvHeader({ summary }: { summary: CvSummary }): ReactNode {
   return (
     <View className="gap-3">
       <View className="flex-row gap-4">
-        <Avatar name={summary.first_name} photoUrl={summary.photo_url} size={96} />
+        <Avatar
+          name={summary.first_name}
+          photoUrl={summary.photo_url}
+          thumbnailUrl={thumbnailUrl}
+          size={96}
+        />
         <View className="flex-1 justify-center gap-1">
           <View className="flex-row flex-wrap items-center gap-x-3">
             <Text variant="title" headingLevel={1} className="shrink">

@@ -1,5 +1,6 @@
 import type { ResolvedPeriod } from '@onhand/core/contract/period';
 import Clock from 'lucide-react-native/icons/clock';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,6 +38,7 @@ export function PeriodSummary({ period, resolvedPeriod, onPress }: PeriodSummary
   if (!description) return null;
   return (
     <Touchable
+      aria-label={t('period.change', { description })}
       aria-haspopup="dialog"
       onPress={onPress}
       className="mx-4 mb-1 flex-row items-center gap-2 rounded-control bg-brand-soft px-3.5 py-1"
@@ -45,9 +47,7 @@ export function PeriodSummary({ period, resolvedPeriod, onPress }: PeriodSummary
       <Text variant="smallStrong" className="flex-1">
         {description}
       </Text>
-      <Text variant="smallStrong" color="brand">
-        {t('period.change')}
-      </Text>
+      <Icon icon={Pencil} size={16} color="brand" />
     </Touchable>
   );
 }

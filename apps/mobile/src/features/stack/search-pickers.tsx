@@ -38,7 +38,7 @@ export function SearchPickers({ search }: { search: StackSearch }): ReactNode {
 
   return (
     <View className="flex-row gap-2 px-4">
-      <View className="flex-1">
+      <View className="flex-[6]">
         <SelectField
           isLabelHidden
           icon={hasIcons ? Briefcase : undefined}
@@ -55,7 +55,7 @@ export function SearchPickers({ search }: { search: StackSearch }): ReactNode {
           suggestions={<RecentSearchList onSelect={selectSuggestion} />}
         />
       </View>
-      <View className="flex-1">
+      <View className="flex-[5]">
         <SelectField
           isLabelHidden
           icon={hasIcons ? MapPin : undefined}

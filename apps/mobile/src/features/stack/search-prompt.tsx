@@ -8,6 +8,7 @@ import { useCityCatalog } from '@/features/catalog/use-city-catalog';
 import { EmptyState } from '@/ui/empty-state';
 
 import { RecentSearchList } from './recent-search-list';
+import { useRecentSearches } from './recent-searches';
 import { SearchShortcuts } from './search-shortcuts';
 import { isCompleteSearch, parseSearch } from './stack-search';
 import { changeSearch } from './use-stack-search';
@@ -19,6 +20,7 @@ const STARTER_ACTIVITY_IDS = [3, 26, 1];
 export function SearchPrompt(): ReactNode {
   const { t } = useTranslation('stack');
   const { data: catalog } = useCityCatalog();
+  const hasRecentSearches = useRecentSearches().length > 0;
   const largestCities = catalog?.searchCities('', STARTER_ACTIVITY_IDS.length) ?? [];
   const starterSearches = largestCities
     .map(({ id }, index) => parseSearch({ activity_id: STARTER_ACTIVITY_IDS[index], city_id: id }))
@@ -33,13 +35,16 @@ export function SearchPrompt(): ReactNode {
           message={t('prompt.message')}
         />
       </View>
-      <RecentSearchList onSelect={changeSearch} />
-      <SearchShortcuts
-        title={t('prompt.starters')}
-        icon={Search}
-        searches={starterSearches}
-        onSelect={changeSearch}
-      />
+      {hasRecentSearches ? (
+        <RecentSearchList onSelect={changeSearch} />
+      ) : (
+        <SearchShortcuts
+          title={t('prompt.starters')}
+          icon={Search}
+          searches={starterSearches}
+          onSelect={changeSearch}
+        />
+      )}
     </ScrollView>
   );
 }

@@ -53,7 +53,6 @@ export function StackList({
     <View className="flex-1">
       <FlashList
         ref={listRef}
-        testID="stack-list"
         data={stack.cards}
         keyExtractor={(card) => card.id}
         renderItem={({ item: card }) => (

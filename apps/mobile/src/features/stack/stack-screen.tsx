@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import FileUser from 'lucide-react-native/icons/file-user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CvPane } from '@/features/cv-detail/cv-pane';
 import { cacheCard } from '@/features/cv-detail/cv-queries';
@@ -22,6 +22,9 @@ import { isCompleteSearch } from './stack-search';
 import { useStack } from './use-stack';
 import { useStackSearch } from './use-stack-search';
 
+/** In landscape or with large text, the cards need the space of the title. */
+const MIN_SCALED_HEIGHT_FOR_TITLE = 560;
+
 function openCvScreen(card: Card): void {
   cacheCard(card);
   router.push(`/cv/${card.id}`);
@@ -34,6 +37,7 @@ function openCvPane(card: Card): void {
 export function StackScreen(): ReactNode {
   const { t } = useTranslation('stack');
   const isWide = useIsWide();
+  const { height, fontScale } = useWindowDimensions();
   const search = useStackSearch();
   const stack = useStack(search);
   useSaveRecentSearch(search);
@@ -48,7 +52,7 @@ export function StackScreen(): ReactNode {
     >
       <View className="flex-1 flex-row">
         <View className={isWide ? 'w-1/2 max-w-[440px]' : 'flex-1'}>
-          <ScreenHeader title={t('title')} />
+          {height / fontScale >= MIN_SCALED_HEIGHT_FOR_TITLE && <ScreenHeader title={t('title')} />}
           <SearchControls search={search} resolvedPeriod={stack.changes?.period} />
           <View className="px-4">
             <OfflineBanner />

@@ -10,6 +10,7 @@ import dayjs from 'dayjs';
 import { i18n } from './i18n';
 
 const WEEKDAY_TEMPLATES = { long: 'dddd', short: 'ddd', narrow: 'dd' };
+type WeekdayWidth = keyof typeof WEEKDAY_TEMPLATES;
 
 // Constructing a NumberFormat is slow on Hermes, and every card in a list formats an amount.
 const moneyFormats = new Map<string, Intl.NumberFormat>();
@@ -59,15 +60,22 @@ export function formatMonth(month: string, locale: Locale): string {
   return dayjs(month).locale(locale).format('MMM YYYY');
 }
 
-/** "Monday", "Mon" or "Mo". `weekday` 0 is Monday. */
-export function formatWeekday(
-  weekday: number,
+/** "Monday, Friday" or "Lundi, vendredi". Weekday 0 is Monday. */
+export function formatWeekdays(
+  weekdays: readonly number[],
   locale: Locale,
-  width: keyof typeof WEEKDAY_TEMPLATES = 'long',
+  width: WeekdayWidth = 'long',
 ): string {
-  const date = dayjs().day(weekday + 1);
-  const name = date.locale(locale).format(WEEKDAY_TEMPLATES[width]);
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  const names = weekdays
+    .map((weekday) => dayjs().day(weekday + 1))
+    .map((date) => date.locale(locale).format(WEEKDAY_TEMPLATES[width]))
+    .join(', ');
+  return names.charAt(0).toUpperCase() + names.slice(1);
+}
+
+/** "Monday", "Mon" or "Mo". `weekday` 0 is Monday. */
+export function formatWeekday(weekday: number, locale: Locale, width?: WeekdayWidth): string {
+  return formatWeekdays([weekday], locale, width);
 }
 
 /** "Sat 9 Jan" or "sam. 9 janv.", for a `date` written YYYY-MM-DD. */

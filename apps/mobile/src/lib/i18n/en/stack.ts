@@ -51,7 +51,7 @@ export const stack = {
     today: 'Today',
     otherDate: 'Pick a date',
     anyTime: 'Search at any time',
-    change: 'Change',
+    change: '{{description}}. Change the hours',
     date: 'Date',
     start_time: 'From',
     end_time: 'Until',

@@ -4,7 +4,7 @@ export const cvDetail: Translation<'cvDetail'> = {
   title: 'CV',
   available: 'Disponible',
   noLongerAvailable: 'N’est plus disponible',
-  lastActive: 'en ligne {{timeAgo}}',
+  lastActive: 'actif {{timeAgo}}',
   currentJob: 'aujourd’hui',
   share: 'Partager ce CV',
   shareTitle: 'CV · {{name}}',

@@ -53,7 +53,7 @@ export const stack: Translation<'stack'> = {
     today: 'Aujourd’hui',
     otherDate: 'Autre date',
     anyTime: 'Chercher sans horaire',
-    change: 'Modifier',
+    change: '{{description}}. Modifier les horaires',
     date: 'Date',
     start_time: 'Début',
     end_time: 'Fin',

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { expectNoAxeViolations } from '../support/accessibility';
+import { createVisibleSeeker } from '../support/accounts';
+import { DESKTOP_CONTEXT } from '../support/browser-options';
+import { expect, test } from '../support/fixtures';
+import { getCards, WAITER_LYON_PATH } from '../support/stack-page';
+
+const MOTIVATION = 'Four years of brasserie service.';
+const DETAILED_CV = {
+  motivation: { motivation: MOTIVATION },
+  contracts: { contract_types: ['short_term'] },
+  salary: { salary_amount: 14.5, salary_period: 'hour' },
+  skills: { skills: ['Anglais'] },
+  slots: { slots: [{ id: randomUUID(), weekday: 4, start_time: '18:00', end_time: '23:00' }] },
+};
+
+test("a CV's copied address opens in another browser", async ({ server, page, openPage }) => {
+  await createVisibleSeeker(server, DETAILED_CV);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  // Chromium has a share sheet on some systems only.
+  await page.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'share'));
+  await page.goto(WAITER_LYON_PATH);
+  await getCards(page).click();
+  await page.getByRole('button', { name: 'Share this CV' }).click();
+  await page.getByText('Link copied').waitFor();
+  const otherPage = await openPage(await page.evaluate(() => navigator.clipboard.readText()));
+
+  await expect(otherPage.getByText(MOTIVATION)).toBeVisible();
+});
+
+test('the CV of a seeker who switched off is not available', async ({ server, page }) => {
+  const seeker = await createVisibleSeeker(server);
+  await seeker.put('/me/availability', { is_available: false });
+  await page.goto(`/cv/${seeker.id}`);
+
+  await expect(page.getByText('Not available right now')).toBeVisible();
+});
+
+test('on a desktop the chosen CV stays beside the list after a reload', async ({
+  server,
+  openPage,
+}) => {
+  await createVisibleSeeker(server, DETAILED_CV);
+  await createVisibleSeeker(server, { identity: { first_name: 'Malik' } });
+  const page = await openPage(WAITER_LYON_PATH, undefined, DESKTOP_CONTEXT);
+  await getCards(page).filter({ hasText: 'Malik' }).click();
+  await page.waitForURL(/cv=/);
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Malik' })).toBeVisible();
+  await expect(getCards(page)).toHaveCount(2);
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`the Stack, its sheets, Filters and a CV have no axe violation in ${colorScheme}`, async ({
+    server,
+    openPage,
+  }) => {
+    await createVisibleSeeker(server, DETAILED_CV);
+    const page = await openPage(WAITER_LYON_PATH, undefined, { colorScheme });
+    await getCards(page).waitFor();
+    await expectNoAxeViolations(page);
+
+    for (const name of ['Activity, Waiter', 'Pick a date']) {
+      await page.getByRole('button', { name }).click();
+      await page.getByRole('button', { name: 'Close' }).waitFor();
+      await expectNoAxeViolations(page);
+      await page.getByRole('button', { name: 'Close' }).click();
+    }
+
+    await page.getByRole('button', { name: 'Filters' }).click();
+    await page.getByRole('button', { name: 'Reset' }).waitFor();
+    await expectNoAxeViolations(page);
+
+    await page.getByRole('button', { name: 'Back' }).click();
+    await getCards(page).click();
+    await page.getByText(MOTIVATION).waitFor();
+    await expectNoAxeViolations(page);
+  });
+}

@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { createVisibleSeeker, LYON } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { getCards, WAITER_LYON_PATH } from '../support/stack-page';
+
+const PARIS = 2988507;
+const VILLEURBANNE = 2968254;
+const MALIK = { identity: { first_name: 'Malik' } };
+const MOTIVATION = { motivation: { motivation: 'I like a busy terrace. '.repeat(6) } };
+const ALWAYS_FREE = {
+  slots: {
+    slots: [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
+      id: randomUUID(),
+      weekday,
+      start_time: '00:00',
+      end_time: '00:00',
+      ends_next_day: true,
+    })),
+  },
+};
+
+async function chooseFirstMatch(page: Page, pickerName: string, query: string) {
+  await page.getByRole('button', { name: new RegExp(`^${pickerName}`) }).click();
+  await page.getByRole('dialog').getByRole('textbox').fill(query);
+  await page.keyboard.press('Enter');
+}
+
+test('"I\'m hiring" prompts for an activity and a city, without sign-in', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: "I'm hiring" }).click();
+
+  await expect(page.getByText('Choose an activity and a city')).toBeVisible();
+});
+
+test('the card with more XP is listed first', async ({ server, page }) => {
+  await createVisibleSeeker(server, {
+    ...MALIK,
+    ...MOTIVATION,
+    contracts: { contract_types: ['seasonal'] },
+    experiences: {
+      experiences: [
+        {
+          id: randomUUID(),
+          title: 'Runner',
+          employer: 'Le Quai',
+          start_month: '2024-06',
+          end_month: null,
+          description: '',
+        },
+      ],
+    },
+  });
+  await createVisibleSeeker(server, MOTIVATION);
+  await page.goto(WAITER_LYON_PATH);
+
+  await expect(getCards(page)).toHaveText([/Malik140 XP/, /Inès90 XP/]);
+});
+
+test('a seeker who switched off is absent after a refresh', async ({ server, page }) => {
+  await createVisibleSeeker(server, MALIK);
+  const seeker = await createVisibleSeeker(server);
+  await page.goto(WAITER_LYON_PATH);
+  await expect(getCards(page)).toHaveCount(2);
+  await seeker.put('/me/availability', { is_available: false });
+  await page.getByRole('button', { name: 'Refresh' }).click();
+
+  await expect(getCards(page)).toHaveText([/Malik/]);
+});
+
+test('a seeker with Lyon and Paris is in the Paris stack too', async ({ server, page }) => {
+  await createVisibleSeeker(server, { locations: { city_ids: [LYON, PARIS] } });
+  await page.goto('/search');
+  await chooseFirstMatch(page, 'Activity', 'serveuse');
+  await chooseFirstMatch(page, 'City', 'paris');
+
+  await expect(getCards(page)).toHaveText([/Inès.*Waiter · Paris/]);
+});
+
+test('the freelance filter keeps only those who accept freelance', async ({ server, page }) => {
+  await createVisibleSeeker(server, { contracts: { contract_types: ['seasonal', 'freelance'] } });
+  await createVisibleSeeker(server, { ...MALIK, contracts: { contract_types: ['long_term'] } });
+  await page.goto(WAITER_LYON_PATH);
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('checkbox', { name: 'Freelance' }).click();
+  await page.getByRole('button', { name: 'Apply' }).click();
+
+  await expect(getCards(page)).toHaveText([/Inès/]);
+});
+
+test('a shared address opens the same search in another browser', async ({ page, openPage }) => {
+  await page.goto(WAITER_LYON_PATH);
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('checkbox', { name: 'Monday' }).click();
+  await page.getByRole('checkbox', { name: 'Friday' }).click();
+  await page.getByLabel('Required skills').fill('Fish & chips, C++');
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await page.getByRole('checkbox', { name: 'Tomorrow' }).click();
+  await page.waitForURL(/when=tomorrow/);
+  const otherPage = await openPage(page.url());
+
+  await expect(otherPage.getByRole('button', { name: '19:00 – 23:00' })).toBeVisible();
+  await otherPage.getByRole('button', { name: 'Filters · 2' }).click();
+  await expect(otherPage.getByRole('checkbox', { checked: true })).toHaveText(['Mon', 'Fri']);
+  await expect(otherPage.getByRole('button', { name: 'Remove Fish & chips, C++' })).toBeVisible();
+});
+
+test('a malformed address keeps its valid criteria', async ({ page }) => {
+  await page.goto('/search?activity_id=1&city_id=7&when=soon&weekday=9&max_salary=%00');
+
+  await expect(page.getByText('Choose an activity and a city')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Activity, Waiter' })).toBeVisible();
+});
+
+test('an address with a past date offers the search without it', async ({ server, page }) => {
+  await createVisibleSeeker(server);
+  await page.goto(`${WAITER_LYON_PATH}&date=2020-01-01`);
+  await page.getByText('These hours have passed').waitFor();
+  await page.getByRole('button', { name: 'Search at any time' }).click();
+
+  await expect(getCards(page)).toHaveText([/Inès/]);
+});
+
+test('Tonight with a radius finds who is free in the next town', async ({ server, page }) => {
+  await createVisibleSeeker(server, MALIK);
+  await createVisibleSeeker(server, { ...ALWAYS_FREE, locations: { city_ids: [VILLEURBANNE] } });
+  await page.goto(WAITER_LYON_PATH);
+  await page.getByRole('checkbox', { name: 'Tonight' }).click();
+  await page.getByText('No available profiles here yet — widen filters').waitFor();
+  await page.getByRole('button', { name: '1 within 10 km' }).click();
+
+  await expect(getCards(page)).toHaveText([/Inès.*Villeurbanne · 3 km/]);
+});
+
+test('"Near me" chooses the city around the browser', async ({ openPage }) => {
+  const page = await openPage('/search', undefined, {
+    permissions: ['geolocation'],
+    geolocation: { latitude: 45.75, longitude: 4.84 },
+  });
+  await page.getByRole('button', { name: 'City', exact: true }).click();
+  await page.getByRole('button', { name: 'Near me' }).click();
+
+  await expect(page.getByRole('button', { name: 'City, Lyon' })).toBeVisible();
+});
+
+test('scrolling loads the cards after the first 20', async ({ server, page }) => {
+  await createVisibleSeeker(server, MALIK);
+  await Promise.all(Array.from({ length: 20 }, () => createVisibleSeeker(server, MOTIVATION)));
+  await page.goto(WAITER_LYON_PATH);
+  await getCards(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('Malik')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+test('live changes leave the visible cards where they are', async ({ server, page }) => {
+  const seeker = await createVisibleSeeker(server);
+  await page.goto(WAITER_LYON_PATH);
+  await page.getByText('Waiter · Lyon').waitFor();
+  const initialBox = await getCards(page).boundingBox();
+  await seeker.put('/me/availability', { is_available: false });
+  await createVisibleSeeker(server, MALIK);
+  await page.getByRole('button', { name: '1 new profile' }).waitFor();
+
+  await expect(getCards(page)).toHaveText([/Inès.*No longer available/]);
+  expect(await getCards(page).boundingBox()).toEqual(initialBox);
+});
+
+test('without the server, a reload shows the cached stack', async ({ server, page }) => {
+  await createVisibleSeeker(server);
+  await page.goto(WAITER_LYON_PATH);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Inès'));
+  await page.context().route(/\/(stack|health)([/?]|$)/, (route) => route.abort());
+  await page.reload();
+
+  await expect(page.getByText('Offline')).toBeVisible();
+  await expect(getCards(page)).toHaveText([/Inès/]);
+});
