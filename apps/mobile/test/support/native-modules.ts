@@ -14,3 +14,8 @@ jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-notifications', () => jest.requireActual('./expo-notifications').expoNotifications);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

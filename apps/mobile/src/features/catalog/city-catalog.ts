@@ -1,13 +1,15 @@
-// Loaded only through `use-city-catalog.ts`, so that the city table is a web chunk of its own.
+// Loaded only through `loadCityCatalog`. If a second `import()` reached the city table, Metro would
+// move the table into the common chunk, which every web page loads.
 import { describeCityArea, findCity, getCityName } from '@onhand/core/catalog/cities';
 import { searchCities } from '@onhand/core/catalog/city-search';
-import { findNearestCity } from '@onhand/core/catalog/geography';
+import { findNearestCity, listCitiesWithin } from '@onhand/core/catalog/geography';
 
 export const cityCatalog = {
   describeCityArea,
   findCity,
   findNearestCity,
   getCityName,
+  listCitiesWithin,
   searchCities,
 };
 
