@@ -16,6 +16,7 @@ export interface Line {
   startsColumn: boolean;
 }
 
+export const PLAIN_TEXT_FONT = 'plain';
 const DEFAULT_FONT_SIZE = 11;
 /** Word draws its bullets with private-use code points of the Symbol and Wingdings fonts. */
 const BULLET =
@@ -29,7 +30,7 @@ export function createLine(rawText: string, properties: Partial<Line> = {}): Lin
     .replace(ICONS, '\t')
     .split(/\t| {3,}/);
   return {
-    font: '',
+    font: PLAIN_TEXT_FONT,
     fontSize: DEFAULT_FONT_SIZE,
     spaceBefore: 0,
     startsColumn: false,

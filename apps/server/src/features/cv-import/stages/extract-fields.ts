@@ -1,4 +1,4 @@
-import { joinLines, type Line } from '../line';
+import { joinLines, type Line, PLAIN_TEXT_FONT } from '../line';
 import { isContactDetail } from '../vocabulary/contact-details';
 import {
   EDUCATION_VOCABULARY,
@@ -26,7 +26,7 @@ export function extractFields(lines: Line[]): CvFields {
   const summaryLines = listSections('summary').flat();
   const motivationLines = summaryLines.length > 0 ? summaryLines : headerLines.filter(isProse);
   const bodyLines = [...headerLines, ...skillSections.flat(), ...lines.filter(isDescription)];
-  const bodyFonts = new Set(bodyLines.map((line) => line.font));
+  const bodyFonts = new Set([PLAIN_TEXT_FONT, ...bodyLines.map((line) => line.font)]);
 
   function listEntries(kind: SectionKind, vocabulary: EntryVocabulary): TitledEntry[] {
     const context = { vocabulary, bodyFonts };
