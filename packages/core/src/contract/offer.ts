@@ -120,7 +120,7 @@ export const offerEndpoints = {
     path: '/offers',
     summary:
       "List one's offers: upcoming by earliest start, past by latest. " +
-      "A seeker's upcoming list omits declined offers, and their past list holds accepted ones only.",
+      "A seeker's upcoming list omits what they declined, and their past list holds accepted shifts only.",
     access: 'user',
     query: offerListQuerySchema,
     response: createListSchema(offerSchema),

@@ -6,7 +6,11 @@ import { createListSchema, type Endpoint } from './endpoint';
 import { periodQuerySchema } from './period';
 import { cardSchema, stackEndpoints } from './stack';
 
-export const SAVED_SEARCH_LIMITS = { searchCount: 20, matchesPerAlert: 10 } as const;
+export const SAVED_SEARCH_LIMITS = {
+  searchCount: 20,
+  savesPerHour: 100,
+  matchesPerAlert: 10,
+} as const;
 
 /** The parameters of `GET /stack` after parsing, which are valid input for it again. */
 const storedQuerySchema = periodQuerySchema.extend({

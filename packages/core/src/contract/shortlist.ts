@@ -5,7 +5,7 @@ import { candidateSummarySchema } from './candidates';
 import { createListSchema, type Endpoint } from './endpoint';
 import { cardSchema, MAX_POLLED_CARD_COUNT } from './stack';
 
-export const SHORTLIST_LIMITS = { entryCount: 200, noteLength: 500 } as const;
+export const SHORTLIST_LIMITS = { entryCount: 200, noteLength: 500, savesPerHour: 600 } as const;
 
 const shortlistEntrySchema = z
   .object({

@@ -40,4 +40,10 @@ export const offersMigration = `
   create index on offer_invitations (candidate_id);
 
   alter table messages add offer_id uuid;
+
+  -- Deleting an account notifies the other side of its shifts. A foreign key would lock that user,
+  -- and deadlock with their own deletion.
+  alter table pending_notifications
+    drop constraint pending_notifications_user_id_fkey,
+    drop constraint pending_notifications_sender_id_fkey;
 `;

@@ -13,7 +13,7 @@ export const recruiterListsMigration = `
     id uuid primary key default gen_random_uuid(),
     recruiter_id uuid not null references users on delete cascade,
     query jsonb not null,
-    query_hash text not null,
+    query_hash text collate "C" not null,
     created_at timestamptz(3) not null,
     expires_at timestamptz(3),
     alerted_at timestamptz(3),

@@ -27,6 +27,7 @@ export interface ChatTables {
     user_id: string | null;
     read_seq: Generated<number>;
     unread_count: Generated<number>;
+    /** Accepting an offer also sets it. */
     has_written: Generated<boolean>;
     /** Mirrors `blocks`, and outlives the blocked account's id there. */
     is_blocking: Generated<boolean>;

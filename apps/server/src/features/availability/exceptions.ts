@@ -10,6 +10,7 @@ import { type Candidate, getHomeTimeZone } from '../candidates/candidate';
 import { editCandidate, writeAvailability } from '../cv/edit-candidate';
 import { getLocalDateTime, toPeriod } from '../periods/local-time';
 import { checkHorizon } from '../periods/resolve-period';
+import { recordNewHours } from '../stack/arrivals';
 
 export function toExceptionList({ clock }: Services, candidate: Candidate): ExceptionList {
   const now = clock.now();
@@ -39,6 +40,7 @@ export function saveException(
       .insertInto('availability_exceptions')
       .values({ ...exception, candidate_id: candidateId, ends_at: endsAt })
       .execute();
+    if (exception.kind === 'free') await recordNewHours(context.db, candidateId, context.now);
     if (exception.kind === 'away') await writeAvailability(context, candidateId, false);
   });
 }

@@ -19,6 +19,7 @@ export interface Candidate {
   content: CvContent;
   photoId: string | null;
   isAvailable: boolean;
+  isOffForIdleness: boolean;
   exceptions: AvailabilityException[];
   bookings: Period[];
   lastActiveAt: Date;

@@ -90,6 +90,7 @@ export async function loadCandidates(db: Database, candidateIds: string[]): Prom
     },
     photoId: row.photo_id,
     isAvailable: row.is_available,
+    isOffForIdleness: row.is_off_for_idleness,
     exceptions: row.exceptions,
     bookings: row.bookings.map(([startsAt, endsAt]) => ({
       startsAt: new Date(startsAt),

@@ -9,7 +9,7 @@ import { publishUserEvent } from '../realtime/user-events';
 import { publishSupportEvent } from './chat-events';
 
 /** Leaves the other member time to report abuse. */
-const CLOSED_RETENTION_MS = 30 * DAY_MS;
+export const CLOSED_RETENTION_MS = 30 * DAY_MS;
 
 /** Tells each member who lists one of `conversationIds`. */
 async function publishChanges(

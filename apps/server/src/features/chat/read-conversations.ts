@@ -5,10 +5,9 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../db/database';
 import { decodeCursor, encodeCursor } from '../../lib/cursor';
-import { type Candidate, getPhotoUrl } from '../candidates/candidate';
+import type { Candidate } from '../candidates/candidate';
 import { loadCandidates } from '../candidates/load-candidates';
-import { maskContactDetails } from '../candidates/mask-contact-details';
-import { getCandidateAccess } from '../contact/candidate-access';
+import { toCandidateSummary } from '../contact/candidate-summaries';
 import { loadRecruiterProfiles } from '../recruiters/profiles';
 import { loadMembership, type Member, type Membership, selectMemberships } from './memberships';
 import { loadMessages } from './read-messages';
@@ -19,20 +18,13 @@ const sortKeySchema = z.tuple([z.int().min(0).max(MAX_CURSOR_TIME_MS), conversat
 type CounterpartFields = Pick<Conversation, 'counterpart' | 'can_call'>;
 
 function describeCandidate(membership: Membership, candidate: Candidate): CounterpartFields {
-  const { canViewCv, canCall } = getCandidateAccess(candidate, {
+  const summary = toCandidateSummary(candidate, {
     hasCandidateAnswered: membership.has_counterpart_written,
     isBlocked: membership.is_closed,
   });
   return {
-    can_call: canCall && membership.role === 'recruiter',
-    counterpart: {
-      role: 'seeker',
-      id: candidate.id,
-      first_name: maskContactDetails(candidate.content.first_name),
-      can_view_cv: canViewCv,
-      photo_url: canViewCv ? getPhotoUrl(candidate.photoId, 'thumbnail') : null,
-      main_activity_id: canViewCv ? (candidate.content.activity_ids[0] ?? null) : null,
-    },
+    can_call: summary.can_call && membership.role === 'recruiter',
+    counterpart: { role: 'seeker', ...summary },
   };
 }
 

@@ -4,10 +4,12 @@ import type { Services } from '../../lib/services';
 import { isContactBlocked } from '../blocks/find-blocks';
 import { type Candidate, isCandidateVisible } from '../candidates/candidate';
 
-interface Relationship {
+export interface Relationship {
   hasCandidateAnswered: boolean;
   isBlocked: boolean;
 }
+
+export const NO_RELATIONSHIP: Relationship = { hasCandidateAnswered: false, isBlocked: false };
 
 interface CandidateAccess {
   canViewCv: boolean;
@@ -30,7 +32,7 @@ export async function loadCandidateAccess(
   viewer: User | undefined,
 ): Promise<CandidateAccess> {
   if (viewer?.role !== 'recruiter') {
-    return getCandidateAccess(candidate, { hasCandidateAnswered: false, isBlocked: false });
+    return getCandidateAccess(candidate, NO_RELATIONSHIP);
   }
   const member = await services.db
     .selectFrom('conversation_members')

@@ -9,6 +9,7 @@ import { loadCandidate } from '../candidates/load-candidates';
 import { toPublicCv } from '../candidates/public-cv';
 import { loadCandidateAccess } from './candidate-access';
 import { revealPhone } from './reveal-phone';
+import { countVerifiedShifts } from './track-record';
 
 const REVEAL_RETENTION_MS = 90 * DAY_MS;
 
@@ -18,7 +19,11 @@ export const contactFeature: Feature = {
       const candidate = await loadCandidate(services.db, params.id);
       const { canViewCv, canCall } = await loadCandidateAccess(services, candidate, session?.user);
       if (!canViewCv) throw new ApiError('not_found');
-      return { ...toPublicCv(candidate), can_call: canCall };
+      return {
+        ...toPublicCv(candidate),
+        can_call: canCall,
+        verified_shift_count: await countVerifiedShifts(services.db, candidate.id),
+      };
     }),
 
     defineRoute(callEndpoints.revealPhone, ({ services, session, params }) =>

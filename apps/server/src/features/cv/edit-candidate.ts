@@ -52,7 +52,11 @@ export async function writeAvailability(
   candidateId: string,
   isAvailable: boolean,
 ): Promise<void> {
-  await updateCandidateRow(db, candidateId, { is_available: isAvailable, updated_at: now });
+  await updateCandidateRow(db, candidateId, {
+    is_available: isAvailable,
+    is_off_for_idleness: false,
+    updated_at: now,
+  });
   if (!isAvailable) return;
   await db
     .deleteFrom('availability_exceptions')

@@ -9,6 +9,7 @@ export function toOwnCv({ clock }: Services, candidate: Candidate): OwnCv {
     id: candidate.id,
     photo_url: getPhotoUrl(candidate.photoId, 'full'),
     is_available: candidate.isAvailable,
+    is_off_for_idleness: candidate.isOffForIdleness,
     is_visible: isCandidateVisible(candidate),
     xp: candidate.xp,
     completion_pct: candidate.completionPct,

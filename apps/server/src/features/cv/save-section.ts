@@ -4,6 +4,7 @@ import { ApiError } from '../../lib/api-error';
 import type { Services } from '../../lib/services';
 import type { Candidate } from '../candidates/candidate';
 import { updateCandidateRow } from '../candidates/update-candidate';
+import { recordNewHours } from '../stack/arrivals';
 import { editCandidate } from './edit-candidate';
 import { SECTION_WRITERS } from './section-writers';
 
@@ -23,6 +24,7 @@ export function saveSection<Section extends CvSection>(
       throw new ApiError('revision_conflict');
     }
     await SECTION_WRITERS[section](db, candidateId, body);
+    if (section === 'slots') await recordNewHours(db, candidateId, now);
     await updateCandidateRow(db, candidateId, {
       section_revisions: { ...candidate.revisions, [section]: revision + 1 },
       updated_at: now,

@@ -1,10 +1,14 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database';
+import type { Tables } from '../../db/tables';
 import type { TransactionContext } from '../../db/transaction';
 import { ApiError } from '../../lib/api-error';
 import type { Services } from '../../lib/services';
 import { getSessionExpiryCutoff } from '../auth/sessions';
 
 const MAX_NOTIFIED_DEVICES = 10;
+
+type DeviceQuery = SelectQueryBuilder<Tables, 'devices' | 'sessions', { push_token: string }>;
 
 export async function unregisterDevice(db: Database, sessionId: string): Promise<void> {
   await db.deleteFrom('devices').where('session_id', '=', sessionId).execute();
@@ -38,14 +42,19 @@ export async function registerDevice(
     .execute();
 }
 
-/** Lists the tokens of the user's most recently used sessions. */
-export async function listPushTokens({ db, clock }: Services, userId: string): Promise<string[]> {
-  const devices = await db
+/** Selects the devices whose session has not expired. */
+export function selectActiveDevices({ db, clock }: Services): DeviceQuery {
+  return db
     .selectFrom('devices')
     .innerJoin('sessions', 'sessions.id', 'devices.session_id')
     .select('push_token')
+    .where('sessions.last_used_at', '>', getSessionExpiryCutoff(clock.now()));
+}
+
+/** Lists the tokens of the user's most recently used sessions. */
+export async function listPushTokens(services: Services, userId: string): Promise<string[]> {
+  const devices = await selectActiveDevices(services)
     .where('sessions.user_id', '=', userId)
-    .where('sessions.last_used_at', '>', getSessionExpiryCutoff(clock.now()))
     .orderBy('sessions.last_used_at', 'desc')
     .limit(MAX_NOTIFIED_DEVICES)
     .execute();

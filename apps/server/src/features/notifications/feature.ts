@@ -41,4 +41,12 @@ export const notificationsFeature: Feature = {
   async exportUserData(services, user) {
     return { push_tokens: await listPushTokens(services, user.id) };
   },
+
+  // A notification queued during the deletion finds no recipient, and its job erases it.
+  async eraseUserData({ db }, user) {
+    await db
+      .deleteFrom('pending_notifications')
+      .where((builder) => builder.or({ user_id: user.id, sender_id: user.id }))
+      .execute();
+  },
 };

@@ -4,6 +4,8 @@ import type { Job } from '../../lib/jobs';
 import type { Services } from '../../lib/services';
 import { isContactBlocked } from '../blocks/find-blocks';
 
+const MAX_DELIVERY_ATTEMPTS = 10;
+
 export type PendingNotification = CompleteRow<'pending_notifications'> &
   Pick<User, 'email' | 'locale'>;
 
@@ -34,6 +36,7 @@ export function defineDeliveryJob(
 ): DeliveryJob {
   return {
     name,
+    maxAttempts: MAX_DELIVERY_ATTEMPTS,
     async run(services, { notificationId }) {
       const notification = await findDeliverableNotification(services, notificationId);
       if (notification) await deliver(services, notification);

@@ -15,7 +15,7 @@ export function resolvePeriod(query: PeriodQuery, timeZone: string, now: Date): 
   checkPeriodFields(query);
   const period = parsePeriod(query, timeZone, now);
   if (!period) return null;
-  checkDuration(period, query.free_to ? 'free_to' : 'end_time');
+  checkDuration(period, query.free_to ? 'free_to' : 'end_time', PERIOD_LIMITS.durationHours);
   checkHorizon(period.endsAt, now, query.free_to ? 'free_to' : 'date');
   return period;
 }
@@ -47,8 +47,8 @@ export function checkHorizon(endsAt: Date, now: Date, field: string): void {
   }
 }
 
-function checkDuration({ startsAt, endsAt }: Period, field: string): void {
-  const limit = PERIOD_LIMITS.durationHours;
+/** Rejects `field` if the period is empty or lasts more than `limit` hours. */
+export function checkDuration({ startsAt, endsAt }: Period, field: string, limit: number): void {
   if (endsAt <= startsAt) throw createFieldError(field, 'end_not_after_start');
   if (endsAt > addMilliseconds(startsAt, limit * HOUR_MS)) {
     throw createLimitError(field, { code: 'too_long', limit });

@@ -2,20 +2,24 @@ import { sql } from 'kysely';
 import { isAnyOf, selectJsonRows } from '../../db/bulk';
 import type { RankingTables, StackEntry } from '../../db/tables/ranking';
 import type { Transaction } from '../../db/transaction';
+import type { EntryKey } from './arrivals';
 
 type CountedEntry = Pick<StackEntry, 'activity_id' | 'city_id' | 'negated_xp'>;
 type CountChange = RankingTables['stack_counts'];
 
-/** Replaces all entries of the locked candidates, and keeps `stack_counts` equal to them. */
+/**
+ * Replaces all entries of the locked candidates, and keeps `stack_counts` equal to them. Returns
+ * those of `entries` whose candidate was not in that stack before.
+ */
 export async function replaceStackEntries(
   db: Transaction,
   candidateIds: string[],
   entries: StackEntry[],
-): Promise<void> {
+): Promise<StackEntry[]> {
   const deletedEntries = await db
     .deleteFrom('stack_entries')
     .where(isAnyOf('candidate_id', candidateIds))
-    .returning(['activity_id', 'city_id', 'negated_xp'])
+    .returning(['candidate_id', 'activity_id', 'city_id', 'negated_xp'])
     .execute();
   if (entries.length > 0) {
     await sql`insert into stack_entries ${selectJsonRows('stack_entries', entries)}`.execute(db);
@@ -24,6 +28,12 @@ export async function replaceStackEntries(
     ...deletedEntries.map((entry) => toCountChange(entry, -1)),
     ...entries.map((entry) => toCountChange(entry, 1)),
   ]);
+  const deletedKeys = new Set(deletedEntries.map(formatEntryKey));
+  return entries.filter((entry) => !deletedKeys.has(formatEntryKey(entry)));
+}
+
+function formatEntryKey({ candidate_id, activity_id, city_id }: EntryKey): string {
+  return `${candidate_id}:${activity_id}:${city_id}`;
 }
 
 function toCountChange(entry: CountedEntry, entryCount: number): CountChange {

@@ -3,7 +3,7 @@ import { type City, findCity } from '@onhand/core/catalog/cities';
 import { listCitiesWithin } from '@onhand/core/catalog/geography';
 import type { ResolvedPeriod } from '@onhand/core/contract/period';
 import type { SearchQuery } from '@onhand/core/contract/stack';
-import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
@@ -60,11 +60,12 @@ export function getRequestedCity(cityId: number): City {
 
 /** Selects the matching entries: one for each of a candidate's cities in the search. */
 export function selectMatches(db: Database, search: Search): EntryQuery {
-  const matches = selectMatchesInAnyCity(db, search);
+  return selectMatchesInAnyCity(db, search).where(isInSearchArea(search));
+}
+
+export function isInSearchArea(search: Search): Expression<SqlBool> {
   // Only an equality lets PostgreSQL read the index in stack order.
-  return search.hasRadius
-    ? matches.where(isAnyOf('city_id', search.cityIds))
-    : matches.where('city_id', '=', search.center.id);
+  return search.hasRadius ? isAnyOf('city_id', search.cityIds) : sql`city_id = ${search.center.id}`;
 }
 
 export function selectMatchesInAnyCity(db: Database, search: Search): EntryQuery {

@@ -5,6 +5,7 @@ import type { XpEvent } from '../../db/tables/ranking';
 import type { Transaction } from '../../db/transaction';
 import { type Candidate, scoreCandidate } from '../candidates/candidate';
 import { loadCandidates } from '../candidates/load-candidates';
+import { recordArrivals } from '../stack/arrivals';
 import { buildStackEntries } from '../stack/build-entries';
 import { replaceStackEntries } from '../stack/replace-entries';
 import { loadXpRules } from './rules';
@@ -29,7 +30,9 @@ export async function recalculateCandidates(
   }
 
   await storeXp(db, changedCandidates, now);
-  await replaceStackEntries(db, candidateIds, candidates.flatMap(buildStackEntries));
+  const entries = candidates.flatMap(buildStackEntries);
+  const addedEntries = await replaceStackEntries(db, candidateIds, entries);
+  await recordArrivals(db, addedEntries, 'listing', now);
   return candidates;
 }
 

@@ -1,0 +1,34 @@
+import { findActivity } from '@onhand/core/catalog/activities';
+import { findCity, getCityName } from '@onhand/core/catalog/cities';
+import { MARKET } from '@onhand/core/catalog/market';
+import { fromCents } from '@onhand/core/cv/salary';
+import type { Locale } from '@onhand/core/locale';
+import { getLocalDateTime } from '../periods/local-time';
+import type { StoredOffer } from './stored-offer';
+
+/**
+ * Returns "Waiter · Lyon · Mon, Jan 2 · 19:00–23:00 · €14.50/h". It omits the address and the note,
+ * so that nobody can mail their own text from the operator's address.
+ */
+export function describeOffer(offer: StoredOffer, locale: Locale): string {
+  const { starts_at, ends_at, time_zone: timeZone } = offer;
+  const city = findCity(offer.city_id);
+  const hourlyRate = fromCents(offer.hourly_rate_cents).toLocaleString(locale, {
+    style: 'currency',
+    currency: MARKET.currency,
+    trailingZeroDisplay: 'stripIfInteger',
+  });
+  const parts = [
+    findActivity(offer.activity_id)?.name[locale],
+    city && getCityName(city, locale),
+    starts_at.toLocaleDateString(locale, {
+      weekday: 'short',
+      day: 'numeric',
+      month: 'short',
+      timeZone,
+    }),
+    `${getLocalDateTime(starts_at, timeZone).time}–${getLocalDateTime(ends_at, timeZone).time}`,
+    `${hourlyRate}/h`,
+  ];
+  return parts.filter(Boolean).join(' · ');
+}

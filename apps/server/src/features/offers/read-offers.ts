@@ -1,0 +1,144 @@
+import type { User } from '@onhand/core/contract/account';
+import type { CandidateSummary } from '@onhand/core/contract/candidates';
+import type { List } from '@onhand/core/contract/endpoint';
+import {
+  type Invitation,
+  type Offer,
+  OFFER_LIMITS,
+  type OfferListQuery,
+} from '@onhand/core/contract/offer';
+import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
+import { fromCents } from '@onhand/core/cv/salary';
+import { addMilliseconds, HOUR_MS } from '@onhand/core/durations';
+import { uuidSchema } from '@onhand/core/validation/primitives';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { decodeCursor, encodeCursor } from '../../lib/cursor';
+import type { Services } from '../../lib/services';
+import { loadCandidateSummaries } from '../contact/candidate-summaries';
+import { describePeriod } from '../periods/resolve-period';
+import { loadRecruiterProfiles } from '../recruiters/profiles';
+import {
+  countAccepted,
+  getInvitation,
+  getOfferStatus,
+  type InvitationRow,
+  loadOffers,
+  loadUserOffer,
+  type OfferQuery,
+  selectUserOffers,
+  type StoredOffer,
+} from './stored-offer';
+
+const sortKeySchema = z.tuple([z.iso.datetime(), uuidSchema]);
+
+interface OfferViewData {
+  viewer: User;
+  now: Date;
+  profiles: Map<string, RecruiterProfile>;
+  /** Empty for a seeker. */
+  candidates: Map<string, CandidateSummary>;
+}
+
+export async function readOffer(services: Services, viewer: User, offerId: string): Promise<Offer> {
+  const offer = await loadUserOffer(services.db, viewer, offerId);
+  return toOffer(offer, await loadViewData(services, viewer, [offer]));
+}
+
+export async function listOffers(
+  services: Services,
+  viewer: User,
+  { period, cursor }: OfferListQuery,
+): Promise<List<Offer>> {
+  const { pageSize } = OFFER_LIMITS;
+  const isUpcoming = period === 'upcoming';
+  let query = isUpcoming
+    ? selectUpcomingOffers(services, viewer)
+    : selectPastOffers(services, viewer);
+  if (cursor) {
+    const [startsAt, id] = decodeCursor(cursor, sortKeySchema);
+    query = query.where(
+      sql`(starts_at, id)`,
+      isUpcoming ? '>' : '<',
+      sql`(${new Date(startsAt)}, ${id})`,
+    );
+  }
+
+  const offers = await loadOffers(services.db, query.limit(pageSize + 1));
+  const pageOffers = offers.slice(0, pageSize);
+  const lastOfPage = offers.length > pageSize ? pageOffers.at(-1) : undefined;
+  const viewData = await loadViewData(services, viewer, pageOffers);
+  return {
+    items: pageOffers.map((offer) => toOffer(offer, viewData)),
+    next_cursor: lastOfPage
+      ? encodeCursor([lastOfPage.starts_at.toISOString(), lastOfPage.id])
+      : null,
+  };
+}
+
+function selectUpcomingOffers({ db, clock }: Services, viewer: User): OfferQuery {
+  const now = clock.now();
+  // The bound on starts_at lets the index skip a recruiter's history.
+  const earliestStart = addMilliseconds(now, -OFFER_LIMITS.durationHours * HOUR_MS);
+  return selectUserOffers(db, viewer, ['pending', 'accepted', 'cancelled'])
+    .where('starts_at', '>', earliestStart)
+    .where('ends_at', '>', now)
+    .orderBy('starts_at')
+    .orderBy('id');
+}
+
+function selectPastOffers({ db, clock }: Services, viewer: User): OfferQuery {
+  return selectUserOffers(db, viewer, ['accepted'])
+    .where('ends_at', '<=', clock.now())
+    .orderBy('starts_at', 'desc')
+    .orderBy('id', 'desc');
+}
+
+async function loadViewData(
+  { db, clock }: Services,
+  viewer: User,
+  offers: StoredOffer[],
+): Promise<OfferViewData> {
+  const recruiterIds = offers.flatMap((offer) => offer.recruiter_id ?? []);
+  const candidateIds = offers.flatMap((offer) => offer.invitations).map((row) => row.candidate_id);
+  return {
+    viewer,
+    now: clock.now(),
+    profiles: await loadRecruiterProfiles(db, recruiterIds),
+    candidates:
+      viewer.role === 'recruiter'
+        ? await loadCandidateSummaries(db, viewer.id, candidateIds)
+        : new Map<string, CandidateSummary>(),
+  };
+}
+
+function toOffer(offer: StoredOffer, { viewer, now, profiles, candidates }: OfferViewData): Offer {
+  const { recruiter_id: recruiterId } = offer;
+  const profile = recruiterId && profiles.get(recruiterId);
+  return {
+    id: offer.id,
+    status: getOfferStatus(offer, now),
+    recruiter: profile ? { id: recruiterId, ...profile } : null,
+    activity_id: offer.activity_id,
+    city_id: offer.city_id,
+    ...describePeriod({ startsAt: offer.starts_at, endsAt: offer.ends_at }, offer.time_zone, now),
+    has_ended: offer.ends_at <= now,
+    hourly_rate: fromCents(offer.hourly_rate_cents),
+    address: offer.address,
+    note: offer.note,
+    places: offer.places,
+    accepted_count: countAccepted(offer),
+    invitation: viewer.role === 'seeker' ? toInvitation(getInvitation(offer, viewer.id)) : null,
+    invitees: offer.invitations.flatMap((row) => {
+      const candidate = candidates.get(row.candidate_id);
+      return candidate ? { ...toInvitation(row), candidate } : [];
+    }),
+    expires_at: offer.expires_at.toISOString(),
+    created_at: offer.created_at.toISOString(),
+  };
+}
+
+function toInvitation(row: InvitationRow): Invitation {
+  const { status, conversation_id, is_confirmed_by_recruiter, is_confirmed_by_seeker } = row;
+  return { status, conversation_id, is_confirmed_by_recruiter, is_confirmed_by_seeker };
+}
