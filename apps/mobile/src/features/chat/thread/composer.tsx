@@ -51,7 +51,7 @@ export function Composer({ store, onSend }: ComposerProps): ReactNode {
           className={clsx(
             'max-h-36 min-h-11 min-w-0 flex-1 px-4 py-2.5 font-regular text-base text-ink',
             'rounded-[22px] border border-line bg-background focus:border-brand',
-            'web:[field-sizing:content]',
+            'web:[field-sizing:content] web:placeholder:text-muted',
           )}
           {...getComposerInputProps(submitDraft)}
         />
