@@ -18,13 +18,23 @@ interface SectionEditorProps {
 }
 
 function SectionEditor({ cv, section, syncState }: SectionEditorProps): ReactNode {
+  const [baseCv, setBaseCv] = useState(cv);
   // A conflict that arrives later must not replace a form in which the user is typing.
   const [initialSyncState] = useState(syncState);
   if (initialSyncState?.status === 'conflict') {
     return <ConflictScreen cv={cv} section={section} conflict={initialSyncState} />;
   }
   const refusal = syncState?.status === 'refused' ? syncState : undefined;
-  return <SectionFormScreen cv={cv} section={section} refusal={refusal} />;
+  return (
+    <SectionFormScreen
+      key={baseCv.revisions[section]}
+      cv={cv}
+      baseCv={baseCv}
+      section={section}
+      refusal={refusal}
+      onOutdated={setBaseCv}
+    />
+  );
 }
 
 export function EditSectionScreen({ section }: { section: CvSection }): ReactNode {

@@ -1,7 +1,7 @@
 import type { OwnCv } from '@onhand/core/contract/own-cv';
 import type { CvSection } from '@onhand/core/cv/content';
 import type { RefusedState } from '@onhand/core/outbox/entries';
-import { useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,14 +22,22 @@ import { SectionWorth } from './section-worth';
 
 interface SectionFormScreenProps {
   cv: OwnCv;
+  /** The CV that the form opened with. The save carries its revision. */
+  baseCv: OwnCv;
   section: CvSection;
   refusal: RefusedState | undefined;
+  /** Called when `cv` has a newer version of the section, and nothing has been typed yet. */
+  onOutdated: (cv: OwnCv) => void;
 }
 
-export function SectionFormScreen({ cv, section, refusal }: SectionFormScreenProps): ReactNode {
+export function SectionFormScreen({
+  cv,
+  baseCv,
+  section,
+  refusal,
+  onOutdated,
+}: SectionFormScreenProps): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
-  // The save must carry the revision that the form opened with, even if the CV is refetched.
-  const [baseCv] = useState(cv);
   const { fields, submit, isSubmitting, hasChanges } = useSectionForm({
     section,
     cv: baseCv,
@@ -38,6 +46,10 @@ export function SectionFormScreen({ cv, section, refusal }: SectionFormScreenPro
     },
   });
   const { allowLeave } = useLeaveGuard(hasChanges);
+
+  useEffect(() => {
+    if (!hasChanges && cv.revisions[section] > baseCv.revisions[section]) onOutdated(cv);
+  }, [baseCv, cv, hasChanges, onOutdated, section]);
 
   function closeForm(): void {
     allowLeave();

@@ -34,6 +34,8 @@ interface SectionRowProps {
 export function SectionRow({ cv, section, entry }: SectionRowProps): ReactNode {
   const { t } = useTranslation('editor');
   const lines = useSectionLines(cv, section);
+  const hasTitledRows = section === 'experiences' || section === 'education';
+  const summaryItems = hasTitledRows ? cv[section].map(({ title }) => title) : lines;
   return (
     <Touchable onPress={() => openSection(section)} className="flex-row items-center gap-2 py-3">
       <View className="flex-1">
@@ -44,7 +46,7 @@ export function SectionRow({ cv, section, entry }: SectionRowProps): ReactNode {
           {entry ? <SyncBadge entry={entry} /> : <SectionWorth cv={cv} section={section} />}
         </View>
         <Text variant="small" color="muted" numberOfLines={2}>
-          {lines.join(', ') || t(`requirements.${section}`)}
+          {summaryItems.join(', ') || t(`requirements.${section}`)}
         </Text>
       </View>
       <Icon icon={ChevronRight} size={18} />

@@ -61,9 +61,11 @@ export function CatalogField({
 
   return (
     <>
-      <SelectionField label={t(`sections.${section}`)} limit={limit}>
-        <ListGroup>{selectedIds.map(renderRow)}</ListGroup>
-      </SelectionField>
+      {selectedIds.length > 0 && (
+        <SelectionField label={t(`sections.${section}`)} limit={limit}>
+          <ListGroup>{selectedIds.map(renderRow)}</ListGroup>
+        </SelectionField>
+      )}
       <Button
         variant="soft"
         icon={Search}

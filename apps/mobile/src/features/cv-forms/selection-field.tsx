@@ -15,8 +15,6 @@ export function SelectionField({ label, limit, children }: SelectionFieldProps):
   const { t } = useTranslation('editor');
   const { value: items, error } = useBoundField<unknown[]>();
   const selectedCount = items.length;
-  if (selectedCount === 0 && !error) return null;
-
   const hintKey = selectedCount < limit ? 'selection.count' : 'selection.full';
   return (
     <Field isLabelHidden label={label} hint={t(hintKey, { selectedCount, limit })} error={error}>

@@ -17,13 +17,14 @@ import * as z from 'zod';
 
 import { useLocale } from '@/lib/i18n/locale';
 import { IconButton } from '@/ui/button';
-import { ChipGroup, RemovableChip } from '@/ui/chip';
+import { Chip, ChipGroup, RemovableChip } from '@/ui/chip';
+import { Field } from '@/ui/field';
 
 import type { FieldsProps, SectionForm } from './form-types';
 import { SelectionField } from './selection-field';
 import { SuggestionChips } from './suggestion-chips';
 
-const MAX_SUGGESTION_COUNT = 12;
+const MAX_MATCH_COUNT = 6;
 
 interface SkillsValues {
   skills: string[];
@@ -48,6 +49,12 @@ function SkillsFields({ form, cv }: FieldsProps<SkillsValues>): ReactNode {
   const { skills, typedSkill } = useStore(form.store, (state) => state.values);
   const isFull = skills.length >= CV_LIMITS.skillCount;
   const validTypedSkill = typedSkillSchema.safeParse(typedSkill).data;
+  const matches = validTypedSkill ? searchSkills(validTypedSkill, locale, MAX_MATCH_COUNT) : [];
+  const suggestions = listSuggestedSkills(cv.activity_ids, locale);
+  const certificates = suggestions.filter(isCertificate);
+  const suggestedSkills = suggestions.filter((label) => !isCertificate(label));
+  const selectedLabels = skills.map((label) => translateSkill(label, locale));
+  const otherSkills = selectedLabels.filter((label) => !suggestions.includes(label));
 
   function addSkill(label: string | undefined): void {
     if (!label || isFull) return;
@@ -55,18 +62,33 @@ function SkillsFields({ form, cv }: FieldsProps<SkillsValues>): ReactNode {
     form.setFieldValue('typedSkill', '');
   }
 
-  function renderSuggestions(title: string, labels: string[]): ReactNode {
-    const selectedKeys = skills.map(getSkillKey);
-    const newLabels = labels.filter((label) => !selectedKeys.includes(getSkillKey(label)));
-    const values = newLabels.slice(0, MAX_SUGGESTION_COUNT);
-    return <SuggestionChips title={title} values={values} isDisabled={isFull} onAdd={addSkill} />;
+  function removeSkill(label: string): void {
+    const remainingSkills = skills.filter((skill) => getSkillKey(skill) !== getSkillKey(label));
+    form.setFieldValue('skills', remainingSkills);
   }
 
-  const matches = validTypedSkill
-    ? searchSkills(validTypedSkill, locale, MAX_SUGGESTION_COUNT)
-    : [];
-  const suggestions = listSuggestedSkills(cv.activity_ids, locale);
-  const suggestedSkills = suggestions.filter((label) => !isCertificate(label));
+  // A chosen suggestion stays in place, so that the next one does not move under the thumb.
+  function renderSuggestions(title: string, labels: string[]): ReactNode {
+    if (labels.length === 0) return null;
+    return (
+      <Field label={title}>
+        <ChipGroup label={title}>
+          {labels.map((label) => {
+            const isSelected = selectedLabels.includes(label);
+            return (
+              <Chip
+                key={label}
+                label={label}
+                isSelected={isSelected}
+                isDisabled={isFull && !isSelected}
+                onPress={() => (isSelected ? removeSkill(label) : addSkill(label))}
+              />
+            );
+          })}
+        </ChipGroup>
+      </Field>
+    );
+  }
 
   return (
     <>
@@ -91,24 +113,25 @@ function SkillsFields({ form, cv }: FieldsProps<SkillsValues>): ReactNode {
           />
         )}
       </form.AppField>
-      {renderSuggestions(t('skills.matches'), matches)}
+      <SuggestionChips
+        title={t('skills.matches')}
+        values={matches}
+        isDisabled={isFull}
+        onAdd={addSkill}
+      />
       <form.AppField name="skills">
-        {(field) => (
+        {() => (
           <SelectionField label={t('sections.skills')} limit={CV_LIMITS.skillCount}>
             <ChipGroup label={t('sections.skills')}>
-              {skills.map((label) => (
-                <RemovableChip
-                  key={label}
-                  label={translateSkill(label, locale)}
-                  onRemove={() => field.handleChange(skills.filter((other) => other !== label))}
-                />
+              {otherSkills.map((label) => (
+                <RemovableChip key={label} label={label} onRemove={() => removeSkill(label)} />
               ))}
             </ChipGroup>
           </SelectionField>
         )}
       </form.AppField>
       {renderSuggestions(t('skills.suggested'), suggestedSkills)}
-      {renderSuggestions(t('skills.certificates'), suggestions.filter(isCertificate))}
+      {renderSuggestions(t('skills.certificates'), certificates)}
     </>
   );
 }

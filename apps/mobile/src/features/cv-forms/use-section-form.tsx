@@ -1,8 +1,10 @@
 import type { CvContent, CvSection, SectionContents } from '@onhand/core/cv/content';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useAppForm } from '@/lib/form/use-app-form';
 import { useLocale } from '@/lib/i18n/locale';
+import { showToast } from '@/ui/toast';
 
 import { activitiesForm } from './activities-form';
 import { contractsForm } from './contracts-form';
@@ -56,11 +58,18 @@ export function useSectionForm<Section extends CvSection>({
   cv,
   onSubmit,
 }: SectionFormOptions<Section>): SectionFormState {
+  const { t } = useTranslation('errors');
   const locale = useLocale();
   const sectionForm: SectionForm<Section, FormValues[Section]> = FORMS_BY_SECTION[section];
   const { schema, toValues, Fields } = sectionForm;
   const [defaultValues] = useState(() => toValues(cv, locale));
-  const { form, errorBanner, ...formState } = useAppForm({ schema, defaultValues, onSubmit });
+  const { form, errorBanner, ...formState } = useAppForm({
+    schema,
+    defaultValues,
+    onSubmit,
+    // In a long form, the invalid field may be off screen.
+    onInvalid: () => showToast(t('api.validation_failed'), 'error'),
+  });
 
   const fields = (
     <>

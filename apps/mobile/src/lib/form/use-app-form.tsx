@@ -33,6 +33,8 @@ interface AppFormOptions<Values, Output> {
   defaultValues: Values;
   /** Receives the parsed values. A rejection is shown, and the typed values are kept. */
   onSubmit: (output: Output) => Promise<void> | void;
+  /** Called when the schema refuses a submission. */
+  onInvalid?: () => void;
 }
 
 interface AppForm<Values> {
@@ -52,6 +54,7 @@ export function useAppForm<Values, Output>({
   schema,
   defaultValues,
   onSubmit,
+  onInvalid,
 }: AppFormOptions<Values, Output>): AppForm<Values> {
   const [submitError, setSubmitError] = useState<unknown>(null);
 
@@ -64,6 +67,7 @@ export function useAppForm<Values, Output>({
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: validateValues },
+    onSubmitInvalid: onInvalid,
     async onSubmit({ value, formApi }) {
       try {
         await onSubmit(schema.parse(value));

@@ -16,12 +16,12 @@ export const editor = {
     activities: 'At least one job you can do',
     locations: 'At least one city',
     contracts: 'At least one contract type',
-    salary: 'The pay you expect',
+    salary: 'Shown on your card',
     skills: 'Three skills or more',
     experiences: 'Up to five earn XP',
     education: 'Up to three earn XP',
     motivation: '100 characters or more',
-    slots: 'The hours you can work',
+    slots: 'Be found for tonight’s shifts',
   },
   overview: {
     required: 'The essentials',
@@ -80,7 +80,7 @@ export const editor = {
   },
   photo: {
     title: 'Photo',
-    hint: 'A clear, friendly face. It is saved as soon as you choose it.',
+    hint: 'Saved as soon as you choose it.',
     camera: 'Camera',
     library: 'Library',
     remove: 'Remove the photo',
@@ -115,7 +115,7 @@ export const editor = {
     amount: 'Gross amount',
     amountHint: 'Before deductions. Leave it empty to show no salary.',
     usualRange: 'Usual pay: {{low}} to {{high}}',
-    usualRangeSource: 'What the middle half of {{stack}} candidates ask for.',
+    usualRangeSource: 'What others ask for in {{stack}}.',
   },
   skills: {
     question: 'What are you good at?',

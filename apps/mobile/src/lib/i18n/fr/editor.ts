@@ -18,12 +18,12 @@ export const editor: Translation<'editor'> = {
     activities: 'Au moins un métier',
     locations: 'Au moins une ville',
     contracts: 'Au moins un type de contrat',
-    salary: 'Le salaire souhaité',
+    salary: 'Affiché sur votre fiche',
     skills: 'Trois compétences ou plus',
     experiences: 'Des XP pour les cinq premières',
     education: 'Des XP pour les trois premières',
     motivation: '100 caractères ou plus',
-    slots: 'Vos horaires possibles',
+    slots: 'Pour qu’on vous trouve dès ce soir',
   },
   overview: {
     required: 'L’essentiel',
@@ -89,7 +89,7 @@ export const editor: Translation<'editor'> = {
   },
   photo: {
     title: 'Photo',
-    hint: 'Un visage net et souriant. Elle est enregistrée dès que vous la choisissez.',
+    hint: 'Enregistrée dès que vous la choisissez.',
     camera: 'Appareil photo',
     library: 'Galerie',
     remove: 'Supprimer la photo',
@@ -125,7 +125,7 @@ export const editor: Translation<'editor'> = {
     amount: 'Montant brut',
     amountHint: 'Laissez vide pour ne pas afficher de salaire.',
     usualRange: 'Salaire habituel\u00a0: de {{low}} à {{high}}',
-    usualRangeSource: 'Ce que demande la moitié des profils {{stack}}.',
+    usualRangeSource: 'Ce que demandent les autres profils {{stack}}.',
   },
   skills: {
     question: 'Quels sont vos points forts\u00a0?',
@@ -160,7 +160,7 @@ export const editor: Translation<'editor'> = {
     yearHint: 'L’année de fin, réelle ou prévue.',
   },
   motivation: {
-    question: 'Pourquoi vous appeler, vous\u00a0?',
+    question: 'Pourquoi vous choisir\u00a0?',
     label: 'Votre motivation',
     remaining_one: 'Encore {{count}} caractère pour gagner des XP',
     remaining_other: 'Encore {{count}} caractères pour gagner des XP',
