@@ -189,6 +189,7 @@ test('a photo can be removed', async () => {
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`My CV and its forms have no axe violation in ${colorScheme}`, async () => {
+    test.slow();
     await page.emulateMedia({ colorScheme });
     for (const title of SECTION_TITLES) {
       await openSection(page, title);

@@ -13,6 +13,9 @@ import { useLocale } from '@/lib/i18n/locale';
 import type { FieldsProps, SectionForm } from './form-types';
 import { RowListField } from './row-list-field';
 
+/** A numeric keypad has no slash. Android lacks this type, and shows its full keyboard. */
+const MONTH_KEYBOARD = 'numbers-and-punctuation';
+
 type ExperienceRow = Record<keyof Experience, string>;
 
 interface ExperiencesValues {
@@ -45,12 +48,6 @@ function ExperiencesFields({ form }: FieldsProps<ExperiencesValues>): ReactNode 
     return experience && summarizeExperience(experience, locale);
   }
 
-  // A numeric keypad has no slash. Android has no such type, and shows its full keyboard.
-  const monthProps = {
-    placeholder: t('experiences.monthPlaceholder'),
-    keyboardType: 'numbers-and-punctuation',
-  } as const;
-
   const renderFields = (index: number): ReactNode => (
     <>
       <form.AppField name={`experiences[${index}].title`}>
@@ -70,14 +67,20 @@ function ExperiencesFields({ form }: FieldsProps<ExperiencesValues>): ReactNode 
       <View className="flex-row gap-3">
         <View className="flex-1">
           <form.AppField name={`experiences[${index}].start_month`}>
-            {(field) => <field.TextField {...monthProps} label={t('experiences.start')} />}
+            {(field) => (
+              <field.TextField
+                keyboardType={MONTH_KEYBOARD}
+                label={t('experiences.start')}
+                hint={t('experiences.startHint')}
+              />
+            )}
           </form.AppField>
         </View>
         <View className="flex-1">
           <form.AppField name={`experiences[${index}].end_month`}>
             {(field) => (
               <field.TextField
-                {...monthProps}
+                keyboardType={MONTH_KEYBOARD}
                 label={t('experiences.end')}
                 hint={t('experiences.endHint')}
               />

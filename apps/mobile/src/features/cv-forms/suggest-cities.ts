@@ -9,8 +9,8 @@ export async function suggestCityIds(mainCityId: number | undefined): Promise<nu
   const mainCity = mainCityId === undefined ? undefined : catalog.findCity(mainCityId);
   if (!mainCity) return catalog.searchCities('', LARGE_CITY_COUNT).map(({ id }) => id);
 
-  const { listCitiesWithin } = await import('@onhand/core/catalog/geography');
-  return listCitiesWithin(mainCity, COMMUTE_RADIUS_KM)
+  return catalog
+    .listCitiesWithin(mainCity, COMMUTE_RADIUS_KM)
     .sort((first, second) => second.city.population - first.city.population)
     .map(({ city }) => city.id);
 }

@@ -134,7 +134,7 @@ export const editor = {
     employer: 'Employer or organisation',
     start: 'Start month',
     end: 'End month',
-    monthPlaceholder: 'MM/YYYY',
+    startHint: 'Such as 06/2024',
     endHint: 'Empty if ongoing',
     description: 'What you did (optional)',
     now: 'now',

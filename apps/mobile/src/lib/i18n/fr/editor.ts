@@ -144,7 +144,7 @@ export const editor: Translation<'editor'> = {
     employer: 'Employeur ou association',
     start: 'Mois de début',
     end: 'Mois de fin',
-    monthPlaceholder: 'MM/AAAA',
+    startHint: 'Par ex. 06/2024',
     endHint: 'Vide si en cours',
     description: 'Vos missions (facultatif)',
     now: 'aujourd’hui',
