@@ -5,7 +5,13 @@ import * as z from 'zod';
 import { readSettings } from '../../apps/server/src/lib/config';
 import { OperatorError } from '../../apps/server/src/lib/operator-error';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first, because it opens a context in a fraction of the time. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const PHONE_CONTEXT = {
   viewport: { width: 390, height: 844 },

@@ -29,6 +29,10 @@
       body :is(input, textarea):focus-visible {
         outline: none;
       }
+      /* The minifier turns the placeholder colour into a colour for the whole empty input. */
+      body :is(input, textarea):placeholder-shown {
+        color: var(--color-ink);
+      }
     </style>
   </head>
   <body>
