@@ -10,6 +10,14 @@ interface StartedConversation {
   seeker: Account;
 }
 
+export async function sendMessageThroughApi(
+  sender: Account,
+  conversationId: string,
+  text: string,
+): Promise<void> {
+  await sender.post(`/conversations/${conversationId}/messages`, { client_id: randomUUID(), text });
+}
+
 /** Creates a recruiter and a seeker, and sends `texts` from the recruiter. */
 export async function startConversation(
   server: ProductionServer,
@@ -21,9 +29,7 @@ export async function startConversation(
     kind: 'hire',
     candidate_id: seeker.id,
   });
-  for (const text of texts) {
-    await recruiter.post(`/conversations/${id}/messages`, { client_id: randomUUID(), text });
-  }
+  for (const text of texts) await sendMessageThroughApi(recruiter, id, text);
   return { id, recruiter, seeker };
 }
 

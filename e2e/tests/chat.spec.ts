@@ -1,6 +1,11 @@
 import { expectNoAxeViolations } from '../support/accessibility';
 import { DESKTOP_CONTEXT } from '../support/browser-options';
-import { getMessageBubble, sendMessageThroughUi, startConversation } from '../support/chat';
+import {
+  getMessageBubble,
+  sendMessageThroughApi,
+  sendMessageThroughUi,
+  startConversation,
+} from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
 const LONG_HISTORY = Array.from({ length: 60 }, (_, index) => `Message ${index + 1}`);
@@ -71,6 +76,18 @@ test('the latest message stays visible when a keyboard shrinks the page', async 
 
   await expect(page.getByLabel('Your message')).toBeInViewport();
   await expect(getMessageBubble(page, 'Message 60')).toBeInViewport();
+});
+
+test('the latest message is visible after returning from the CV', async ({ server, openPage }) => {
+  const { id, recruiter, seeker } = await startConversation(server, LONG_HISTORY);
+  const page = await openPage(`/thread/${id}`, recruiter);
+  await getMessageBubble(page, 'Message 60').waitFor();
+  await page.getByRole('button', { name: /View CV/ }).click();
+  await page.getByRole('button', { name: 'Message', exact: true }).waitFor();
+  await sendMessageThroughApi(seeker, id, 'From six');
+  await page.goBack();
+
+  await expect(getMessageBubble(page, 'From six')).toBeInViewport();
 });
 
 test('beside the list, Enter sends and Shift+Enter adds a line', async ({ server, openPage }) => {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
 
 import { Button, IconButton } from '@/ui/button';
+import { CountBadge } from '@/ui/count-badge';
 
 import { MessageRow } from './message-row';
 import { loadOlderMessages } from './thread-history';
@@ -25,6 +26,7 @@ interface MessageListProps {
   store: ThreadStore;
   rows: ThreadRow[];
   hasOlderMessages: boolean;
+  unreadCount: number;
   isAtEnd: boolean;
   onIsAtEndChange: (isAtEnd: boolean) => void;
 }
@@ -38,6 +40,7 @@ export function MessageList({
   store,
   rows,
   hasOlderMessages,
+  unreadCount,
   isAtEnd,
   onIsAtEndChange,
 }: MessageListProps): ReactNode {
@@ -82,13 +85,18 @@ export function MessageList({
         onScroll={(event) => onIsAtEndChange(isNearEnd(event.nativeEvent))}
       />
       {!isAtEnd && (
-        <IconButton
-          variant="soft"
-          icon={ArrowDown}
-          label={t('thread.scrollToLatest')}
-          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
-          className="absolute bottom-3 right-4 border border-brand"
-        />
+        <View className="absolute bottom-3 right-4">
+          <IconButton
+            variant="soft"
+            icon={ArrowDown}
+            label={t(unreadCount > 0 ? 'thread.scrollToUnread' : 'thread.scrollToLatest')}
+            onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+            className="border border-brand"
+          />
+          <View className="pointer-events-none absolute -right-1 -top-2">
+            <CountBadge count={unreadCount} />
+          </View>
+        </View>
       )}
     </View>
   );

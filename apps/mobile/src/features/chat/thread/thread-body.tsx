@@ -69,6 +69,7 @@ export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyP
         store={store}
         rows={rows}
         hasOlderMessages={(messages[0]?.seq ?? 1) > 1}
+        unreadCount={conversation.unread_count}
         isAtEnd={isAtEnd}
         onIsAtEndChange={setIsAtEnd}
       />

@@ -1,10 +1,10 @@
 import type { Conversation } from '@onhand/core/contract/chat';
 import type { Role } from '@onhand/core/contract/endpoint';
-import type { Href } from 'expo-router';
+import { useIsFocused, type Href } from 'expo-router';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { CallButton } from '@/features/call/call-button';
 import { requestPushPermissionOnce } from '@/features/notifications/push-permission';
@@ -42,6 +42,8 @@ function LoadedThread({
   const { counterpart } = conversation;
   const name = useCounterpartName(counterpart);
   const store = getThreadStore(conversation.id);
+  // In a browser a covered screen has no layout, so the list would measure its rows as empty.
+  const hasLayout = useIsFocused() || Platform.OS !== 'web';
 
   function sendText(text: string): void {
     sendMessage(store, ownRole, text);
@@ -73,7 +75,9 @@ function LoadedThread({
       <View className="px-4">
         <OfflineBanner />
       </View>
-      <ThreadBody conversation={conversation} store={store} ownRole={ownRole} onSend={sendText} />
+      {hasLayout && (
+        <ThreadBody conversation={conversation} store={store} ownRole={ownRole} onSend={sendText} />
+      )}
     </Screen>
   );
 }

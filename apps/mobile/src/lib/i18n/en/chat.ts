@@ -33,6 +33,7 @@ export const chat = {
     options: 'Conversation options',
     loadOlder: 'Earlier messages',
     olderFailed: 'Earlier messages didn’t load. Try again',
+    scrollToUnread: 'Go to the new messages',
     scrollToLatest: 'Go to the latest message',
     closed: 'This conversation is closed.',
     closedByDeletion: 'This account was deleted. The conversation will be erased within 30 days.',

@@ -35,6 +35,7 @@ export const chat: Translation<'chat'> = {
     options: 'Options de la conversation',
     loadOlder: 'Messages précédents',
     olderFailed: 'Messages précédents non chargés. Réessayer',
+    scrollToUnread: 'Aller aux nouveaux messages',
     scrollToLatest: 'Aller au dernier message',
     closed: 'Cette conversation est fermée.',
     closedByDeletion: 'Ce compte a été supprimé. La conversation sera effacée sous 30 jours.',
