@@ -55,7 +55,7 @@ export const savedSearchEndpoints = {
     access: 'recruiter',
     body: stackEndpoints.listStackSuggestions.query,
     response: savedSearchSchema,
-    errors: ['list_full'],
+    errors: ['list_full', 'rate_limited'],
   },
   deleteSavedSearch: {
     method: 'DELETE',

@@ -45,7 +45,7 @@ export const shortlistEndpoints = {
         isMultiline: true,
       }).optional(),
     }),
-    errors: ['not_found', 'list_full'],
+    errors: ['not_found', 'list_full', 'rate_limited'],
   },
   deleteShortlistEntry: {
     method: 'DELETE',
