@@ -2,6 +2,8 @@ import { stackEndpoints } from '@onhand/core/contract/stack';
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { ApiError } from '@/lib/api/errors';
+
 import { api } from '../support/in-memory-api';
 import { createCv, serveStack, VILLEURBANNE, WAITER_LYON_URL } from '../support/in-memory-stack';
 import { advanceTime, pressControl, renderApp, terminateApp } from '../support/render-app';
@@ -163,5 +165,30 @@ describe('offline', () => {
     await advanceTime(POLL_WAIT_MS);
 
     expect(await screen.findByText('Inès')).toBeOnTheScreen();
+  });
+});
+
+describe('a cached stack', () => {
+  async function relaunchWithError(error: ApiError) {
+    serveStack([createCv()]);
+    await openStack();
+    await advanceTime(3000);
+    await terminateApp();
+    api.setHandler(stackEndpoints.getStack, () => Promise.reject(error));
+    await renderApp({ url: WAITER_LYON_URL });
+  }
+
+  test('stays on screen with a toast when the server fails', async () => {
+    await relaunchWithError(new ApiError('internal_error'));
+
+    expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
+    expect(screen.getByText('Inès')).toBeOnTheScreen();
+  });
+
+  test('is withdrawn once its hours have passed', async () => {
+    const fields = { date: { code: 'too_small' } } as const;
+    await relaunchWithError(new ApiError('validation_failed', { fields }));
+
+    expect(await screen.findByText('These hours have passed')).toBeOnTheScreen();
   });
 });

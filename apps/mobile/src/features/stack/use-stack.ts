@@ -4,6 +4,7 @@ import { skipToken, useInfiniteQuery, useMutation, type InfiniteData } from '@ta
 import { useEffect, useMemo } from 'react';
 
 import { callApi } from '@/lib/api/call-api';
+import { ApiError, hasErrorCode } from '@/lib/api/errors';
 import { queryClient } from '@/lib/query/query-client';
 import { showErrorToast } from '@/ui/toast';
 
@@ -53,7 +54,7 @@ function discardLaterPages(search: StackSearch): void {
 
 /** Loads nothing until `search` is complete. `search` must keep its identity between renders. */
 export function useStack(search: StackSearch): Stack {
-  const { data, error, hasNextPage, isRefetching, fetchNextPage } = useInfiniteQuery({
+  const pagesQuery = useInfiniteQuery({
     queryKey: getStackKey(search),
     queryFn: isCompleteSearch(search)
       ? ({ pageParam, signal }) => fetchPage(search, pageParam, signal)
@@ -67,6 +68,16 @@ export function useStack(search: StackSearch): Stack {
       state.status === 'error' && (state.data?.pages.length ?? 0) <= 1,
     meta: { persist: true },
   });
+  const { error, isRefetching, isRefetchError, fetchNextPage } = pagesQuery;
+  // Cached pages are no fallback for a search that the server now refuses, such as a past date.
+  const data = hasErrorCode(error, 'validation_failed') ? undefined : pagesQuery.data;
+  const hasNextPage = data !== undefined && pagesQuery.hasNextPage;
+
+  useEffect(() => {
+    // The offline banner already explains a `NetworkError`.
+    if (data && isRefetchError && error instanceof ApiError) showErrorToast(error);
+  }, [data, isRefetchError, error]);
+
   const refresh = useMutation({
     async mutationFn() {
       if (!isCompleteSearch(search)) return;
