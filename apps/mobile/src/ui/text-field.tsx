@@ -81,7 +81,7 @@ export function TextField({
             onBlur?.(event);
           }}
           className={clsx(
-            'min-w-0 flex-1 px-0 py-3 text-ink',
+            'min-w-0 flex-1 px-0 py-3 text-ink web:placeholder:text-muted',
             // Sizes without a line height, which shifts a single-line input's text on iOS.
             isCode ? 'font-extrabold text-[1.75rem]' : 'font-regular text-[1rem]',
             inputProps.multiline ? 'min-h-32' : 'min-h-[46px]',
