@@ -10,6 +10,7 @@ import { cvImportFeature } from './features/cv-import/feature';
 import { cvFeature } from './features/cv/feature';
 import { healthFeature } from './features/health/feature';
 import { idleSeekersFeature } from './features/idle-seekers/feature';
+import { moderationFeature } from './features/moderation/feature';
 import { notificationsFeature } from './features/notifications/feature';
 import { offersFeature } from './features/offers/feature';
 import { photosFeature } from './features/photos/feature';
@@ -20,6 +21,7 @@ import { reportsFeature } from './features/reports/feature';
 import { savedSearchesFeature } from './features/saved-searches/feature';
 import { shortlistFeature } from './features/shortlist/feature';
 import { stackFeature } from './features/stack/feature';
+import { staffMetricsFeature } from './features/staff-metrics/feature';
 import { createStaffFeature } from './features/staff/feature';
 import { verificationFeature } from './features/verification/feature';
 import { xpFeature } from './features/xp/feature';
@@ -46,6 +48,8 @@ const productFeatures: Feature[] = [
   idleSeekersFeature,
   reportsFeature,
   verificationFeature,
+  moderationFeature,
+  staffMetricsFeature,
   // Last, because erasing a CV locks stack_counts rows, which every transaction locks last.
   cvFeature,
 ];

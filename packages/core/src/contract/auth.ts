@@ -31,7 +31,7 @@ export const authEndpoints = {
       role: z.enum(ROLES).optional().describe('Permanent. Ignored for an existing account.'),
     }),
     response: z.object({ token: z.string(), user: userSchema }),
-    errors: ['invalid_code', 'role_required', 'rate_limited'],
+    errors: ['invalid_code', 'role_required', 'account_suspended', 'rate_limited'],
   },
   signOut: {
     method: 'POST',

@@ -82,6 +82,7 @@ export const staffMigration = `
   );
   create index users_by_creation on users (created_at);
   create index conversations_by_creation on conversations (created_at);
+  create index offers_by_creation on offers (created_at);
 
   create table empty_searches (
     date date not null,

@@ -4,13 +4,15 @@ import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
 import type { Report } from '@onhand/core/contract/report';
 import type { VerificationRequest } from '@onhand/core/contract/verification';
 import type { CvContent } from '@onhand/core/cv/content';
+import type { Locale } from '@onhand/core/locale';
 import type { Generated } from 'kysely';
 
 /** What the reporter could see when they reported it. */
 export type ReportedContent =
   | { kind: 'cv'; cv: Omit<CvContent, 'phone' | 'allow_phone'> }
   | { kind: 'business'; profile: RecruiterProfile }
-  | { kind: 'thread'; authorRole: Role; messages: Message[] };
+  | { kind: 'thread'; authorRole: Role; messages: Message[] }
+  | { kind: 'offer'; summaries: Record<Locale, string>; address: string; note: string };
 
 export interface ModerationTables {
   recruiter_profiles: { verified_at: Date | null };

@@ -1,6 +1,6 @@
 import type { User } from '@onhand/core/contract/account';
 import { HOUR_MS } from '@onhand/core/durations';
-import { runTransaction } from '../../db/transaction';
+import { runTransaction, type TransactionContext } from '../../db/transaction';
 import type { Feature } from '../../lib/feature';
 import type { Services } from '../../lib/services';
 import { lockUsersExclusively } from '../auth/user-locks';
@@ -26,9 +26,18 @@ export async function exportAccount(
 export function deleteAccount(services: Services, features: Feature[], user: User): Promise<void> {
   return runTransaction(services, async (context) => {
     await lockUsersExclusively(context.db, user.id);
-    for (const feature of features) {
-      await feature.eraseUserData?.(context, user);
-    }
-    await context.db.deleteFrom('users').where('id', '=', user.id).execute();
+    await eraseAccount(context, features, user);
   });
+}
+
+/** `user` must be locked exclusively. */
+export async function eraseAccount(
+  context: TransactionContext,
+  features: Feature[],
+  user: User,
+): Promise<void> {
+  for (const feature of features) {
+    await feature.eraseUserData?.(context, user);
+  }
+  await context.db.deleteFrom('users').where('id', '=', user.id).execute();
 }

@@ -1,6 +1,7 @@
 import type { User } from '@onhand/core/contract/account';
 import type { Database } from '../../db/database';
-import type { TransactionContext } from '../../db/transaction';
+import type { Transaction, TransactionContext } from '../../db/transaction';
+import { ApiError } from '../../lib/api-error';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -12,6 +13,16 @@ export const USER_COLUMNS = [
 
 export function findUserById(db: Database, userId: string): Promise<User | undefined> {
   return db.selectFrom('users').select(USER_COLUMNS).where('id', '=', userId).executeTakeFirst();
+}
+
+/** For a staff action on one account. Throws `not_found` if it has been deleted. */
+export function loadUserForUpdate(db: Transaction, userId: string): Promise<User> {
+  return db
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('id', '=', userId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
 }
 
 /** The lock makes a sign-in wait for a deletion of the same account. */

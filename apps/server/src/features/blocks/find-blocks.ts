@@ -3,6 +3,7 @@ import { isAnyOf } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import { hashEmail } from '../../lib/keyed-hash';
 import type { Services } from '../../lib/services';
+import { isAnyUserSuspended } from '../auth/suspensions';
 import { loadDisplayNames } from '../recruiters/display-names';
 
 export async function listBlocks(db: Database, blockerId: string): Promise<Block[]> {
@@ -23,13 +24,14 @@ export async function listBlocks(db: Database, blockerId: string): Promise<Block
 
 /**
  * True if a block in either direction separates `userId` from any of `otherIds`, including a block
- * against a deleted account that had the same email.
+ * against a deleted account that had the same email. A suspension counts as a block of everyone.
  */
 export async function isContactBlocked(
   { db, config }: Services,
   userId: string,
   otherIds: string[],
 ): Promise<boolean> {
+  if (await isAnyUserSuspended(db, [userId, ...otherIds])) return true;
   const users = await db
     .selectFrom('users')
     .select(['id', 'email'])

@@ -9,6 +9,8 @@ import { loadCandidate } from '../candidates/load-candidates';
 import { toPublicCv } from '../candidates/public-cv';
 import { toMessage } from '../chat/read-messages';
 import { loadCandidateAccess } from '../contact/candidate-access';
+import { describeOffer } from '../offers/describe-offer';
+import { loadUserOffer } from '../offers/stored-offer';
 import { readPhoto } from '../photos/photo-files';
 import { findRecruiterProfile } from '../recruiters/profiles';
 
@@ -101,6 +103,13 @@ async function copyThread(
   return { authorId: author.user_id, content: { kind: 'thread', authorRole, messages } };
 }
 
+async function copyOffer(db: Database, reporter: User, offerId: string): Promise<ContentCopy> {
+  const offer = await loadUserOffer(db, reporter, offerId);
+  const { recruiter_id, address, note } = offer;
+  const summaries = { en: describeOffer(offer, 'en'), fr: describeOffer(offer, 'fr') };
+  return { authorId: recruiter_id, content: { kind: 'offer', summaries, address, note } };
+}
+
 /** Throws `not_found` unless `reporter` may see the target. */
 export function copyReportedContent(
   services: Services,
@@ -115,6 +124,6 @@ export function copyReportedContent(
     case 'thread':
       return copyThread(services.db, reporter, target_id);
     case 'offer':
-      throw new ApiError('not_found');
+      return copyOffer(services.db, reporter, target_id);
   }
 }

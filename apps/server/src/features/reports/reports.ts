@@ -3,6 +3,7 @@ import type { NewReport, Report } from '@onhand/core/contract/report';
 import { DAY_MS } from '@onhand/core/durations';
 import type { Database } from '../../db/database';
 import { runTransaction } from '../../db/transaction';
+import { createFieldError } from '../../lib/api-error';
 import { hashEmail } from '../../lib/keyed-hash';
 import type { Services } from '../../lib/services';
 import { lockExistingUsers } from '../auth/user-locks';
@@ -37,6 +38,7 @@ export async function createReport(
 ): Promise<Report> {
   // Outside the transaction, so that a slow photo store holds no connection.
   const { authorId, content, photo } = await copyReportedContent(services, user, report);
+  if (authorId === user?.id) throw createFieldError('target_id', 'invalid');
   const author = authorId ? await findUserById(services.db, authorId) : undefined;
   const userIds = [user, author].flatMap((account) => account?.id ?? []);
   const names = await loadDisplayNames(services.db, userIds);

@@ -5,15 +5,29 @@ import type { Feature } from '../../lib/feature';
 import { registerEnrollmentRoutes, registerSignInRoutes } from './accounts/routes';
 import { deleteExpiredStaffSessionsJob } from './accounts/sessions';
 import { deleteExpiredAuditEntriesJob } from './audit/audit-log';
+import { auditPage } from './audit/audit-page';
 import { registerStaffRoutes } from './http/register-staff-routes';
 import { sendErrorPage, sendRedirect } from './http/responses';
 import { registerLiveUpdates } from './inbox/live-updates';
 import { inboxRoutes } from './inbox/routes';
+import { overviewPage } from './overview/overview-page';
 import { PATHS, STAFF_ROOT } from './paths';
+import { reportRoutes } from './reports/routes';
 import { registerAssetRoutes } from './ui/assets';
+import { userRoutes } from './users/routes';
+import { verificationRoutes } from './verification/routes';
+import { xpRoutes } from './xp/routes';
 
 /** Every page and action that needs a staff session. */
-export const STAFF_ROUTES = [...inboxRoutes];
+export const STAFF_ROUTES = [
+  ...inboxRoutes,
+  ...reportRoutes,
+  ...verificationRoutes,
+  ...userRoutes,
+  ...xpRoutes,
+  overviewPage,
+  auditPage,
+];
 
 /** Takes the other features, because suspending or deleting an account runs their hooks. */
 export function createStaffFeature(features: Feature[]): Feature {

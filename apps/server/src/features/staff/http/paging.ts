@@ -7,8 +7,8 @@ export const PAGE_SIZE = 30;
 
 interface PageRequest {
   /** With `idColumn`, a unique sort key that an index covers. */
-  timeColumn: string;
-  idColumn: string;
+  timeColumn?: string;
+  idColumn?: string;
   idSchema: z.ZodType<string | number>;
   direction: 'asc' | 'desc';
   cursor: string | undefined;
@@ -17,7 +17,7 @@ interface PageRequest {
 /** Orders `query` and reads the page that follows `cursor`. */
 export async function loadKeysetPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
-  { timeColumn, idColumn, idSchema, direction, cursor }: PageRequest,
+  { timeColumn = 'created_at', idColumn = 'id', idSchema, direction, cursor }: PageRequest,
 ): Promise<List<Row>> {
   const time = sql.ref<Date>(timeColumn);
   const id = sql.ref<string | number>(idColumn);

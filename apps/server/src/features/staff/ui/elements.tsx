@@ -1,7 +1,7 @@
 import { ArrowLeft, type IconNode } from 'lucide';
 import { type ComponentChildren, h, type VNode } from 'preact';
 import { buildUrl } from '../paths';
-import { defineTexts, useTexts } from './page-context';
+import { defineTexts, useFormFailure, useTexts } from './page-context';
 
 const TEXTS = defineTexts({
   en: { back: 'Back', nextPage: 'Next page' },
@@ -147,5 +147,21 @@ export function MessageBubble({ seq, text, isOutgoing, children }: MessageBubble
       <p class="bubble multiline">{text}</p>
       <p class="caption">{children}</p>
     </li>
+  );
+}
+
+/** Keeps an action that cannot be undone behind a first tap. */
+export function Disclosure({
+  label,
+  children,
+}: {
+  label: string;
+  children: ComponentChildren;
+}): VNode {
+  return (
+    <details class="disclosure" open={useFormFailure() !== undefined}>
+      <summary>{label}</summary>
+      {children}
+    </details>
   );
 }

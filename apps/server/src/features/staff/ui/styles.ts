@@ -25,7 +25,7 @@ export const LAYOUT_STYLES = /* css */ `
   .row { display: flex; align-items: center; gap: 12px; }
   .row.wrap { flex-wrap: wrap; gap: 8px; }
   .grow { flex: 1; }
-  .visually-hidden, .skip-link:not(:focus) {
+  .skip-link:not(:focus) {
     position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%);
   }
   .skip-link:focus { position: absolute; z-index: 1; padding: 16px; background: var(--surface); }
@@ -40,6 +40,7 @@ export const LAYOUT_STYLES = /* css */ `
     .account { justify-content: space-between; padding: 12px 0 0 12px; border-top: var(--border); }
     .page { padding: 24px 32px 40px; }
     .columns { grid-template-columns: 3fr 2fr; }
+    .columns.equal { grid-template-columns: 1fr 1fr; }
   }
 `;
 
@@ -101,6 +102,16 @@ export const COMPONENT_STYLES = /* css */ `
   .alert { padding: 12px 16px; border-radius: var(--radius-control); background: var(--danger-soft); color: var(--danger); }
   progress { width: 100%; height: 20px; accent-color: var(--brand); }
   summary { padding: 12px 0; color: var(--brand); font-size: var(--text-sm); font-weight: 600; cursor: pointer; }
+  .disclosure { padding: 0 16px; border: var(--border); border-radius: var(--radius-control); }
+  .disclosure[open] { padding-bottom: 16px; }
+  .disclosure summary { color: var(--danger); font-size: 1rem; }
+  .search-form { display: grid; grid-template-columns: 1fr auto; gap: 8px; align-items: end; }
+
+  .headline-figure { font-size: var(--text-3xl); font-weight: 800; }
+  .chart text { fill: var(--muted); font-size: var(--text-xs); }
+  .chart line { stroke: var(--line); }
+  .chart rect { fill: var(--brand); }
+  .chart rect:hover { fill: var(--ink); }
 
   .card.flush { gap: 0; padding: 0; overflow: hidden; }
   .list > li + li { border-top: var(--border); }

@@ -65,7 +65,7 @@ export function formatCity(cityId: number, locale: Locale): string {
   return city ? getCityName(city, locale) : `#${cityId}`;
 }
 
-export function formatMoney(amount: number, locale: Locale): string {
+function formatMoney(amount: number, locale: Locale): string {
   return amount.toLocaleString(locale, { style: 'currency', currency: MARKET.currency });
 }
 

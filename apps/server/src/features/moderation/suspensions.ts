@@ -1,0 +1,137 @@
+import type { User } from '@onhand/core/contract/account';
+import { addMilliseconds, DAY_MS } from '@onhand/core/durations';
+import { type Expression, sql } from 'kysely';
+import type { TransactionContext } from '../../db/transaction';
+import { ApiError } from '../../lib/api-error';
+import type { Feature } from '../../lib/feature';
+import { enqueueJob, type Job } from '../../lib/jobs';
+import { hashEmail } from '../../lib/keyed-hash';
+import { isAnyUserSuspended } from '../auth/suspensions';
+import { loadUserForUpdate } from '../auth/users';
+import { lockCandidates } from '../candidates/load-candidates';
+import { notifyUser } from '../notifications/notify-user';
+import { publishUserEvent } from '../realtime/user-events';
+import { recalculateCandidates } from '../xp/recalculate';
+import { SUSPENSION_LIFTED_TEXTS, SUSPENSION_MAILS } from './notices';
+
+const RETENTION_AFTER_DELETION_MS = 3 * 365 * DAY_MS;
+
+/** Unlike a notification, this mail is sent whatever the user's settings. */
+export const sendSuspensionMailJob: Job<{ userId: string }> = {
+  name: 'send_suspension_mail',
+  async run({ db, mailer }, { userId }) {
+    const row = await db
+      .selectFrom('suspensions')
+      .innerJoin('users', 'users.id', 'suspensions.user_id')
+      .select(['email', 'locale', 'reason'])
+      .where('user_id', '=', userId)
+      .executeTakeFirst();
+    if (row) await mailer.sendMail({ to: row.email, ...SUSPENSION_MAILS[row.locale](row.reason) });
+  },
+};
+
+/** A suspended member counts as blocking every counterpart, who then sees a closed thread. */
+async function setBlockingInHireThreads(
+  context: TransactionContext,
+  userId: string,
+  isBlocking: Expression<boolean>,
+): Promise<void> {
+  const counterparts = await context.db
+    .updateTable('conversation_members as own')
+    .from('conversation_members as counterpart')
+    .set({ is_blocking: isBlocking })
+    .where('own.user_id', '=', userId)
+    .whereRef('counterpart.conversation_id', '=', 'own.conversation_id')
+    .where('counterpart.user_id', '!=', userId)
+    .returning(['counterpart.conversation_id', 'counterpart.user_id', 'counterpart.listed_at'])
+    .execute();
+  for (const { conversation_id, user_id, listed_at } of counterparts) {
+    if (!user_id || !listed_at) continue;
+    publishUserEvent(context, [user_id], { type: 'conversation.changed', conversation_id });
+  }
+}
+
+async function refreshStackEntries({ db, now }: TransactionContext, user: User): Promise<void> {
+  if (user.role !== 'seeker') return;
+  await lockCandidates(db, [user.id]);
+  await recalculateCandidates(db, [user.id], now);
+}
+
+/** Does nothing if the user is already suspended. */
+export async function suspendUser(
+  context: TransactionContext,
+  features: Feature[],
+  { userId, reason }: { userId: string; reason: string },
+): Promise<void> {
+  const { db, config, now } = context;
+  const user = await loadUserForUpdate(db, userId);
+  if (await isAnyUserSuspended(db, [userId])) return;
+
+  await db
+    .insertInto('suspensions')
+    .values({
+      email_hash: hashEmail(config, user.email),
+      user_id: userId,
+      reason,
+      had_notifications_enabled: user.notifications_enabled,
+      created_at: now,
+    })
+    .execute();
+  // Sockets and push tokens end with their session.
+  await db.deleteFrom('sessions').where('user_id', '=', userId).execute();
+  await db
+    .updateTable('users')
+    .set({ notifications_enabled: false })
+    .where('id', '=', userId)
+    .execute();
+  await enqueueJob(db, sendSuspensionMailJob, { userId }, { runAt: now });
+  await setBlockingInHireThreads(context, userId, sql`true`);
+  for (const feature of features) await feature.handleSuspension?.(context, user);
+  await refreshStackEntries(context, user);
+}
+
+/** Cancelled shifts stay cancelled. */
+export async function liftSuspension(context: TransactionContext, userId: string): Promise<void> {
+  const { db } = context;
+  const user = await loadUserForUpdate(db, userId);
+  const suspension = await db
+    .deleteFrom('suspensions')
+    .where('user_id', '=', userId)
+    .returning('had_notifications_enabled')
+    .executeTakeFirstOrThrow(() => new ApiError('revision_conflict'));
+  await db
+    .updateTable('users')
+    .set({ notifications_enabled: suspension.had_notifications_enabled })
+    .where('id', '=', userId)
+    .execute();
+
+  const hasOwnBlock = sql<boolean>`exists (
+    select from blocks where blocker_id = own.user_id and blocked_id = counterpart.user_id
+  )`;
+  await setBlockingInHireThreads(context, userId, hasOwnBlock);
+  await notifyUser(context, {
+    userId,
+    channel: 'mail',
+    texts: SUSPENSION_LIFTED_TEXTS,
+    data: { path: '/' },
+  });
+  await refreshStackEntries(context, user);
+}
+
+/** Bars an email that has no account. Only its hash is kept, and it expires. */
+export async function suspendDeletedAccount(
+  { db, now }: TransactionContext,
+  emailHash: string,
+): Promise<void> {
+  const columns = { reason: '', expires_at: addMilliseconds(now, RETENTION_AFTER_DELETION_MS) };
+  await db
+    .insertInto('suspensions')
+    .values({
+      ...columns,
+      email_hash: emailHash,
+      had_notifications_enabled: false,
+      created_at: now,
+    })
+    .onConflict((conflict) => conflict.column('email_hash').doUpdateSet(columns))
+    .execute();
+}

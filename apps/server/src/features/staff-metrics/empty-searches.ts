@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import PQueue from 'p-queue';
+import type { CompleteRow } from '../../db/bulk';
+import type { Database } from '../../db/database';
+import type { Services } from '../../lib/services';
+import { getPastDate, OVERVIEW_DAY_COUNT } from './dates';
+
+const MAX_QUEUED_WRITE_COUNT = 100;
+const LISTED_SEARCH_COUNT = 15;
+
+/** These writes hold one connection at most, and a flood of them is dropped. */
+const writeQueue = new PQueue({ concurrency: 1 });
+
+export type EmptySearch = Omit<CompleteRow<'empty_searches'>, 'date'>;
+
+/** Counts the search in the background, so the response never waits. Nothing says who searched. */
+export function recordEmptySearch(
+  { db, clock, logger }: Services,
+  { activity_id, city_id }: Omit<EmptySearch, 'search_count'>,
+): void {
+  if (writeQueue.size >= MAX_QUEUED_WRITE_COUNT) return;
+  const upsert = db
+    .insertInto('empty_searches')
+    .values({ date: getPastDate(clock.now(), 0), activity_id, city_id, search_count: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['date', 'activity_id', 'city_id'])
+        .doUpdateSet({ search_count: sql`empty_searches.search_count + 1` }),
+    );
+  writeQueue
+    .add(() => upsert.execute())
+    .catch((err: unknown) => logger.warn({ err }, 'empty search not recorded'));
+}
+
+export function listFrequentEmptySearches(db: Database, now: Date): Promise<EmptySearch[]> {
+  return db
+    .selectFrom('empty_searches')
+    .select(['activity_id', 'city_id', sql<number>`sum(search_count)`.as('search_count')])
+    .where('date', '>', getPastDate(now, OVERVIEW_DAY_COUNT))
+    .groupBy(['activity_id', 'city_id'])
+    .orderBy('search_count', 'desc')
+    .limit(LISTED_SEARCH_COUNT)
+    .execute();
+}
