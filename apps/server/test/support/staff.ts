@@ -6,6 +6,7 @@ import type { StaffRole } from '../../src/db/tables/staff';
 import { runTransaction } from '../../src/db/transaction';
 import { addStaffMember } from '../../src/features/staff/accounts/members';
 import { type Account, readLatestCode } from './accounts';
+import type { ApiClient } from './api-client';
 import { sendText } from './chat';
 import type { TestServer } from './test-server';
 
@@ -99,4 +100,40 @@ export async function askSupport(user: Account, text = 'How to write motivations
 
 export function findNextPageUrl(html: string) {
   return /rel="next" href="([^"]+)"/.exec(html)?.[1].replaceAll('&amp;', '&');
+}
+
+/** Returns the address of the report's staff page. */
+export async function fileReport(
+  reporter: ApiClient,
+  kind: string,
+  targetId: string,
+  details?: string,
+) {
+  const { status, body } = await reporter.post('/reports', {
+    kind,
+    target_id: targetId,
+    reason: 'scam',
+    details,
+  });
+  expect(status).toBe(200);
+  return `/staff/reports/${body.id}`;
+}
+
+/** Returns the address of the request's staff page. */
+export async function requestVerification(
+  server: TestServer,
+  recruiter: Account,
+  website = 'chez-paul.example.com',
+) {
+  const { status } = await recruiter.put('/me/verification', {
+    company_number: '123 456 782',
+    website,
+  });
+  expect(status).toBe(200);
+  const { id } = await server.db
+    .selectFrom('verification_requests')
+    .select('id')
+    .where('recruiter_id', '=', recruiter.id)
+    .executeTakeFirstOrThrow();
+  return `/staff/verifications/${id}`;
 }
