@@ -15,11 +15,12 @@ const LOCAL_ONLY_PATHS = [
   '/_expo/open',
 ];
 const LOCAL_HOST_HEADER = /^(localhost|127\.0\.0\.1)(:\d+)?$/;
+const MAILBOX_HEADERS = { 'content-type': 'text/html; charset=utf-8', 'cache-control': 'no-store' };
 
 interface GatewayOptions {
   serverUrl: string;
   metroUrl: string;
-  renderMailbox: () => string;
+  renderMailbox: () => Promise<string>;
 }
 
 /** The Host check stops DNS rebinding and tunnels, which both connect from loopback. */
@@ -43,9 +44,10 @@ export function createGateway({ serverUrl, metroUrl, renderMailbox }: GatewayOpt
     if (!isAllowedRequest(request)) {
       response.writeHead(403).end('Open this address as localhost, on the development computer.');
     } else if (request.url === MAILBOX_PATH) {
-      response
-        .writeHead(200, { 'content-type': 'text/html; charset=utf-8', 'cache-control': 'no-store' })
-        .end(renderMailbox());
+      renderMailbox().then(
+        (html) => response.writeHead(200, MAILBOX_HEADERS).end(html),
+        (error: Error) => response.writeHead(500).end(error.message),
+      );
     } else {
       proxy.web(request, response, { target: getTarget(request) }).catch(() => response.destroy());
     }

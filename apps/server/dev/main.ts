@@ -9,6 +9,7 @@ import { seedDemoData } from './demo/seed-demo-data';
 import { createDevelopmentServices } from './development-services';
 import { createGateway } from './gateway';
 import { listenOnPort, LOOPBACK_ADDRESS, probeFreePort } from './local-servers';
+import { listAuthenticatorCodes } from './mailbox/authenticator-codes';
 import { renderMailboxPage } from './mailbox/mailbox-page';
 import { startMetro } from './metro';
 import { getDatabaseName } from './postgres-server';
@@ -49,7 +50,8 @@ async function startDevelopment(): Promise<void> {
   const gateway = createGateway({
     serverUrl: await app.listen({ host: LOOPBACK_ADDRESS, port: 0 }),
     metroUrl: await startMetro(config.publicUrl),
-    renderMailbox: () => renderMailboxPage(services.mailer.listMails()),
+    renderMailbox: async () =>
+      renderMailboxPage(services.mailer.listMails(), await listAuthenticatorCodes(services)),
   });
   await listenOnPort(gateway, port, host);
   printAddresses(port, options.lan ? config.publicUrl : null);

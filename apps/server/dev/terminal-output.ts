@@ -1,5 +1,6 @@
 import { PRODUCT_NAME } from '@onhand/core/product';
-import { DEMO_EMAILS } from './demo/demo-accounts';
+import { STAFF_ROOT } from '../src/features/staff/paths';
+import { DEMO_EMAILS, DEMO_STAFF } from './demo/demo-accounts';
 import type { SeedProgress } from './demo/seed-step';
 import { MAILBOX_PATH } from './gateway';
 
@@ -19,12 +20,15 @@ export function printAddresses(port: number, lanUrl: string | null): void {
 ${PRODUCT_NAME} is running. The first page waits for its bundle; Ctrl-C stops everything.
 
   App             ${localUrl}
+  Staff pages     ${localUrl}${STAFF_ROOT}
   Mailbox         ${localUrl}${MAILBOX_PATH}
   On a phone      ${phoneInstruction}
 
   Demo seeker     ${DEMO_EMAILS.seeker}
   Demo recruiter  ${DEMO_EMAILS.recruiter}
+  Demo staff      ${DEMO_STAFF.admin.email}, ${DEMO_STAFF.agent.email}
 
-Sign in with these or any other address. Codes appear here and in the mailbox.
+Sign in with these or any other address. Codes appear here and in the mailbox,
+which also shows the demo staff's authenticator codes.
 `);
 }

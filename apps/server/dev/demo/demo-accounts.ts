@@ -10,6 +10,11 @@ export const DEMO_EMAILS: Record<Role, string> = {
   recruiter: 'recruiter@example.com',
 };
 
+export const DEMO_STAFF = {
+  admin: { email: 'admin@example.com', name: 'Claire', role: 'admin' },
+  agent: { email: 'agent@example.com', name: 'Samir', role: 'agent' },
+} as const;
+
 export const DEMO_RECRUITER_PROFILE: RecruiterProfile = {
   company_name: 'Le Comptoir Vert',
   business_type: 'restaurant',

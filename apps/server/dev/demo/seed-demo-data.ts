@@ -5,8 +5,11 @@ import type { SeedContext, SeedStep } from './seed-step';
 import { seedCandidates } from './steps/candidates';
 import { seedConversations } from './steps/conversations';
 import { refreshLastUse } from './steps/last-use';
+import { seedMetrics } from './steps/metrics';
 import { seedPortraits } from './steps/portraits';
 import { seedRecruiters } from './steps/recruiter';
+import { seedStaff } from './steps/staff';
+import { seedReports, seedSupportQuestions, seedVerificationRequests } from './steps/staff-queues';
 
 /** In dependency order. A feature adds its demo data as one more file in `steps/`. */
 const SEED_STEPS: SeedStep[] = [
@@ -15,6 +18,11 @@ const SEED_STEPS: SeedStep[] = [
   refreshLastUse,
   seedRecruiters,
   seedConversations,
+  seedStaff,
+  seedSupportQuestions,
+  seedReports,
+  seedVerificationRequests,
+  seedMetrics,
 ];
 
 interface SeedOptions extends Pick<SeedContext, 'reportProgress'> {

@@ -1,6 +1,7 @@
 import { PRODUCT_NAME } from '@onhand/core/product';
 import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
+import type { AuthenticatorCode } from './authenticator-codes';
 import type { ReceivedMail } from './mailbox';
 
 const STYLES = `
@@ -11,7 +12,7 @@ const STYLES = `
   }
   h1, h2, p { margin: 0; }
   h2 { margin: 4px 0 8px; font-size: 22px; color: light-dark(#0b6b4f, #5fd3a8); }
-  article {
+  article, aside {
     margin-top: 16px; padding: 20px; border-radius: 20px; white-space: pre-line;
     border: 1px solid light-dark(#e5e1d8, #2a3531); background: light-dark(#fff, #19211e);
   }
@@ -41,7 +42,7 @@ function MailCard({ mail }: { mail: ReceivedMail }): VNode {
   );
 }
 
-export function renderMailboxPage(mails: ReceivedMail[]): string {
+export function renderMailboxPage(mails: ReceivedMail[], codes: AuthenticatorCode[]): string {
   const title = `${PRODUCT_NAME} mailbox`;
   const page = (
     <html lang="en">
@@ -56,6 +57,13 @@ export function renderMailboxPage(mails: ReceivedMail[]): string {
           <p class="muted">In development, every email arrives here instead of being sent.</p>
         </header>
         <main>
+          <aside>
+            {codes.map(({ email, code }) => (
+              <p>
+                <span class="muted">Authenticator code of {email}:</span> <strong>{code}</strong>
+              </p>
+            ))}
+          </aside>
           {mails.length === 0 && (
             <article>
               No email yet. Ask for a sign-in code in the app, and it will appear here.

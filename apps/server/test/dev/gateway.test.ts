@@ -24,7 +24,7 @@ const mail = {
 const gateway = createGateway({
   serverUrl: await startUpstream('server'),
   metroUrl: await startUpstream('metro'),
-  renderMailbox: () => renderMailboxPage([mail]),
+  renderMailbox: async () => renderMailboxPage([mail], []),
 });
 const port = await listenOnPort(gateway);
 afterAll(() => void gateway.close());

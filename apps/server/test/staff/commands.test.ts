@@ -1,12 +1,7 @@
 import { expect, test } from 'vitest';
+import { TOTP_PERIOD_MS } from '../../dev/totp-code';
 import { runAdminCommand } from '../support/admin-command';
-import {
-  createStaffBrowser,
-  enrollStaff,
-  signInStaff,
-  submitStaffCodes,
-  TOTP_PERIOD_MS,
-} from '../support/staff';
+import { createStaffBrowser, enrollStaff, signInStaff, submitStaffCodes } from '../support/staff';
 import { setUpTestServer } from '../support/test-server';
 
 const server = await setUpTestServer();

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@onhand/core/durations';
 import { expect, test } from 'vitest';
+import { TOTP_PERIOD_MS } from '../../dev/totp-code';
 import { readLatestCode, signIn } from '../support/accounts';
 import {
   createStaffBrowser,
@@ -7,7 +8,6 @@ import {
   inviteStaff,
   signInStaff,
   submitStaffCodes,
-  TOTP_PERIOD_MS,
 } from '../support/staff';
 import { setUpTestServer } from '../support/test-server';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type ParsedUrlQueryInput, stringify } from 'node:querystring';
-import { TOTP } from 'otpauth';
 import { expect } from 'vitest';
+import { computeTotpCode, TOTP_PERIOD_MS } from '../../dev/totp-code';
 import type { StaffRole } from '../../src/db/tables/staff';
 import { runTransaction } from '../../src/db/transaction';
 import { addStaffMember } from '../../src/features/staff/accounts/members';
@@ -9,8 +9,6 @@ import { type Account, readLatestCode } from './accounts';
 import type { ApiClient } from './api-client';
 import { sendText } from './chat';
 import type { TestServer } from './test-server';
-
-export const TOTP_PERIOD_MS = 30_000;
 
 export type StaffBrowser = ReturnType<typeof createStaffBrowser>;
 
@@ -59,7 +57,7 @@ export async function inviteStaff(server: TestServer, role: StaffRole = 'agent',
   const browser = createStaffBrowser(server);
   const [, secret] = /<code>(\w+)</.exec(await browser.readPage(enrollmentUrl));
   const generateTotpCode = (offsetMs = 0) =>
-    new TOTP({ secret }).generate({ timestamp: server.clock.now().getTime() + offsetMs });
+    computeTotpCode(secret, server.clock.now().getTime() + offsetMs);
   return { ...browser, email, enrollmentUrl, secret, generateTotpCode };
 }
 
