@@ -1,8 +1,9 @@
 import { MAX_RULE_POINTS, XP_RULE_KEYS, type XpRules } from '@onhand/core/cv/xp';
 import { type Command, InvalidArgumentError } from 'commander';
 import { systemClock } from '../adapters/system-clock';
-import { recalculateAllCandidates } from '../features/xp/recalculate-all';
-import { loadXpRules, updateXpRules } from '../features/xp/rules';
+import { recordAuditEntry } from '../features/staff/audit/audit-log';
+import { recalculateAllCandidates, retuneXpRules } from '../features/xp/recalculate-all';
+import { loadXpRules } from '../features/xp/rules';
 import { runWithDatabase } from './run-with-database';
 
 const PROGRESS_INTERVAL_COUNT = 10_000;
@@ -40,9 +41,15 @@ export function addXpCommands(program: Command): void {
     .argument('[key=points...]', 'for example motivation=60 skills=30', collectRuleChange)
     .action((changes: Partial<XpRules>) =>
       runWithDatabase(async (db) => {
-        await updateXpRules(db, changes);
-        const cvCount = await recalculateAllCandidates({ db, clock: systemClock }, printProgress);
-        console.log(`Recalculated ${cvCount} CVs.`);
+        await db.transaction().execute(async (transaction) => {
+          const details = await retuneXpRules(transaction, changes);
+          await recordAuditEntry(
+            { db: transaction, now: systemClock.now() },
+            { action: 'xp.rules_changed', details },
+          );
+        });
+        await recalculateAllCandidates({ db, clock: systemClock }, printProgress);
+        console.log('Every CV is recalculated.');
       }),
     );
 }

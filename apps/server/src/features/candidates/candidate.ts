@@ -19,6 +19,7 @@ export interface Candidate {
   content: CvContent;
   photoId: string | null;
   isAvailable: boolean;
+  isSuspended: boolean;
   isOffForIdleness: boolean;
   exceptions: AvailabilityException[];
   bookings: Period[];
@@ -31,6 +32,7 @@ export interface Candidate {
 }
 
 export function isCandidateVisible(candidate: Candidate): boolean {
+  if (candidate.isSuspended) return false;
   return isCvVisible({ ...candidate.content, is_available: candidate.isAvailable });
 }
 

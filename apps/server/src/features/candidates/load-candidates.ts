@@ -60,6 +60,9 @@ const CHILD_COLUMNS = [
     select coalesce(json_agg(json_build_object('reason', reason, 'key', key, 'points', points)), '[]')
     from xp_events where candidate_id = candidates.user_id
   )`.as('xp_events'),
+  sql<boolean>`exists (select from suspensions where user_id = candidates.user_id)`.as(
+    'is_suspended',
+  ),
 ] as const;
 
 /** Loads whole CVs in one statement, so each is a consistent snapshot. */
@@ -90,6 +93,7 @@ export async function loadCandidates(db: Database, candidateIds: string[]): Prom
     },
     photoId: row.photo_id,
     isAvailable: row.is_available,
+    isSuspended: row.is_suspended,
     isOffForIdleness: row.is_off_for_idleness,
     exceptions: row.exceptions,
     bookings: row.bookings.map(([startsAt, endsAt]) => ({

@@ -3,6 +3,7 @@ import type { Database } from '../../db/database';
 import { SerializedJson } from '../../http/route';
 import { createFieldError } from '../../lib/api-error';
 import type { Services } from '../../lib/services';
+import { recordEmptySearch } from '../staff-metrics/empty-searches';
 import { countMatches } from './count-matches';
 import { readRadiusRows } from './read-radius-rows';
 import { buildSearch, type Search, selectMatches } from './search';
@@ -16,9 +17,10 @@ import {
 } from './stack-order';
 
 export async function readStackPage(
-  { db, clock }: Services,
+  services: Services,
   query: StackQuery,
 ): Promise<SerializedJson> {
+  const { db, clock } = services;
   const { cursor, offset = 0 } = query;
   const search = buildSearch(query, clock.now());
   if (cursor && offset) throw createFieldError('offset', 'invalid');
@@ -29,6 +31,7 @@ export async function readStackPage(
   const rows = await readRows(db, search, pageRequest);
   const lastRow = rows.length > STACK_PAGE_SIZE ? rows[STACK_PAGE_SIZE - 1] : undefined;
   const isOnlyPage = !lastRow && !cursor && offset === 0;
+  if (isOnlyPage && rows.length === 0) recordEmptySearch(services, query);
   const total = isOnlyPage
     ? { total: rows.length, is_total_capped: false }
     : await countMatches(db, search);

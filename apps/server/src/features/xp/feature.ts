@@ -4,6 +4,7 @@ import { XP_RULE_KEYS } from '@onhand/core/cv/xp';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../../lib/feature';
 import { listNextSteps } from './next-steps';
+import { recalculateXpJob } from './recalculate-all';
 import { loadXpRules } from './rules';
 
 export const xpFeature: Feature = {
@@ -17,6 +18,8 @@ export const xpFeature: Feature = {
       next_cursor: null,
     })),
   ],
+
+  jobs: [recalculateXpJob],
 
   async exportUserData({ db }, user) {
     const xpEvents = await db

@@ -5,7 +5,7 @@ export async function loadXpRules(db: Database): Promise<XpRules> {
   return toXpRules(await db.selectFrom('xp_rules').selectAll().execute());
 }
 
-/** Stored XP keeps its old value until `recalculateAllCandidates` has run. */
+/** Stored XP keeps its old value until every CV is recalculated. */
 export async function updateXpRules(db: Database, changes: Partial<XpRules>): Promise<void> {
   const rows = XP_RULE_KEYS.flatMap((key) => {
     const points = changes[key];
