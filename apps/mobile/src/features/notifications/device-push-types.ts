@@ -1,7 +1,7 @@
 /** `denied` can be changed only in the system settings. */
 export type PushPermission = 'granted' | 'requestable' | 'denied' | 'unsupported';
 
-export interface NotificationHandlers {
+interface NotificationHandlers {
   /** `data` is the push's payload, which has not been validated. */
   onTap: (data: Record<string, unknown>) => void;
   /** Decides on a push that arrives while the app is in the foreground. */
