@@ -14,7 +14,7 @@ import { ApiError } from '@/lib/api/errors';
 
 import { api } from './in-memory-api';
 
-export const LYON = 2996944;
+const LYON = 2996944;
 export const VILLEURBANNE = 2968254;
 export const WAITER_LYON_URL = `/search?activity_id=1&city_id=${LYON}`;
 
