@@ -1,3 +1,4 @@
+import { accountSecurityFeature } from './features/account-security/feature';
 import { createAccountFeature } from './features/account/feature';
 import { authFeature } from './features/auth/feature';
 import { availabilityFeature } from './features/availability/feature';
@@ -10,6 +11,8 @@ import { cvImportFeature } from './features/cv-import/feature';
 import { cvFeature } from './features/cv/feature';
 import { healthFeature } from './features/health/feature';
 import { idleSeekersFeature } from './features/idle-seekers/feature';
+import { insightsFeature } from './features/insights/feature';
+import { legalFeature } from './features/legal/feature';
 import { moderationFeature } from './features/moderation/feature';
 import { notificationsFeature } from './features/notifications/feature';
 import { offersFeature } from './features/offers/feature';
@@ -18,6 +21,7 @@ import { rateLimitsFeature } from './features/rate-limits/feature';
 import { createRealtimeFeature } from './features/realtime/feature';
 import { recruitersFeature } from './features/recruiters/feature';
 import { reportsFeature } from './features/reports/feature';
+import { retentionFeature } from './features/retention/feature';
 import { savedSearchesFeature } from './features/saved-searches/feature';
 import { shortlistFeature } from './features/shortlist/feature';
 import { stackFeature } from './features/stack/feature';
@@ -50,6 +54,10 @@ const productFeatures: Feature[] = [
   verificationFeature,
   moderationFeature,
   staffMetricsFeature,
+  insightsFeature,
+  accountSecurityFeature,
+  legalFeature,
+  retentionFeature,
   // Last, because erasing a CV locks stack_counts rows, which every transaction locks last.
   cvFeature,
 ];

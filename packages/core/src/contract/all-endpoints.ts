@@ -10,11 +10,14 @@ import { saveSectionEndpoints } from './cv-sections';
 import { deviceEndpoints } from './device';
 import type { Endpoint } from './endpoint';
 import { healthEndpoints } from './health';
+import { insightEndpoints } from './insight';
+import { legalEndpoints } from './legal';
 import { offerEndpoints } from './offer';
 import { ownCvEndpoints } from './own-cv';
 import { recruiterEndpoints } from './recruiter';
 import { reportEndpoints } from './report';
 import { savedSearchEndpoints } from './saved-search';
+import { securityEndpoints } from './security';
 import { shortlistEndpoints } from './shortlist';
 import { stackEndpoints } from './stack';
 import { verificationEndpoints } from './verification';
@@ -42,6 +45,9 @@ export const ENDPOINT_GROUPS: Record<string, Record<string, Endpoint>> = {
   savedSearch: savedSearchEndpoints,
   report: reportEndpoints,
   verification: verificationEndpoints,
+  insight: insightEndpoints,
+  security: securityEndpoints,
+  legal: legalEndpoints,
 };
 
 export const ALL_ENDPOINTS = Object.values(ENDPOINT_GROUPS).flatMap((group) =>

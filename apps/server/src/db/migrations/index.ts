@@ -9,6 +9,8 @@ import { offersMigration } from './008-offers';
 import { recruiterListsMigration } from './009-recruiter-lists';
 import { staffMigration } from './010-staff';
 import { moderationMigration } from './011-moderation';
+import { insightsMigration } from './012-insights';
+import { accountSecurityMigration } from './013-account-security';
 
 /** SQL scripts, applied in name order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -23,4 +25,6 @@ export const MIGRATIONS: Record<string, string> = {
   '009-recruiter-lists': recruiterListsMigration,
   '010-staff': staffMigration,
   '011-moderation': moderationMigration,
+  '012-insights': insightsMigration,
+  '013-account-security': accountSecurityMigration,
 };

@@ -3,6 +3,7 @@ import type { AvailabilityTables } from './availability';
 import type { CandidateTables } from './candidates';
 import type { CatalogTables } from './catalog';
 import type { ChatTables } from './chat';
+import type { InsightTables } from './insight';
 import type { ModerationTables } from './moderation';
 import type { NotificationTables } from './notification';
 import type { OfferTables } from './offer';
@@ -20,4 +21,5 @@ export type Tables = AccountTables &
   OfferTables &
   RecruiterListTables &
   StaffTables &
-  ModerationTables;
+  ModerationTables &
+  InsightTables;
