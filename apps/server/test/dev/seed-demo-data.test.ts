@@ -4,8 +4,10 @@ import { expect, test, vi } from 'vitest';
 import { DEMO_EMAILS } from '../../dev/demo/demo-accounts';
 import { generateCandidates } from '../../dev/demo/generate-candidates';
 import { seedDemoData } from '../../dev/demo/seed-demo-data';
+import { listAuthenticatorCodes } from '../../dev/mailbox/authenticator-codes';
 import { signIn } from '../support/accounts';
 import { listStackIds } from '../support/stack';
+import { createStaffBrowser, submitStaffCodes } from '../support/staff';
 import { setUpTestServer } from '../support/test-server';
 
 const server = await setUpTestServer();
@@ -70,4 +72,12 @@ test('a start weeks later makes the last use recent again', async () => {
   expect(await getDemoSeekerCv()).toMatchObject({
     last_active_at: server.clock.now().toISOString(),
   });
+});
+
+test("the mailbox's authenticator code signs the demo admin in", async () => {
+  await runSeeding();
+  const [{ email, code }] = await listAuthenticatorCodes(server.services);
+  const admin = { ...createStaffBrowser(server), email };
+  await submitStaffCodes(server, admin, code);
+  expect(await admin.readPage('/staff/overview')).toContain('<td>DJ</td><td>Rennes</td>');
 });

@@ -40,7 +40,7 @@ export const REPORTS: (QueueItem & Omit<NewReport, 'target_id'> & { authorEmail:
     email: 'recruiter2@example.com',
     minutesAgo: 240,
     kind: 'cv',
-    authorEmail: 'candidate5@example.com',
+    authorEmail: 'candidate8@example.com',
     reason: 'fake',
     details: 'La photo ne correspond pas à la personne venue en entretien.',
   },

@@ -2,7 +2,7 @@ import type { Generated } from 'kysely';
 
 export type StaffRole = 'agent' | 'admin';
 
-export type AuditAction =
+type AuditAction =
   | 'staff.added'
   | 'staff.removed'
   | 'staff.reset'

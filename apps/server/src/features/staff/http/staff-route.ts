@@ -6,7 +6,7 @@ import type { Feature } from '../../../lib/feature';
 import type { Services } from '../../../lib/services';
 import type { StaffMember } from '../accounts/members';
 
-export interface RenderContext extends Services {
+interface RenderContext extends Services {
   staff: StaffMember;
   now: Date;
 }

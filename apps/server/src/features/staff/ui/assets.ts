@@ -8,7 +8,17 @@ import { INBOX_STYLES } from '../inbox/styles';
 import { PATHS } from '../paths';
 import { COMPONENT_STYLES, LAYOUT_STYLES } from './styles';
 
-const FONT_VARIANTS = { 400: '400Regular', 600: '600SemiBold', 800: '800ExtraBold' };
+const require = createRequire(import.meta.url);
+
+const FONT_PATHS_BY_WEIGHT = {
+  400: require.resolve('@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf'),
+  600: require.resolve('@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf'),
+  800: require.resolve('@expo-google-fonts/figtree/800ExtraBold/Figtree_800ExtraBold.ttf'),
+};
+const SCRIPT_PATHS = [
+  require.resolve('htmx.org/dist/htmx.min.js'),
+  require.resolve('htmx.org/dist/ext/hx-ws.min.js'),
+];
 
 interface Asset {
   /** Holds a hash of the content, so browsers can cache it for good. */
@@ -22,14 +32,13 @@ function createAsset(fileName: string, contentType: string, content: Asset['cont
   return { url: `${PATHS.assets}/${contentHash}-${fileName}`, contentType, content };
 }
 
-function loadPackageAsset(specifier: string, contentType: string): Asset {
-  const filePath = createRequire(import.meta.url).resolve(specifier);
+function loadAsset(filePath: string, contentType: string): Asset {
   return createAsset(path.basename(filePath), contentType, readFileSync(filePath));
 }
 
-const FONTS = Object.entries(FONT_VARIANTS).map(([weight, variant]) => ({
+const FONTS = Object.entries(FONT_PATHS_BY_WEIGHT).map(([weight, filePath]) => ({
   weight,
-  ...loadPackageAsset(`@expo-google-fonts/figtree/${variant}/Figtree_${variant}.ttf`, 'font/ttf'),
+  ...loadAsset(filePath, 'font/ttf'),
 }));
 
 const FONT_FACES = FONTS.map(
@@ -43,8 +52,8 @@ export const STYLESHEET = createAsset(
   [...FONT_FACES, BASE_STYLES, LAYOUT_STYLES, COMPONENT_STYLES, INBOX_STYLES].join('\n'),
 );
 
-export const SCRIPTS = ['htmx.org/dist/htmx.min.js', 'htmx.org/dist/ext/hx-ws.min.js'].map(
-  (specifier) => loadPackageAsset(specifier, 'text/javascript; charset=utf-8'),
+export const SCRIPTS = SCRIPT_PATHS.map((filePath) =>
+  loadAsset(filePath, 'text/javascript; charset=utf-8'),
 );
 
 export function registerAssetRoutes(app: FastifyInstance): void {

@@ -5,7 +5,7 @@ export const LAYOUT_STYLES = /* css */ `
   }
   .rail nav {
     display: flex; grid-area: 2 / 1 / 3 / 3; gap: 4px;
-    margin: 0 -16px; padding: 0 16px; overflow-x: auto;
+    margin: 0 -16px; padding: 0 16px; overflow-x: auto; scroll-padding: 0 40px;
   }
   .rail nav a {
     display: flex; flex: none; align-items: center; gap: 8px; min-height: 44px; padding: 0 12px;

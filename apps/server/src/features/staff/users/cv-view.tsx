@@ -2,7 +2,7 @@ import { findActivity } from '@onhand/core/catalog/activities';
 import { findCity, getCityName } from '@onhand/core/catalog/cities';
 import { MARKET } from '@onhand/core/catalog/market';
 import { translateSkill } from '@onhand/core/catalog/skills';
-import type { CvContent } from '@onhand/core/cv/content';
+import type { CvContent, Slot } from '@onhand/core/cv/content';
 import type { Locale } from '@onhand/core/locale';
 import { DateTime, Info } from 'luxon';
 import type { ComponentChildren, VNode } from 'preact';
@@ -66,7 +66,22 @@ export function formatCity(cityId: number, locale: Locale): string {
 }
 
 function formatMoney(amount: number, locale: Locale): string {
-  return amount.toLocaleString(locale, { style: 'currency', currency: MARKET.currency });
+  return amount.toLocaleString(locale, {
+    style: 'currency',
+    currency: MARKET.currency,
+    trailingZeroDisplay: 'stripIfInteger',
+  });
+}
+
+/** Returns one line for each weekday that has slots. */
+function formatSlots(slots: Slot[], locale: Locale): string {
+  const lines = Info.weekdays('short', { locale }).flatMap((weekdayName, weekday) => {
+    const ranges = slots
+      .filter((slot) => slot.weekday === weekday)
+      .map((slot) => `${slot.start_time}–${slot.end_time}`);
+    return ranges.length > 0 ? `${weekdayName} ${ranges.toSorted().join(', ')}` : [];
+  });
+  return lines.join('\n');
 }
 
 function renderTags(labels: string[]): ComponentChildren {
@@ -102,7 +117,6 @@ function renderEntries(
 export function CvView({ cv }: { cv: Omit<CvContent, 'phone' | 'allow_phone'> }): VNode {
   const texts = useTexts(CV_TEXTS);
   const locale = useLocale();
-  const weekdayNames = Info.weekdays('short', { locale });
   const formatMonth = (month: string | null): string =>
     month ? DateTime.fromISO(month, { locale }).toFormat('LLL yyyy') : texts.ongoing;
 
@@ -110,9 +124,6 @@ export function CvView({ cv }: { cv: Omit<CvContent, 'phone' | 'allow_phone'> })
     cv.salary_amount &&
     cv.salary_period &&
     `${formatMoney(cv.salary_amount, locale)}/${texts.salaryPeriods[cv.salary_period]}`;
-  const slots = cv.slots.map(
-    (slot) => `${weekdayNames[slot.weekday]} ${slot.start_time} – ${slot.end_time}`,
-  );
   const experiences = cv.experiences.map((job) => ({
     ...job,
     subtitle: `${job.employer} · ${formatMonth(job.start_month)} – ${formatMonth(job.end_month)}`,
@@ -133,7 +144,7 @@ export function CvView({ cv }: { cv: Omit<CvContent, 'phone' | 'allow_phone'> })
         [texts.skills, renderTags(cv.skills.map((label) => translateSkill(label, locale)))],
         [texts.experiences, renderEntries(experiences)],
         [texts.education, renderEntries(education)],
-        [texts.slots, slots.join('\n')],
+        [texts.slots, formatSlots(cv.slots, locale)],
       ]}
     />
   );

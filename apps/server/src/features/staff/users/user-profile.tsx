@@ -115,12 +115,12 @@ export function UserProfile({ user }: { user: UserDetails }): VNode {
           </p>
         </div>
       </div>
+      <Facts facts={[[texts.email, user.email]]} />
       {candidate && <CvView cv={candidate.content} />}
       {profile && <BusinessView profile={profile} />}
       <hr />
       <Facts
         facts={[
-          [texts.email, user.email],
           [texts.language, texts.languages[user.locale]],
           [texts.signedUp, <Timestamp value={user.created_at} />],
         ]}
