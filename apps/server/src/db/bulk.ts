@@ -16,5 +16,7 @@ export function selectJsonRows<Table extends keyof Tables>(
 
 /** Like `in`, but valid for an empty list and with one parameter for any length. */
 export function isAnyOf(column: string, values: readonly (string | number)[]): Expression<SqlBool> {
+  // A generic plan assumes ten array elements, so PostgreSQL would plan each single lookup again.
+  if (values.length === 1) return sql`${sql.ref(column)} = ${values[0]}`;
   return sql`${sql.ref(column)} = any(${values})`;
 }

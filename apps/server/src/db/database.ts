@@ -2,6 +2,7 @@ import { SECOND_MS } from '@onhand/core/durations';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createPreparingPool } from './preparing-pool';
 import type { Tables } from './tables';
 
 /** A connection pool or a transaction. */
@@ -22,11 +23,14 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types,
+    // JIT compilation takes longer than any statement of this application takes to run.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // Without these listeners, a dropped connection would end the process.
   const logConnectionError = (err: Error): void => logger.warn({ err }, 'connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const dialect = new PostgresDialect({ pool: createPreparingPool(pool) });
+  return new Kysely<Tables>({ dialect });
 }

@@ -30,6 +30,7 @@ export const rankingMigration = `
     weekday_mask smallint not null,
     has_dated_minutes boolean not null,
     weekly_minutes int4multirange not null,
+    free_exception_minutes int4multirange not null,
     free_local_minutes int4multirange not null,
     blocked_local_minutes int4multirange not null,
     booked_utc_minutes int4multirange not null,
@@ -39,8 +40,23 @@ export const rankingMigration = `
   ) with (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002);
   create index stack_entries_order
     on stack_entries (activity_id, city_id, negated_xp, negated_active_ms, candidate_id)
-    include (contract_mask, weekday_mask, comparable_salary, has_dated_minutes, weekly_minutes);
-  create index stack_entries_skills on stack_entries using gin (skill_keys);
+    include (contract_mask, weekday_mask, comparable_salary,
+      has_dated_minutes, weekly_minutes, free_exception_minutes);
+
+  -- Prefixes each key with its stack, so that a lookup reads no entry of another stack.
+  create function scope_skill_keys(activity_id integer, city_id integer, skill_keys text[])
+    returns text[] language plpgsql immutable parallel safe as $$
+    begin
+      for index in 1..cardinality(skill_keys) loop
+        skill_keys[index] := activity_id || ':' || city_id || ':' || skill_keys[index];
+      end loop;
+      return skill_keys;
+    end
+  $$;
+  -- With fastupdate, every lookup would also scan the pending list.
+  create index stack_entries_skills on stack_entries
+    using gin ((scope_skill_keys(activity_id, city_id, skill_keys) collate "C"))
+    with (fastupdate = off);
 
   create table stack_counts (
     activity_id integer not null,

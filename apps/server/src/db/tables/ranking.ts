@@ -11,8 +11,9 @@ export interface XpEvent {
 export interface FreeHoursColumns {
   /** The slots, in minutes since Monday 00:00. */
   weekly_minutes: string;
-  /** False when the three columns below are empty. */
+  /** False when the four columns below are empty. */
   has_dated_minutes: boolean;
+  free_exception_minutes: string;
   /** Free exceptions, joined with the slots of the weeks around them. */
   free_local_minutes: string;
   blocked_local_minutes: string;

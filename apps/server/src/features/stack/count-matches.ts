@@ -1,37 +1,47 @@
 import { FILTERED_TOTAL_CAP, type StackTotal } from '@onhand/core/contract/stack';
 import { CV_LIMITS } from '@onhand/core/cv/limits';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { type Search, selectMatches } from './search';
+import { sampleMatches } from './sample-matches';
+import type { Search } from './search';
 
-const CAPPED_TOTAL: StackTotal = { total: FILTERED_TOTAL_CAP, is_total_capped: true };
+export const COUNT_ABOVE_CAP = FILTERED_TOTAL_CAP + 1;
+/** DISTINCT before LIMIT would read every match. This many entries always exceed the cap. */
+const RADIUS_SAMPLE_SIZE = FILTERED_TOTAL_CAP * CV_LIMITS.cityCount + 1;
+
+function isWholeStack(search: Search): boolean {
+  return !search.hasRadius && search.conditions.length === 0;
+}
+
+/** A scalar expression. Except for a whole stack, it stops counting somewhere above the cap. */
+export function selectMatchCount(search: Search): RawBuilder<number> {
+  if (isWholeStack(search)) {
+    return sql`(
+      select coalesce(sum(entry_count), 0) from stack_counts
+      where activity_id = ${search.activityId} and city_id = ${search.center.id})`;
+  }
+  if (!search.hasRadius) {
+    return sql`(select count(*) from ${sampleMatches(search, COUNT_ABOVE_CAP)} as sample)`;
+  }
+
+  // A large city reaches the cap alone, and is much cheaper to count.
+  const centerCount = selectMatchCount({ ...search, hasRadius: false });
+  return sql`case
+    when ${centerCount} > ${sql.lit(FILTERED_TOTAL_CAP)} then ${sql.lit(COUNT_ABOVE_CAP)}
+    else (
+      select count(distinct candidate_id)
+      from ${sampleMatches(search, RADIUS_SAMPLE_SIZE)} as sample
+    ) end`;
+}
+
+export function toStackTotal(search: Search, matchCount: number): StackTotal {
+  const isCapped = !isWholeStack(search) && matchCount > FILTERED_TOTAL_CAP;
+  return { total: isCapped ? FILTERED_TOTAL_CAP : matchCount, is_total_capped: isCapped };
+}
 
 export async function countMatches(db: Database, search: Search): Promise<StackTotal> {
-  if (!search.hasRadius && search.conditions.length === 0) {
-    const { total } = await db
-      .selectFrom('stack_counts')
-      .select(sql<number>`coalesce(sum(entry_count), 0)`.as('total'))
-      .where('activity_id', '=', search.activityId)
-      .where('city_id', '=', search.center.id)
-      .executeTakeFirstOrThrow();
-    return { total, is_total_capped: false };
-  }
-
-  if (search.hasRadius) {
-    // A large city reaches the cap alone, and is much cheaper to count.
-    const centerSearch = { ...search, hasRadius: false, cityIds: [search.center.id] };
-    const centerTotal = await countMatches(db, centerSearch);
-    if (centerTotal.is_total_capped || centerTotal.total > FILTERED_TOTAL_CAP) return CAPPED_TOTAL;
-  }
-
-  // DISTINCT before LIMIT would read every match. This many entries always exceed the cap.
-  const maxEntriesPerCandidate = Math.min(search.cityIds.length, CV_LIMITS.cityCount);
-  const cappedMatches = selectMatches(db, search)
-    .select('candidate_id')
-    .limit(FILTERED_TOTAL_CAP * maxEntriesPerCandidate + 1);
   const { count } = await db
-    .selectFrom(cappedMatches.as('matches'))
-    .select(sql<number>`count(distinct candidate_id)`.as('count'))
+    .selectNoFrom(selectMatchCount(search).as('count'))
     .executeTakeFirstOrThrow();
-  return count > FILTERED_TOTAL_CAP ? CAPPED_TOTAL : { total: count, is_total_capped: false };
+  return toStackTotal(search, count);
 }

@@ -27,6 +27,7 @@ export function buildFreeHoursColumns(candidate: Candidate): FreeHoursColumns {
   return {
     weekly_minutes: formatMultirange(weeklyRanges),
     has_dated_minutes: exceptions.length > 0 || bookings.length > 0,
+    free_exception_minutes: formatMultirange(freeRanges),
     free_local_minutes: formatMultirange([...freeRanges, ...nearbySlotRanges]),
     blocked_local_minutes: formatMultirange(blockedRanges),
     booked_utc_minutes: formatMultirange(bookings.map(toUtcRange)),
@@ -36,15 +37,16 @@ export function buildFreeHoursColumns(candidate: Candidate): FreeHoursColumns {
 /**
  * Matches the entries that are free throughout `period`. The dated columns are too large for the
  * index, so a subquery reads them from any of the candidate's entries. The scan stays index-only
- * for the many entries that have none.
+ * for the entries that have none, and for those that no slot or free exception can make free.
  */
 export function buildFreeHoursCondition(period: Period, timeZone: string): Expression<SqlBool> {
   const localRanges = listLocalRanges(period, timeZone);
   const weeklyMinutes = formatMultirange(localRanges.flatMap(toWeeklyRanges));
   const localMinutes = formatMultirange(localRanges);
   const isCoveredBySlots = sql`weekly_minutes @> ${weeklyMinutes}::int4multirange`;
+  const hasFreeException = sql`free_exception_minutes && ${localMinutes}::int4multirange`;
   return sql`
-    case when has_dated_minutes then (
+    case when has_dated_minutes then (${isCoveredBySlots} or ${hasFreeException}) and (
       select (${isCoveredBySlots} or free_local_minutes @> ${localMinutes}::int4multirange)
         and not blocked_local_minutes && ${localMinutes}::int4multirange
         and not booked_utc_minutes && ${formatMultirange([toUtcRange(period)])}::int4multirange

@@ -1,56 +1,71 @@
 import { sql } from 'kysely';
 import { isAnyOf, selectJsonRows } from '../../db/bulk';
-import type { RankingTables, StackEntry } from '../../db/tables/ranking';
+import type { StackEntry } from '../../db/tables/ranking';
 import type { Transaction } from '../../db/transaction';
 import type { EntryKey } from './arrivals';
 
-type CountedEntry = Pick<StackEntry, 'activity_id' | 'city_id' | 'negated_xp'>;
-type CountChange = RankingTables['stack_counts'];
+const KEY_COLUMNS = sql`candidate_id, activity_id, city_id`;
+/** The type makes the compiler report a missing column. */
+const VALUE_COLUMNS: Record<Exclude<keyof StackEntry, keyof EntryKey>, true> = {
+  negated_xp: true,
+  negated_active_ms: true,
+  contract_mask: true,
+  weekday_mask: true,
+  comparable_salary: true,
+  skill_keys: true,
+  card_json: true,
+  weekly_minutes: true,
+  has_dated_minutes: true,
+  free_exception_minutes: true,
+  free_local_minutes: true,
+  blocked_local_minutes: true,
+  booked_utc_minutes: true,
+};
+const VALUE_ASSIGNMENTS = sql.raw(
+  Object.keys(VALUE_COLUMNS)
+    .map((column) => `${column} = excluded.${column}`)
+    .join(', '),
+);
 
 /**
- * Replaces all entries of the locked candidates, and keeps `stack_counts` equal to them. Returns
- * those of `entries` whose candidate was not in that stack before.
+ * Replaces all entries of the locked candidates, and keeps `stack_counts` equal to them. Unchanged
+ * rows are not rewritten. Returns the keys of the entries that are new.
  */
 export async function replaceStackEntries(
   db: Transaction,
   candidateIds: string[],
   entries: StackEntry[],
-): Promise<StackEntry[]> {
-  const deletedEntries = await db
-    .deleteFrom('stack_entries')
-    .where(isAnyOf('candidate_id', candidateIds))
-    .returning(['candidate_id', 'activity_id', 'city_id', 'negated_xp'])
-    .execute();
-  if (entries.length > 0) {
-    await sql`insert into stack_entries ${selectJsonRows('stack_entries', entries)}`.execute(db);
-  }
-  await applyCountChanges(db, [
-    ...deletedEntries.map((entry) => toCountChange(entry, -1)),
-    ...entries.map((entry) => toCountChange(entry, 1)),
-  ]);
-  const deletedKeys = new Set(deletedEntries.map(formatEntryKey));
-  return entries.filter((entry) => !deletedKeys.has(formatEntryKey(entry)));
-}
-
-function formatEntryKey({ candidate_id, activity_id, city_id }: EntryKey): string {
-  return `${candidate_id}:${activity_id}:${city_id}`;
-}
-
-function toCountChange(entry: CountedEntry, entryCount: number): CountChange {
-  const { activity_id, city_id, negated_xp } = entry;
-  return { activity_id, city_id, xp: -negated_xp, entry_count: entryCount };
-}
-
-/** One upsert in key order: separate decrements and increments would deadlock. */
-async function applyCountChanges(db: Transaction, changes: CountChange[]): Promise<void> {
-  if (changes.length === 0) return;
-  await sql`
-    insert into stack_counts (activity_id, city_id, xp, entry_count)
-    select activity_id, city_id, xp, sum(entry_count)
-    from (${selectJsonRows('stack_counts', changes)}) as changes
-    group by activity_id, city_id, xp
-    having sum(entry_count) <> 0
-    order by activity_id, city_id, xp
-    on conflict (activity_id, city_id, xp)
-      do update set entry_count = stack_counts.entry_count + excluded.entry_count`.execute(db);
+): Promise<EntryKey[]> {
+  const isReplaced = isAnyOf('candidate_id', candidateIds);
+  // The counts change in one upsert in key order: separate decrements and increments would deadlock.
+  const { rows } = await sql<EntryKey>`
+    with old_entries as (select ${KEY_COLUMNS}, negated_xp from stack_entries where ${isReplaced}),
+    new_entries as (${selectJsonRows('stack_entries', entries)}),
+    updated_counts as (
+      insert into stack_counts (activity_id, city_id, xp, entry_count)
+      select activity_id, city_id, -negated_xp as xp, sum(change)
+      from (
+        select activity_id, city_id, negated_xp, -1 as change from old_entries
+        union all
+        select activity_id, city_id, negated_xp, 1 from new_entries
+      ) as changes
+      group by activity_id, city_id, xp
+      having sum(change) <> 0
+      order by activity_id, city_id, xp
+      on conflict (activity_id, city_id, xp)
+        do update set entry_count = stack_counts.entry_count + excluded.entry_count
+    ),
+    deleted_entries as (
+      delete from stack_entries
+      where ${isReplaced} and (${KEY_COLUMNS}) not in (select ${KEY_COLUMNS} from new_entries)
+    ),
+    written_entries as (
+      insert into stack_entries select * from new_entries
+      on conflict (${KEY_COLUMNS}) do update set ${VALUE_ASSIGNMENTS}
+        where stack_entries is distinct from excluded
+    )
+    select ${KEY_COLUMNS} from new_entries except select ${KEY_COLUMNS} from old_entries`.execute(
+    db,
+  );
+  return rows;
 }

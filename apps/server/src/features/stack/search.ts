@@ -1,6 +1,7 @@
 import { findActivity } from '@onhand/core/catalog/activities';
 import { type City, findCity } from '@onhand/core/catalog/cities';
 import { listCitiesWithin } from '@onhand/core/catalog/geography';
+import { getSkillKey } from '@onhand/core/catalog/skills';
 import type { ResolvedPeriod } from '@onhand/core/contract/period';
 import type { SearchQuery } from '@onhand/core/contract/stack';
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
@@ -23,6 +24,8 @@ export interface Search {
   cityIds: number[];
   /** One for each filter in use, and one for the period. */
   conditions: Expression<SqlBool>[];
+  /** Also among `conditions`. */
+  skillKeys: string[];
   period: ResolvedPeriod | undefined;
 }
 
@@ -42,6 +45,7 @@ export function buildSearch(query: SearchQuery, now: Date): Search {
     hasRadius: Boolean(query.radius_km),
     cityIds: cities.map((city) => city.id),
     conditions,
+    skillKeys: query.skill.map(getSkillKey),
     period: period ? describePeriod(period, center.timeZone, now) : undefined,
   };
 }

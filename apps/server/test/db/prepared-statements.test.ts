@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { setUpTestServer } from '../support/test-server';
+
+const server = await setUpTestServer();
+
+test('a repeated statement is prepared once', () =>
+  server.db.connection().execute(async (db) => {
+    for (const value of ['a', 'b']) await sql`select upper(${value})`.execute(db);
+    const { rows } = await sql`
+      select generic_plans + custom_plans as execution_count
+      from pg_prepared_statements where statement = 'select upper($1)'`.execute(db);
+    expect(rows).toEqual([{ execution_count: 2 }]);
+  }));
+
+test('a statement whose columns a migration has changed is prepared again', () =>
+  server.db.connection().execute(async (db) => {
+    const query = sql`select * from samples where id = ${1}`;
+    await sql`create temporary table samples as select 1 as id`.execute(db);
+    await query.execute(db);
+    await sql`alter table samples add label text`.execute(db);
+
+    await expect(query.execute(db)).rejects.toMatchObject({ code: '0A000' });
+    expect((await query.execute(db)).rows).toEqual([{ id: 1, label: null }]);
+  }));
