@@ -95,6 +95,14 @@ describe('revisions', () => {
     expect(response).toMatchObject({ status: 200, body: { revisions: { [section]: 1 } } });
   });
 
+  test('a delayed save loses to the later save that reverted it', async () => {
+    const seeker = await signIn(server, 'seeker');
+    await seeker.put('/me/cv/motivation', { motivation: 'original', base_revision: 0 });
+    await seeker.put('/me/cv/motivation', { motivation: 'original', base_revision: 1 });
+    await seeker.put('/me/cv/motivation', { motivation: 'delayed', base_revision: 1 });
+    expect((await seeker.get('/me/cv')).body.motivation).toBe('original');
+  });
+
   test('each section has a revision of its own', async () => {
     const seeker = await signIn(server, 'seeker');
     await seeker.put('/me/cv/motivation', { motivation: 'text', base_revision: 0 });

@@ -16,15 +16,19 @@ export function saveSection<Section extends CvSection>(
 ): Promise<Candidate> {
   const { base_revision: baseRevision, ...content } = body;
   return editCandidate(services, candidateId, async ({ db, now }, candidate) => {
-    // Checked first, so that repeating a save whose response was lost is no conflict.
-    if (isDeepStrictEqual(content, pickSection(candidate.content, section))) return;
-
     const revision = candidate.revisions[section];
+    const isUnchanged = isDeepStrictEqual(content, pickSection(candidate.content, section));
+    // Repeating a save whose response was lost is no conflict.
+    if (isUnchanged && baseRevision !== revision) return;
     if (baseRevision !== undefined && baseRevision !== revision) {
       throw new ApiError('revision_conflict');
     }
-    await SECTION_WRITERS[section](db, candidateId, body);
-    if (section === 'slots') await recordNewHours(db, candidateId, now);
+
+    if (!isUnchanged) {
+      await SECTION_WRITERS[section](db, candidateId, body);
+      if (section === 'slots') await recordNewHours(db, candidateId, now);
+    }
+    // Also for unchanged content: it may revert a save that is still in flight, which must fail.
     await updateCandidateRow(db, candidateId, {
       section_revisions: { ...candidate.revisions, [section]: revision + 1 },
       updated_at: now,
