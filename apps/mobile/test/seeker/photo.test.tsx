@@ -1,11 +1,13 @@
 import { ownCvEndpoints } from '@onhand/core/contract/own-cv';
+import { MINUTE_MS } from '@onhand/core/durations';
 import { screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
 import { api } from '../support/in-memory-api';
+import { InMemoryUpload } from '../support/in-memory-upload';
 import { setOwnCvHandlers } from '../support/own-cv';
-import { fillField, pressControl, renderApp } from '../support/render-app';
+import { advanceTime, fillField, pressControl, renderApp } from '../support/render-app';
 import { seeker } from '../support/users';
 
 const PICKED_PHOTO = { canceled: false, assets: [{ uri: 'file:///picked.heic' }] };
@@ -32,7 +34,11 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
-jest.mock('expo-file-system', () => ({ File: class {} }));
+jest.mock('expo-file-system', () => ({
+  File: class {
+    arrayBuffer = async () => new ArrayBuffer(1000);
+  },
+}));
 
 function setCameraPermission(granted: boolean) {
   (ImagePicker.requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted });
@@ -45,6 +51,7 @@ async function openIdentityForm(initialFields = {}) {
 }
 
 beforeEach(() => {
+  Object.assign(globalThis, { XMLHttpRequest: InMemoryUpload });
   (ImagePicker.getPendingResultAsync as jest.Mock).mockResolvedValue(null);
   (ImagePicker.launchCameraAsync as jest.Mock).mockResolvedValue(PICKED_PHOTO);
   (ImagePicker.launchImageLibraryAsync as jest.Mock).mockResolvedValue(PICKED_PHOTO);
@@ -69,6 +76,26 @@ test('a camera photo is uploaded and earns XP', async () => {
   await openIdentityForm();
   await pressControl('Camera');
   expect(await screen.findByText('+20 XP, now #4')).toBeOnTheScreen();
+});
+
+describe('a stalled upload', () => {
+  beforeEach(async () => {
+    await openIdentityForm();
+    await screen.findByText('Library');
+    api.connection = 'unresponsive';
+    await pressControl('Library');
+  });
+  afterEach(() => advanceTime(MINUTE_MS));
+
+  test('shows the share of bytes sent', () => {
+    const progressBar = screen.getByRole('progressbar', { name: 'Sending your photo…' });
+    expect(progressBar).toHaveAccessibilityValue({ now: 25 });
+  });
+
+  test('fails at its timeout', async () => {
+    await advanceTime(MINUTE_MS);
+    expect(screen.getByText(/We can’t reach the server/)).toBeOnTheScreen();
+  });
 });
 
 test('a denied camera permission offers the Settings link', async () => {

@@ -19,15 +19,12 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { showErrorToast } from '@/ui/toast';
 
-import { replacePhoto, useUploadStore, type UploadStage } from './upload-photo';
-
-/** `fetch` reports no sent bytes, so the bar advances by stage. */
-const STAGE_PERCENTS: Record<UploadStage, number> = { preparing: 25, uploading: 70 };
+import { replacePhoto, useUploadStore } from './upload-photo';
 
 /** The photo is not part of the identity section: each change goes straight to the server. */
 export function PhotoCard({ cv }: { cv: OwnCv }): ReactNode {
   const { t } = useTranslation('editor', { keyPrefix: 'photo' });
-  const stage = useUploadStore((state) => state.stage);
+  const { stage, sentFraction } = useUploadStore();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const removal = useMutation({
     mutationFn: () => callApi(ownCvEndpoints.deletePhoto),
@@ -72,7 +69,7 @@ export function PhotoCard({ cv }: { cv: OwnCv }): ReactNode {
           />
         )}
       </View>
-      {stage && <ProgressBar percent={STAGE_PERCENTS[stage]} label={t(stage)} />}
+      {stage && <ProgressBar percent={sentFraction * 100} label={t(stage)} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="soft"

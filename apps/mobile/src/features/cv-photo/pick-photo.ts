@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { readLocalFile } from './read-local-file';
+import { readLocalFile } from '@/lib/files/read-local-file';
 
 /** The largest size that the server keeps. */
 const PHOTO_SIZE_PIXELS = 800;

@@ -11,10 +11,15 @@ import { pickPhoto, preparePhoto, readPendingPhoto, type PhotoSource } from './p
 
 const UPLOAD_TIMEOUT_MS = MINUTE_MS;
 
-export type UploadStage = 'preparing' | 'uploading';
+interface UploadState {
+  stage: 'preparing' | 'uploading' | null;
+  sentFraction: number;
+}
+
+const IDLE_STATE: UploadState = { stage: null, sentFraction: 0 };
 
 /** Outside React, because an upload continues after its screen has closed. */
-export const useUploadStore = create<{ stage: UploadStage | null }>(() => ({ stage: null }));
+export const useUploadStore = create<UploadState>(() => IDLE_STATE);
 
 async function uploadPhoto(getImageUri: () => Promise<string | undefined>): Promise<void> {
   try {
@@ -23,13 +28,17 @@ async function uploadPhoto(getImageUri: () => Promise<string | undefined>): Prom
     useUploadStore.setState({ stage: 'preparing' });
     const file = await preparePhoto(imageUri);
     useUploadStore.setState({ stage: 'uploading' });
-    const request = callApi(ownCvEndpoints.uploadPhoto, { file, timeoutMs: UPLOAD_TIMEOUT_MS });
+    const request = callApi(ownCvEndpoints.uploadPhoto, {
+      file,
+      timeoutMs: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: (sentFraction) => useUploadStore.setState({ sentFraction }),
+    });
     await request.then(announceSave, showErrorToast);
   } catch {
     // The picker and the decoder both reject a file that is not an image.
     showToast(i18n.t('errors:api.invalid_photo'), 'error');
   }
-  useUploadStore.setState({ stage: null });
+  useUploadStore.setState(IDLE_STATE);
 }
 
 /** Picks and uploads a photo. A failure shows a toast and leaves the current photo in place. */

@@ -22,6 +22,10 @@ type ApiArguments<Target extends Endpoint> =
     ? [options?: RequestControls]
     : [options: ApiInput<Target> & RequestControls];
 
+type ApiResult<Target extends Endpoint> = Target extends { download: object }
+  ? Uint8Array<ArrayBuffer>
+  : EndpointResponse<Target>;
+
 interface ApiOptions extends RequestControls {
   params?: UrlValues;
   query?: UrlValues;
@@ -29,17 +33,18 @@ interface ApiOptions extends RequestControls {
   file?: Blob;
 }
 
-function parseJson(text: string): unknown {
+function parseJson({ body }: RawResponse): unknown {
   try {
-    return JSON.parse(text);
+    return typeof body === 'string' ? JSON.parse(body) : undefined;
   } catch {
     return undefined;
   }
 }
 
 /** A proxy or a newer server may send a body outside the contract, which gets a generic code. */
-function toApiError({ status, headers, text }: RawResponse): ApiError {
-  const body = errorBodySchema.safeParse(parseJson(text)).data;
+function toApiError(response: RawResponse): ApiError {
+  const { status, headers } = response;
+  const body = errorBodySchema.safeParse(parseJson(response)).data;
   const genericCode = status >= 500 ? 'service_unavailable' : 'malformed_request';
   return new ApiError(body?.code ?? genericCode, {
     status,
@@ -52,7 +57,7 @@ function toApiError({ status, headers, text }: RawResponse): ApiError {
 export function callApi<Target extends Endpoint>(
   endpoint: Target,
   ...options: ApiArguments<Target>
-): Promise<EndpointResponse<Target>>;
+): Promise<ApiResult<Target>>;
 export async function callApi(
   endpoint: Endpoint,
   { params, query, body, file, ...controls }: ApiOptions = {},
@@ -67,9 +72,11 @@ export async function callApi(
         Accept: 'application/json',
         'Accept-Language': getLocale(),
         ...(body !== undefined && { 'Content-Type': 'application/json' }),
+        ...(file && { 'Content-Type': 'application/octet-stream' }),
         ...credentials.getHeaders(),
       },
       body: file ?? JSON.stringify(body),
+      isDownload: endpoint.download !== undefined,
     },
     controls,
   );
@@ -79,9 +86,10 @@ export async function callApi(
     await expireSession();
   }
   if (!response.ok) throw toApiError(response);
+  if (endpoint.download) return response.body;
   if (!endpoint.response) return undefined;
 
-  const responseBody = parseJson(response.text);
+  const responseBody = parseJson(response);
   if (responseBody === undefined) throw new NetworkError(`${endpoint.path} did not return JSON`);
   return responseBody;
 }

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@onhand/core/durations';
 import { onlineManager } from '@tanstack/react-query';
 
 import { NetworkError } from './errors';
+import { fetchWithProgress, type ApiRequestInit } from './fetch-with-progress';
 
 const DEFAULT_TIMEOUT_MS = 12 * SECOND_MS;
 /** The app counts as offline once a request has used this fraction of its timeout. */
@@ -11,17 +12,20 @@ const UNAVAILABLE_STATUSES = [502, 503, 504];
 export interface RequestControls {
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Receives the fraction of the body's bytes that have been sent, from 0 to 1. */
+  onUploadProgress?: (sentFraction: number) => void;
 }
 
 export interface RawResponse extends Pick<Response, 'ok' | 'status' | 'headers'> {
-  text: string;
+  /** Bytes for a successful download, and text otherwise. */
+  body: string | Uint8Array<ArrayBuffer>;
 }
 
 /** Fetches `url` and its body under a timeout, and reports the outcome to `onlineManager`. */
 export async function sendRequest(
   url: string,
-  init: RequestInit,
-  { signal, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestControls,
+  { isDownload, ...init }: ApiRequestInit & { isDownload: boolean },
+  { signal, timeoutMs = DEFAULT_TIMEOUT_MS, onUploadProgress }: RequestControls,
 ): Promise<RawResponse> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
@@ -34,10 +38,16 @@ export async function sendRequest(
   );
 
   try {
-    const response = await fetch(url, { ...init, signal: controller.signal });
-    const text = await response.text();
+    const abortableInit = { ...init, signal: controller.signal };
+    const response = onUploadProgress
+      ? await fetchWithProgress(url, abortableInit, onUploadProgress)
+      : await fetch(url, abortableInit);
+    const body =
+      isDownload && response.ok
+        ? new Uint8Array(await response.arrayBuffer())
+        : await response.text();
     onlineManager.setOnline(!UNAVAILABLE_STATUSES.includes(response.status));
-    return { ok: response.ok, status: response.status, headers: response.headers, text };
+    return { ok: response.ok, status: response.status, headers: response.headers, body };
   } catch (cause) {
     if (signal?.aborted) throw cause;
     onlineManager.setOnline(false);
