@@ -4,6 +4,7 @@ import { generateCandidates } from './generate-candidates';
 import type { SeedContext, SeedStep } from './seed-step';
 import { seedCandidates } from './steps/candidates';
 import { seedConversations } from './steps/conversations';
+import { seedInsights } from './steps/insights';
 import { refreshLastUse } from './steps/last-use';
 import { seedMetrics } from './steps/metrics';
 import { seedPortraits } from './steps/portraits';
@@ -17,6 +18,7 @@ const SEED_STEPS: SeedStep[] = [
   seedPortraits,
   refreshLastUse,
   seedRecruiters,
+  seedInsights,
   seedConversations,
   seedStaff,
   seedSupportQuestions,

@@ -1,30 +1,42 @@
 import { callEndpoints } from '@onhand/core/contract/call';
-import { candidateEndpoints } from '@onhand/core/contract/candidates';
+import { candidateEndpoints, type PublicCv } from '@onhand/core/contract/candidates';
+import { insightEndpoints } from '@onhand/core/contract/insight';
 import { addMilliseconds, DAY_MS } from '@onhand/core/durations';
+import type { Database } from '../../db/database';
 import { runTransaction } from '../../db/transaction';
+import { getClientNetwork } from '../../http/client';
 import { defineRoute } from '../../http/route';
 import { ApiError } from '../../lib/api-error';
 import type { Feature } from '../../lib/feature';
+import type { Candidate } from '../candidates/candidate';
 import { loadCandidate } from '../candidates/load-candidates';
 import { toPublicCv } from '../candidates/public-cv';
+import { recordCvView } from '../insights/cv-views';
 import { loadCandidateAccess } from './candidate-access';
 import { revealPhone } from './reveal-phone';
 import { countVerifiedShifts } from './track-record';
 
 const REVEAL_RETENTION_MS = 90 * DAY_MS;
 
+async function loadPublicCv(db: Database, candidate: Candidate): Promise<PublicCv> {
+  const verified_shift_count = await countVerifiedShifts(db, candidate.id);
+  return { ...toPublicCv(candidate), verified_shift_count };
+}
+
 export const contactFeature: Feature = {
   routes: [
-    defineRoute(candidateEndpoints.getPublicCv, async ({ services, session, params }) => {
+    defineRoute(candidateEndpoints.getPublicCv, async ({ services, session, params, request }) => {
       const candidate = await loadCandidate(services.db, params.id);
       const { canViewCv, canCall } = await loadCandidateAccess(services, candidate, session?.user);
       if (!canViewCv) throw new ApiError('not_found');
-      return {
-        ...toPublicCv(candidate),
-        can_call: canCall,
-        verified_shift_count: await countVerifiedShifts(services.db, candidate.id),
-      };
+      const viewer = { network: getClientNetwork(request), userId: session?.user.id };
+      recordCvView(services, candidate, viewer);
+      return { ...(await loadPublicCv(services.db, candidate)), can_call: canCall };
     }),
+
+    defineRoute(insightEndpoints.getCvPreview, async ({ services, session }) =>
+      loadPublicCv(services.db, await loadCandidate(services.db, session.user.id)),
+    ),
 
     defineRoute(callEndpoints.revealPhone, ({ services, session, params }) =>
       runTransaction(services, async (context) => ({

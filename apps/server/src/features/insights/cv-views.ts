@@ -1,0 +1,77 @@
+import { type DailyViews, VIEW_DAY_COUNT } from '@onhand/core/contract/insight';
+import { DateTime } from 'luxon';
+import PQueue from 'p-queue';
+import type { Job } from '../../lib/jobs';
+import { computeKeyedHash } from '../../lib/keyed-hash';
+import type { Services } from '../../lib/services';
+import { type Candidate, getHomeTimeZone } from '../candidates/candidate';
+
+const MAX_QUEUED_VIEW_COUNT = 1000;
+/** 18 bits: enough to tell one day's viewers of a CV apart, too few to recover an address. */
+const VIEWER_HASH_LENGTH = 3;
+
+/** Views hold one database connection at most. */
+const viewQueue = new PQueue({ concurrency: 1 });
+
+interface Viewer {
+  network: string;
+  userId: string | undefined;
+}
+
+function getEarlierDate(now: Date, timeZone: string, dayCount: number): string {
+  const localNow = DateTime.fromJSDate(now, { zone: timeZone });
+  return localNow.minus({ days: dayCount }).toFormat('yyyy-MM-dd');
+}
+
+/** Returns at once: the insert runs in the background, and is dropped when the queue is full. */
+export function recordCvView(services: Services, candidate: Candidate, viewer: Viewer): void {
+  if (viewer.userId === candidate.id || viewQueue.size >= MAX_QUEUED_VIEW_COUNT) return;
+  const { db, config, clock, logger } = services;
+  const date = getEarlierDate(clock.now(), getHomeTimeZone(candidate), 0);
+  // With the candidate and the date as input, one viewer's rows cannot be linked to each other.
+  const hashViewer = (identifier: string): string =>
+    computeKeyedHash(config, 'cv-view', candidate.id, date, identifier).slice(
+      0,
+      VIEWER_HASH_LENGTH,
+    );
+
+  const insert = db
+    .insertInto('cv_views')
+    .values({
+      candidate_id: candidate.id,
+      date,
+      network_hash: hashViewer(viewer.network),
+      account_hash: viewer.userId ? hashViewer(viewer.userId) : null,
+    })
+    .onConflict((conflict) => conflict.doNothing());
+  viewQueue
+    .add(() => insert.execute())
+    .catch((err: unknown) => logger.warn({ err }, 'CV view not recorded'));
+}
+
+export async function listDailyViews(
+  { db, clock }: Services,
+  candidate: Candidate,
+): Promise<DailyViews[]> {
+  const now = clock.now();
+  const rows = await db
+    .selectFrom('cv_views')
+    .select(({ fn }) => ['date', fn.countAll<number>().as('view_count')])
+    .where('candidate_id', '=', candidate.id)
+    .groupBy('date')
+    .execute();
+  return Array.from({ length: VIEW_DAY_COUNT }, (_, index) => {
+    const date = getEarlierDate(now, getHomeTimeZone(candidate), VIEW_DAY_COUNT - 1 - index);
+    return rows.find((row) => row.date === date) ?? { date, view_count: 0 };
+  });
+}
+
+export const deleteExpiredViewsJob: Job = {
+  name: 'delete_expired_cv_views',
+  schedule: '40 3 * * *',
+  async run({ db, clock }) {
+    // One day before the oldest listed date in UTC, which covers the time zones behind it.
+    const oldestDate = getEarlierDate(clock.now(), 'UTC', VIEW_DAY_COUNT);
+    await db.deleteFrom('cv_views').where('date', '<', oldestDate).execute();
+  },
+};
