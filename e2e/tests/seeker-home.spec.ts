@@ -1,5 +1,6 @@
 import { expectNoAxeViolations } from '../support/accessibility';
 import { createVisibleSeeker, LYON, WAITER } from '../support/accounts';
+import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
 import { openSection, saveForm } from '../support/cv-editor';
 import { expect, test } from '../support/fixtures';
 import { signUpThroughUi } from '../support/sign-in';
@@ -15,13 +16,14 @@ test('a name, Waiter and Lyon earn 40 XP and show a card to a signed-out visitor
   await page.getByRole('button', { name: "I'm looking for work" }).click();
   await signUpThroughUi(page, server, 'theo@example.com');
 
-  await page.getByRole('button', { name: 'Add your first name' }).click();
+  await page.getByRole('tab', { name: 'My CV' }).click();
+  await openSection(page, 'Identity');
   await page.getByLabel('First name').fill('Théo');
   await saveForm(page);
-  await page.getByRole('button', { name: 'Choose an activity' }).click();
+  await openSection(page, 'Activities');
   await page.getByRole('button', { name: 'Waiter', exact: true }).click();
   await saveForm(page);
-  await page.getByRole('button', { name: 'Choose a city' }).click();
+  await openSection(page, 'Locations');
   await page.getByRole('button', { name: 'Lyon', exact: true }).click();
   await saveForm(page);
   await expect(page.getByText('Anyone will be able to read it')).toBeVisible();
@@ -53,6 +55,19 @@ test('switching off removes the seeker from the stack', async ({ server, openPag
 
   await expect(page.getByText('Would be #1 Waiter · Lyon')).toBeVisible();
   expect(await seeker.get(`/stack?${STACK_QUERY}`)).toMatchObject({ items: [] });
+});
+
+test('"Off until" hides the CV in two taps, until it is removed', async ({ server, openPage }) => {
+  const page = await openPage('/home', await createVisibleSeeker(server));
+  await page.getByRole('button', { name: 'More…' }).click();
+  const returnDate = page.getByRole('group', { name: 'Back on' }).getByRole('button').nth(5);
+  await returnDate.waitFor();
+  await expectNoAxeViolationsInBothSchemes(page);
+  await returnDate.click();
+  await expect(page.getByRole('switch')).not.toBeChecked();
+
+  await page.getByRole('button', { name: 'Remove Off until' }).click();
+  await expect(page.getByRole('switch')).toBeChecked();
 });
 
 test('switching off while offline says that the CV is still visible', async ({

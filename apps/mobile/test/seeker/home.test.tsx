@@ -1,3 +1,4 @@
+import { availabilityEndpoints } from '@onhand/core/contract/availability';
 import { ownCvEndpoints } from '@onhand/core/contract/own-cv';
 import { SECOND_MS } from '@onhand/core/durations';
 import { screen } from '@testing-library/react-native';
@@ -5,7 +6,13 @@ import { impactAsync } from 'expo-haptics';
 
 import { api } from '../support/in-memory-api';
 import { setOwnCvHandlers } from '../support/own-cv';
-import { advanceTime, pressControl, renderApp, terminateApp } from '../support/render-app';
+import {
+  advanceTime,
+  fillField,
+  pressControl,
+  renderApp,
+  terminateApp,
+} from '../support/render-app';
 import { seeker } from '../support/users';
 
 jest.mock('expo-haptics', () => ({
@@ -83,4 +90,93 @@ test('opens from the cache while offline', async () => {
 test('reports foreground use at launch', async () => {
   await openHome();
   expect(api.getRequests(ownCvEndpoints.recordAppUse)).toHaveLength(1);
+});
+
+test('a seeker who was switched off for idleness comes back with one tap', async () => {
+  const { server } = await openHome({ is_available: false, is_off_for_idleness: true });
+  await pressControl('I’m available again');
+  expect(server.getCv().is_available).toBe(true);
+});
+
+describe('dated exceptions', () => {
+  async function openHomeAt(today: string, current_time: string) {
+    const list = { items: [], next_cursor: null, today, current_time, is_available: true };
+    api.setHandler(availabilityEndpoints.listExceptions, () => list);
+    api.setHandler(availabilityEndpoints.saveException, () => list);
+    await openHome();
+  }
+
+  function getSavedException() {
+    return api.getRequests(availabilityEndpoints.saveException)[0]?.body;
+  }
+
+  test.each([
+    ['16:00', { start_time: '19:00', end_time: '23:00' }],
+    ['23:30', { start_time: '23:00', end_time: '02:00' }],
+  ])('at %s, "Free tonight" covers the hours of a search for tonight', async (time, hours) => {
+    await openHomeAt('2027-01-08', time);
+    await pressControl('Free tonight', 'checkbox');
+    expect(getSavedException()).toEqual({ kind: 'free', date: '2027-01-08', ...hours });
+  });
+
+  test.each([
+    ['2027-01-09', '2027-01-09'],
+    ['2027-01-10', '2027-01-16'],
+  ])('on %s, "Not this Saturday" blocks %s', async (today, expectedDate) => {
+    await openHomeAt(today, '10:00');
+    await pressControl('Not this Saturday', 'checkbox');
+    expect(getSavedException()).toMatchObject({ kind: 'blocked', date: expectedDate });
+  });
+
+  test('an exception that fails to save is not shown as saved', async () => {
+    await openHomeAt('2027-01-08', '16:00');
+    await screen.findByText('Free tonight');
+    api.connection = 'unreachable';
+    await pressControl('Free tonight', 'checkbox');
+    expect(screen.getByRole('checkbox', { name: 'Free tonight' })).not.toBeChecked();
+  });
+});
+
+describe('guided start', () => {
+  async function resumeGuidedStart(initialFields: object) {
+    const context = await openHome(initialFields);
+    await pressControl('Pick up where I left off');
+    return context;
+  }
+
+  test('an empty step says what it needs', async () => {
+    await resumeGuidedStart({ activity_ids: [] });
+    await pressControl('Continue');
+    expect(screen.getByText('Choose at least one job to continue.')).toBeOnTheScreen();
+  });
+
+  test('leaving keeps the finished steps', async () => {
+    await resumeGuidedStart({ first_name: '', activity_ids: [] });
+    await fillField('First name', 'Inès');
+    await pressControl('Continue');
+    await pressControl('Finish later');
+    expect(screen.getByText('Hello, Inès')).toBeOnTheScreen();
+  });
+
+  test('the public notice also comes while availability is off', async () => {
+    await resumeGuidedStart({ first_name: '', is_available: false });
+    await fillField('First name', 'Inès');
+    await pressControl('Continue');
+    expect(screen.getByText(/Anyone will be able to read it/)).toBeOnTheScreen();
+    await pressControl('Cancel');
+  });
+
+  test('the public notice is not repeated once accepted', async () => {
+    const { server } = await resumeGuidedStart({ first_name: '' });
+    await fillField('First name', 'Inès');
+    await pressControl('Continue');
+    await pressControl('Publish my CV');
+    await terminateApp();
+
+    server.updateCv({ first_name: '', revisions: { ...server.getCv().revisions, identity: 2 } });
+    await renderApp({ url: '/edit/identity' });
+    await fillField('First name', 'Léa');
+    await pressControl('Save');
+    expect(server.getCv().first_name).toBe('Léa');
+  });
 });

@@ -1,15 +1,19 @@
 import type { OwnCv } from '@onhand/core/contract/own-cv';
 import { CV_SECTIONS, type CvSection } from '@onhand/core/cv/content';
 import type { OutboxEntries } from '@onhand/core/outbox/entries';
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportRow } from '@/features/cv-export/export-row';
+import { PreviewRow } from '@/features/insights/preview-row';
 import { LoadingState } from '@/features/own-cv/loading-state';
 import { REQUIRED_SECTIONS } from '@/features/own-cv/required-sections';
 import { useOwnCv } from '@/features/own-cv/use-own-cv';
 import { useRefreshOnFocus } from '@/features/own-cv/use-refresh-on-focus';
 import { XpCard } from '@/features/own-cv/xp-card';
-import { ListGroup } from '@/ui/list';
+import { ListGroup, ListRow } from '@/ui/list';
 import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -22,13 +26,22 @@ const OPTIONAL_SECTIONS = CV_SECTIONS.filter((section) =>
 );
 
 function CvOverview({ cv, entries }: { cv: OwnCv; entries: OutboxEntries }): ReactNode {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'documents']);
   const renderRow = (section: CvSection): ReactNode => (
     <SectionRow key={section} cv={cv} section={section} entry={entries[section]} />
   );
   return (
     <>
       <XpCard cv={cv} />
+      <ListGroup>
+        <PreviewRow />
+        <ListRow
+          icon={FileUp}
+          title={t('documents:import.title')}
+          onPress={() => router.navigate('/import')}
+        />
+        <ExportRow cv={cv} />
+      </ListGroup>
       <Section title={t('overview.required')}>
         <ListGroup>{REQUIRED_SECTIONS.map(renderRow)}</ListGroup>
       </Section>

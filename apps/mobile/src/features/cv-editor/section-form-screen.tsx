@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useSectionForm } from '@/features/cv-forms/use-section-form';
 import { PhotoCard } from '@/features/cv-photo/photo-card';
 import { getOutbox } from '@/features/own-cv/outbox-store';
-import { saveSection } from '@/features/own-cv/save-section';
+import { saveSections } from '@/features/own-cv/save-sections';
 import { confirmDiscard, useLeaveGuard } from '@/lib/form/use-leave-guard';
 import { navigateBack } from '@/lib/navigation/navigate-back';
 import { Button } from '@/ui/button';
@@ -42,7 +42,7 @@ export function SectionFormScreen({
     section,
     cv: baseCv,
     async onSubmit(content) {
-      if (await saveSection({ section, content, baseCv })) closeForm();
+      if (await saveSections(baseCv, [{ section, content }])) closeForm();
     },
   });
   const { allowLeave } = useLeaveGuard(hasChanges);

@@ -1,10 +1,11 @@
 import { findActivity } from '@onhand/core/catalog/activities';
 import { translateSkill } from '@onhand/core/catalog/skills';
-import type { CvContent, CvSection } from '@onhand/core/cv/content';
+import type { CvSection } from '@onhand/core/cv/content';
 import { formatPhone } from '@onhand/core/validation/phone';
 import { useTranslation } from 'react-i18next';
 
 import { useCityNames } from '@/features/catalog/use-city-catalog';
+import type { EditableCv } from '@/features/own-cv/editable-cv';
 import {
   summarizeEducation,
   summarizeExperience,
@@ -20,7 +21,7 @@ function toLine({ title, subtitle }: RowSummary, description?: string): string {
 }
 
 /** Words everything that `section` holds, one line per item. An empty section has no lines. */
-export function useSectionLines(cv: CvContent, section: CvSection): string[] {
+export function useSectionLines(cv: EditableCv, section: CvSection): string[] {
   const { t } = useTranslation(['editor', 'cv']);
   const locale = useLocale();
   const getCityName = useCityNames();

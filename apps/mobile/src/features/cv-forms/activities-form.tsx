@@ -1,5 +1,5 @@
 import { findActivity } from '@onhand/core/catalog/activities';
-import { pickSection, type SectionContents } from '@onhand/core/cv/content';
+import type { SectionContents } from '@onhand/core/cv/content';
 import { CV_LIMITS } from '@onhand/core/cv/limits';
 import { sectionSchemas } from '@onhand/core/cv/section-schemas';
 import type { ReactNode } from 'react';
@@ -30,6 +30,6 @@ function ActivitiesFields({ form }: FieldsProps<SectionContents['activities']>):
 
 export const activitiesForm: SectionForm<'activities'> = {
   schema: sectionSchemas.activities,
-  toValues: (cv) => pickSection(cv, 'activities'),
+  toValues: ({ activity_ids }) => ({ activity_ids }),
   Fields: ActivitiesFields,
 };

@@ -1,4 +1,4 @@
-import { CONTRACT_TYPES, pickSection, type SectionContents } from '@onhand/core/cv/content';
+import { CONTRACT_TYPES, type SectionContents } from '@onhand/core/cv/content';
 import { sectionSchemas } from '@onhand/core/cv/section-schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +19,6 @@ function ContractsFields({ form }: FieldsProps<SectionContents['contracts']>): R
 
 export const contractsForm: SectionForm<'contracts'> = {
   schema: sectionSchemas.contracts,
-  toValues: (cv) => pickSection(cv, 'contracts'),
+  toValues: ({ contract_types }) => ({ contract_types }),
   Fields: ContractsFields,
 };

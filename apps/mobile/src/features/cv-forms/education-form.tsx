@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { EditableEducation } from '@/features/own-cv/editable-cv';
 import { summarizeEducation, type RowSummary } from '@/features/own-cv/row-summaries';
 
 import type { FieldsProps, SectionForm } from './form-types';
@@ -20,8 +21,8 @@ function createBlankRow(): EducationRow {
   return { id: randomUUID(), title: '', school: '', year: '' };
 }
 
-function toRow(education: Education): EducationRow {
-  return { ...education, year: String(education.year) };
+function toRow(education: EditableEducation): EducationRow {
+  return { ...education, year: String(education.year ?? '') };
 }
 
 function summarizeRow(row: EducationRow): RowSummary | undefined {

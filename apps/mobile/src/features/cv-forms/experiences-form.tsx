@@ -7,8 +7,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { EditableExperience } from '@/features/own-cv/editable-cv';
 import { summarizeExperience, type RowSummary } from '@/features/own-cv/row-summaries';
 import { useLocale } from '@/lib/i18n/locale';
+import { Banner } from '@/ui/banner';
 
 import type { FieldsProps, SectionForm } from './form-types';
 import { RowListField } from './row-list-field';
@@ -16,7 +18,8 @@ import { RowListField } from './row-list-field';
 /** A numeric keypad has no slash. Android lacks this type, and shows its full keyboard. */
 const MONTH_KEYBOARD = 'numbers-and-punctuation';
 
-type ExperienceRow = Record<keyof Experience, string>;
+type ExperienceRow = Record<keyof Experience, string> &
+  Pick<EditableExperience, 'has_approximate_dates'>;
 
 interface ExperiencesValues {
   experiences: ExperienceRow[];
@@ -31,7 +34,7 @@ function formatMonthInput(month: string | null): string {
   return month ? dayjs(month).format('MM/YYYY') : '';
 }
 
-function toRow(experience: Experience): ExperienceRow {
+function toRow(experience: EditableExperience): ExperienceRow {
   return {
     ...experience,
     start_month: formatMonthInput(experience.start_month),
@@ -44,11 +47,12 @@ function ExperiencesFields({ form }: FieldsProps<ExperiencesValues>): ReactNode 
   const locale = useLocale();
 
   function summarizeRow(row: ExperienceRow): RowSummary | undefined {
+    if (row.has_approximate_dates) return undefined;
     const experience = experienceInputSchema.safeParse(row).data;
     return experience && summarizeExperience(experience, locale);
   }
 
-  const renderFields = (index: number): ReactNode => (
+  const renderFields = (index: number, row: ExperienceRow): ReactNode => (
     <>
       <form.AppField name={`experiences[${index}].title`}>
         {(field) => (
@@ -64,6 +68,7 @@ function ExperiencesFields({ form }: FieldsProps<ExperiencesValues>): ReactNode 
           />
         )}
       </form.AppField>
+      {row.has_approximate_dates && <Banner message={t('experiences.approximateDates')} />}
       <View className="flex-row gap-3">
         <View className="flex-1">
           <form.AppField name={`experiences[${index}].start_month`}>

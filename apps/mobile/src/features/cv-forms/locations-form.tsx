@@ -1,4 +1,4 @@
-import { pickSection, type SectionContents } from '@onhand/core/cv/content';
+import type { SectionContents } from '@onhand/core/cv/content';
 import { CV_LIMITS } from '@onhand/core/cv/limits';
 import { sectionSchemas } from '@onhand/core/cv/section-schemas';
 import { useStore } from '@tanstack/react-form';
@@ -38,6 +38,6 @@ function LocationsFields({ form }: FieldsProps<SectionContents['locations']>): R
 
 export const locationsForm: SectionForm<'locations'> = {
   schema: sectionSchemas.locations,
-  toValues: (cv) => pickSection(cv, 'locations'),
+  toValues: ({ city_ids }) => ({ city_ids }),
   Fields: LocationsFields,
 };

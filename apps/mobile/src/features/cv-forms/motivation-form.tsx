@@ -1,4 +1,4 @@
-import { pickSection, type SectionContents } from '@onhand/core/cv/content';
+import type { SectionContents } from '@onhand/core/cv/content';
 import { CV_LIMITS } from '@onhand/core/cv/limits';
 import { sectionSchemas } from '@onhand/core/cv/section-schemas';
 import { MIN_MOTIVATION_LENGTH_FOR_XP } from '@onhand/core/cv/xp';
@@ -47,6 +47,6 @@ function MotivationFields({ form }: FieldsProps<SectionContents['motivation']>):
 
 export const motivationForm: SectionForm<'motivation'> = {
   schema: sectionSchemas.motivation,
-  toValues: (cv) => pickSection(cv, 'motivation'),
+  toValues: ({ motivation }) => ({ motivation }),
   Fields: MotivationFields,
 };

@@ -55,9 +55,9 @@ interface RowListFieldProps<Row> {
   limit: number;
   hint: string;
   createRow: () => Row;
-  /** Returns undefined for an invalid row. */
+  /** Returns undefined for a row that needs the user's attention. */
   summarizeRow: (row: Row) => RowSummary | undefined;
-  renderFields: (index: number) => ReactNode;
+  renderFields: (index: number, row: Row) => ReactNode;
 }
 
 /** The rows of the enclosing list field, each on a card that expands to its fields. */
@@ -88,7 +88,7 @@ export function RowListField<Row extends { id: string }>({
             summary={summarizeRow(row)}
             onRemove={() => onChange(rows.filter(({ id }) => id !== row.id))}
           >
-            {renderFields(index)}
+            {renderFields(index, row)}
           </RowCard>
         ))}
         <Button

@@ -6,7 +6,7 @@ import { timeOfDaySchema } from '@onhand/core/validation/time-of-day';
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 
-import { getHoursKey, type WeeklyHours } from '@/features/own-cv/weekly-hours';
+import { getHoursKey, groupSlotsByHours, type WeeklyHours } from '@/features/own-cv/weekly-hours';
 
 export interface HoursRow extends WeeklyHours {
   id: string;
@@ -34,6 +34,10 @@ export function createHoursRow(hours: WeeklyHours, savedSlots: readonly Slot[] =
     (weekday) => matchingSlots.find((slot) => slot.weekday === weekday)?.id ?? randomUUID(),
   );
   return { id: randomUUID(), slotIds, weekdays, start_time, end_time };
+}
+
+export function toHoursRows(slots: readonly Slot[]): HoursRow[] {
+  return groupSlotsByHours(slots).map((hours) => createHoursRow(hours, slots));
 }
 
 /** An end at or before the start is on the next day. A slot that two rows repeat counts once. */

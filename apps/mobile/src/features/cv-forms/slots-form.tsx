@@ -6,19 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { summarizeHours, type RowSummary } from '@/features/own-cv/row-summaries';
-import { getHoursKey, groupSlotsByHours } from '@/features/own-cv/weekly-hours';
-import { useBoundField } from '@/lib/form/form-context';
 import { formatWeekday } from '@/lib/i18n/format';
 import { useLocale } from '@/lib/i18n/locale';
-import { Chip, ChipGroup } from '@/ui/chip';
 
 import type { FieldsProps, SectionForm } from './form-types';
 import { RowListField } from './row-list-field';
+import { SlotPresetChips } from './slot-preset-chips';
 import {
   createHoursRow,
   hoursRowSchema,
-  SLOT_PRESETS,
   slotsFormSchema,
+  toHoursRows,
   toSlots,
   type HoursRow,
 } from './slot-rows';
@@ -34,27 +32,6 @@ function createBlankRow(): HoursRow {
 function isOvernight(row: HoursRow | undefined): boolean {
   const hours = hoursRowSchema.safeParse(row).data;
   return hours !== undefined && toSlots([hours]).some((slot) => slot.ends_next_day);
-}
-
-function PresetChips(): ReactNode {
-  const { t } = useTranslation('editor');
-  const { value: rows, onChange } = useBoundField<HoursRow[]>();
-  return (
-    <ChipGroup label={t('slots.presetsLabel')}>
-      {SLOT_PRESETS.map((preset) => {
-        const otherRows = rows.filter((row) => getHoursKey(row) !== getHoursKey(preset));
-        const isSelected = otherRows.length < rows.length;
-        return (
-          <Chip
-            key={preset.name}
-            label={t(`slots.presets.${preset.name}`)}
-            isSelected={isSelected}
-            onPress={() => onChange(isSelected ? otherRows : [...rows, createHoursRow(preset)])}
-          />
-        );
-      })}
-    </ChipGroup>
-  );
 }
 
 function SlotsFields({ form }: FieldsProps<SlotsValues>): ReactNode {
@@ -99,9 +76,9 @@ function SlotsFields({ form }: FieldsProps<SlotsValues>): ReactNode {
 
   return (
     <form.AppField name="slots">
-      {() => (
+      {(field) => (
         <>
-          <PresetChips />
+          <SlotPresetChips rows={rows} onChange={field.handleChange} />
           <RowListField
             section="slots"
             limit={CV_LIMITS.slotCount}
@@ -118,8 +95,6 @@ function SlotsFields({ form }: FieldsProps<SlotsValues>): ReactNode {
 
 export const slotsForm: SectionForm<'slots', SlotsValues> = {
   schema: slotsFormSchema,
-  toValues: ({ slots }) => ({
-    slots: groupSlotsByHours(slots).map((hours) => createHoursRow(hours, slots)),
-  }),
+  toValues: ({ slots }) => ({ slots: toHoursRows(slots) }),
   Fields: SlotsFields,
 };

@@ -1,7 +1,8 @@
-import type { CvContent, CvSection, SectionContents } from '@onhand/core/cv/content';
+import type { CvSection, SectionContents } from '@onhand/core/cv/content';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { EditableCv } from '@/features/own-cv/editable-cv';
 import { useAppForm } from '@/lib/form/use-app-form';
 import { useLocale } from '@/lib/i18n/locale';
 import { showToast } from '@/ui/toast';
@@ -41,7 +42,7 @@ interface SectionFormOptions<Section extends CvSection> {
   /** Fixed for the life of the component: give the component `key={section}`. */
   section: Section;
   /** The initial values are read from it once. */
-  cv: CvContent;
+  cv: EditableCv;
   onSubmit: (content: SectionContents[Section]) => Promise<void> | void;
 }
 

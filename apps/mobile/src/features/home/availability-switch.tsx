@@ -1,4 +1,4 @@
-import { ownCvEndpoints, type OwnCv } from '@onhand/core/contract/own-cv';
+import { IDLE_DAYS, ownCvEndpoints, type OwnCv } from '@onhand/core/contract/own-cv';
 import { noop, useMutation, useQuery } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import type { ReactNode } from 'react';
@@ -54,6 +54,14 @@ export function AvailabilitySwitch({ cv }: { cv: OwnCv }): ReactNode {
         isOn={isOn}
         onPress={toggleAvailability}
       />
+      {cv.is_off_for_idleness && !isOn && (
+        <Banner
+          tone="brand"
+          title={t('idle.title')}
+          message={t('idle.message', { dayCount: IDLE_DAYS.switchOff })}
+          action={{ label: t('idle.action'), onPress: toggleAvailability }}
+        />
+      )}
       {hasFailed && (
         <Banner
           tone="danger"

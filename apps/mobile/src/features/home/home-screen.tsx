@@ -1,9 +1,11 @@
 import type { OwnCv } from '@onhand/core/contract/own-cv';
+import { hasRequiredSections } from '@onhand/core/cv/visibility';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 
+import { ExceptionControls } from '@/features/availability/exception-controls';
 import { usePreloadEditor } from '@/features/cv-editor/use-preload-editor';
 import { uploadPendingPhoto } from '@/features/cv-photo/upload-photo';
 import { LoadingState } from '@/features/own-cv/loading-state';
@@ -18,7 +20,8 @@ import { Screen } from '@/ui/screen';
 import { Touchable } from '@/ui/touchable';
 
 import { AvailabilitySwitch } from './availability-switch';
-import { GetListedSection } from './get-listed-section';
+import { GetListedCard } from './get-listed-card';
+import { InsightsSection } from './insights-section';
 import { NextStepsSection } from './next-steps-section';
 import { RankSection } from './rank-section';
 import { StreakLine } from './streak-line';
@@ -59,14 +62,16 @@ export function HomeScreen(): ReactNode {
       {cv ? (
         <>
           <View className="gap-3">
+            <GetListedCard cv={cv} />
             <AvailabilitySwitch cv={cv} />
+            {hasRequiredSections(cv) && <ExceptionControls isAvailable={cv.is_available} />}
             <XpCard cv={cv}>
               <StreakLine streak={cv.streak} />
             </XpCard>
           </View>
-          <GetListedSection cv={cv} />
           <RankSection />
           <NextStepsSection cv={cv} entries={entries} />
+          <InsightsSection />
         </>
       ) : (
         <LoadingState error={error} />

@@ -24,7 +24,7 @@ export function NextStepsSection({ cv, entries }: NextStepsSectionProps): ReactN
   const { data: allSteps = [] } = useQuery(nextStepsQuery);
   const mainRank = useQuery(ranksQuery).data?.[0];
 
-  // `GetListedSection` has the required sections, and the server has not scored the unsynced ones.
+  // `GetListedCard` has the required sections, and the server has not scored the unsynced ones.
   const omittedSections = [...listMissingRequiredSections(cv), ...Object.keys(entries)];
   const steps = allSteps.filter(({ section }) => !omittedSections.includes(section));
   if (steps.length === 0) return null;

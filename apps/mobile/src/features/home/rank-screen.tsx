@@ -40,12 +40,17 @@ function RankOverview({ ranks }: { ranks: Rank[] }): ReactNode {
 }
 
 export function RankScreen(): ReactNode {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'insights']);
   const { data: ranks, error } = useQuery(ranksQuery);
   return (
     <Screen title={t('rank.title')} backFallback="/home">
       <OfflineBanner />
       {ranks ? <RankOverview ranks={ranks} /> : <LoadingState error={error} />}
+      <Button
+        variant="ghost"
+        label={t('insights:ranking.title')}
+        onPress={() => router.navigate('/ranking-rules')}
+      />
     </Screen>
   );
 }

@@ -8,10 +8,22 @@ import { ranksQuery, serverCvQuery, storeServerCv } from './queries';
 
 const t = i18n.getFixedT(null, 'editor');
 
+let areToastsSuspended = false;
+
+/** Stops `announceSave` from showing toasts, until the returned function is called. */
+export function suspendSaveToasts(): () => void {
+  areToastsSuspended = true;
+  return () => {
+    areToastsSuspended = false;
+  };
+}
+
 /** Stores the CV that a save returned, and reports the XP and rank that it earned. */
 export async function announceSave(savedCv: OwnCv): Promise<void> {
   const previousXp = queryClient.getQueryData(serverCvQuery.queryKey)?.xp ?? savedCv.xp;
   storeServerCv(savedCv);
+  if (areToastsSuspended) return;
+
   const xp = savedCv.xp - previousXp;
   if (xp <= 0) return showToast(t('saved.plain'));
 

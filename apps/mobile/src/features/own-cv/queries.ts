@@ -8,7 +8,7 @@ import { callApi } from '@/lib/api/call-api';
 import { queryClient } from '@/lib/query/query-client';
 import { getUser } from '@/lib/session/session-store';
 
-/** The prefix of every query that a change to the CV outdates. */
+/** The prefix of every query that `refreshOwnCv` refetches. */
 export const OWN_CV_KEY = 'own-cv';
 
 export const serverCvQuery = queryOptions({
@@ -31,7 +31,7 @@ export const nextStepsQuery = queryOptions({
 });
 
 export const xpRulesQuery = queryOptions({
-  queryKey: ['xp-rules'],
+  queryKey: [OWN_CV_KEY, 'xp-rules'],
   queryFn: async ({ signal }) =>
     toXpRules((await callApi(xpEndpoints.listXpRules, { signal })).items),
   meta: { persist: true },

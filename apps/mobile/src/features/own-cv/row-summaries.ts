@@ -1,10 +1,10 @@
-import type { Education, Experience } from '@onhand/core/cv/content';
 import { WEEKDAYS } from '@onhand/core/cv/slots';
 import type { Locale } from '@onhand/core/locale';
 
 import { formatHours, formatMonth, formatWeekday, joinDetails } from '@/lib/i18n/format';
 import { i18n } from '@/lib/i18n/i18n';
 
+import type { EditableEducation, EditableExperience } from './editable-cv';
 import type { WeeklyHours } from './weekly-hours';
 
 export interface RowSummary {
@@ -12,16 +12,16 @@ export interface RowSummary {
   subtitle: string;
 }
 
-export function summarizeExperience(experience: Experience, locale: Locale): RowSummary {
+export function summarizeExperience(experience: EditableExperience, locale: Locale): RowSummary {
   const { title, employer, start_month, end_month } = experience;
   const t = i18n.getFixedT(locale, 'editor');
   const end = end_month ? formatMonth(end_month, locale) : t('experiences.now');
-  const period = `${formatMonth(start_month, locale)} – ${end}`;
+  const period = start_month ? `${formatMonth(start_month, locale)} – ${end}` : undefined;
   return { title, subtitle: joinDetails([employer, period]) };
 }
 
-export function summarizeEducation({ title, school, year }: Education): RowSummary {
-  return { title, subtitle: joinDetails([school, String(year)]) };
+export function summarizeEducation({ title, school, year }: EditableEducation): RowSummary {
+  return { title, subtitle: joinDetails([school, year?.toString()]) };
 }
 
 export function summarizeHours(hours: WeeklyHours, locale: Locale): RowSummary {

@@ -59,6 +59,7 @@ export const editor = {
   },
   publish: {
     title: 'Your CV is about to go public',
+    titleWhileOff: 'Your CV will be public once you are available',
     message:
       'Anyone will be able to read it, even without an account. Your email address and phone number are not shown on it. You can hide it at any time from Home.',
     confirm: 'Publish my CV',
@@ -138,6 +139,7 @@ export const editor = {
     endHint: 'Empty if ongoing',
     description: 'What you did (optional)',
     now: 'now',
+    approximateDates: 'Your document gives no exact months for this one. Please check them.',
   },
   education: {
     question: 'What have you studied?',

@@ -14,6 +14,12 @@ export const home = {
     stillVisible: 'Your CV is still visible to recruiters',
     stillHidden: 'Your CV is still hidden',
   },
+  idle: {
+    title: 'Your CV was paused',
+    message:
+      'After {{dayCount}} days without a visit, we hid it from recruiters. Your XP is unchanged.',
+    action: 'I’m available again',
+  },
   missing: { identity: 'first name', activities: 'activity', locations: 'city' },
   streak: {
     none: 'Come back each day to build a streak',
@@ -36,14 +42,12 @@ export const home = {
     emptyMessage: 'Choose an activity and a city to see where you stand.',
     editCv: 'Improve my CV',
   },
-  getListed: 'Get listed',
   nextSteps: {
     title: 'Climb higher',
     effect: 'Takes you to #{{position, number}} {{stack}}',
     wouldBeEffect: 'Would take you to #{{position, number}} {{stack}}',
   },
   steps: {
-    firstName: { title: 'Add your first name', hint: 'Earns XP with a photo' },
     identity: { title: 'Add a photo', hint: 'Put a face to your name' },
     activities: { title: 'Choose an activity', hint: 'The jobs you can do' },
     locations: { title: 'Choose a city', hint: 'Where you can work' },

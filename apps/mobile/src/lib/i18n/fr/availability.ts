@@ -1,3 +1,36 @@
 import type { Translation } from '../translation';
 
-export const availability: Translation<'availability'> = {};
+export const availability: Translation<'availability'> = {
+  title: 'Changement de programme',
+  presets: {
+    freeTonight: 'Libre ce soir',
+    notSaturday: 'Pas ce samedi',
+  },
+  otherDates: 'Autre…',
+  setReturnDate: 'Choisir une date de retour',
+  laterDate: 'Plus tard…',
+  invalidDate: 'Choisissez une date à venir, dans moins d’un an.',
+  kind: 'Type de changement',
+  kinds: {
+    away: 'En pause',
+    blocked: 'Pas libre',
+    free: 'Libre',
+  },
+  hints: {
+    away: 'Votre CV est masqué dès maintenant et revient le jour choisi.',
+    blocked: 'Les recherches pour ce moment vous ignorent. Votre CV reste visible.',
+    free: 'S’ajoute à vos horaires habituels, pour ce jour seulement.',
+  },
+  dateLabels: {
+    away: 'De retour le',
+    blocked: 'Pas libre le',
+    free: 'Libre le',
+  },
+  titles: {
+    away: 'En pause jusqu’au {{date}}',
+    blocked: 'Pas libre le {{date}}',
+    free: 'Libre le {{date}}',
+  },
+  wholeDay: 'Toute la journée',
+  returnHint: 'Retirez la pause pour revenir plus tôt',
+};

@@ -68,6 +68,7 @@ export const editor: Translation<'editor'> = {
   },
   publish: {
     title: 'Votre CV va devenir public',
+    titleWhileOff: 'Votre CV sera public dès que vous serez disponible',
     message:
       'Tout le monde pourra le lire, même sans compte. Votre e-mail et votre numéro n’y figurent pas. Vous pouvez le masquer à tout moment depuis l’accueil.',
     confirm: 'Publier mon CV',
@@ -148,6 +149,7 @@ export const editor: Translation<'editor'> = {
     endHint: 'Vide si en cours',
     description: 'Vos missions (facultatif)',
     now: 'aujourd’hui',
+    approximateDates: 'Votre document ne précise pas les mois. Merci de les vérifier.',
   },
   education: {
     question: 'Quelle est votre formation\u00a0?',

@@ -16,6 +16,12 @@ export const home: Translation<'home'> = {
     stillVisible: 'Votre CV est toujours visible par les recruteurs',
     stillHidden: 'Votre CV est toujours masqué',
   },
+  idle: {
+    title: 'Votre CV a été mis en pause',
+    message:
+      'Après {{dayCount}} jours sans visite, nous l’avons masqué aux recruteurs. Vos XP sont intacts.',
+    action: 'Je suis de nouveau disponible',
+  },
   missing: { identity: 'prénom', activities: 'métier', locations: 'ville' },
   streak: {
     none: 'Revenez chaque jour pour lancer une série',
@@ -38,14 +44,12 @@ export const home: Translation<'home'> = {
     emptyMessage: 'Choisissez un métier et une ville pour connaître votre rang.',
     editCv: 'Améliorer mon CV',
   },
-  getListed: 'Pour être visible',
   nextSteps: {
     title: 'Gagnez des places',
     effect: 'Vous passez n°\u00a0{{position, number}} {{stack}}',
     wouldBeEffect: 'Vous passeriez n°\u00a0{{position, number}} {{stack}}',
   },
   steps: {
-    firstName: { title: 'Indiquez votre prénom', hint: 'Rapporte des XP avec une photo' },
     identity: { title: 'Ajoutez une photo', hint: 'Un visage sur votre prénom' },
     activities: { title: 'Choisissez un métier', hint: 'Ce que vous savez faire' },
     locations: { title: 'Choisissez une ville', hint: 'Là où vous pouvez travailler' },

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { ImportScreen } from '@/features/cv-import/import-screen';
+import { RequireUser } from '@/lib/navigation/require-user';
+
+export default function ImportRoute(): ReactNode {
+  return (
+    <RequireUser role="seeker">
+      <ImportScreen />
+    </RequireUser>
+  );
+}

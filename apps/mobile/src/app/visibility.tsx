@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { VisibilityScreen } from '@/features/insights/visibility-screen';
+import { RequireUser } from '@/lib/navigation/require-user';
+
+export default function VisibilityRoute(): ReactNode {
+  return (
+    <RequireUser role="seeker">
+      <VisibilityScreen />
+    </RequireUser>
+  );
+}
