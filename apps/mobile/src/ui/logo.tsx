@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 
+import { LOGO_THUMB, LOGO_TRACK } from './logo-shape';
 import { Text } from './text';
 import { useColors } from './use-colors';
 
@@ -11,9 +12,9 @@ export function Logo({ isOnHero = false }: { isOnHero?: boolean }): ReactNode {
   const colors = useColors();
   return (
     <View className="flex-row items-center gap-2">
-      <Svg aria-hidden width={38} height={22}>
-        <Rect width={38} height={22} rx={11} fill={colors[isOnHero ? 'on-hero' : 'brand']} />
-        <Circle cx={27} cy={11} r={7.5} fill={colors[isOnHero ? 'hero' : 'on-brand']} />
+      <Svg aria-hidden width={LOGO_TRACK.width} height={LOGO_TRACK.height}>
+        <Rect {...LOGO_TRACK} fill={colors[isOnHero ? 'on-hero' : 'brand']} />
+        <Circle {...LOGO_THUMB} fill={colors[isOnHero ? 'hero' : 'on-brand']} />
       </Svg>
       <Text variant="subtitle" color={isOnHero ? 'on-hero' : 'ink'} maxFontSizeMultiplier={1.3}>
         {PRODUCT_NAME}
