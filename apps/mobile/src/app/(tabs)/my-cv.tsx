@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { MyCvScreen } from '@/features/cv-editor/my-cv-screen';
+import { MyCvScreen } from '@/features/cv-editor/editor-exports';
+import { usePreloadEditor } from '@/features/cv-editor/use-preload-editor';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function MyCvRoute(): ReactNode {
+  usePreloadEditor();
   return (
     <RequireUser role="seeker">
       <MyCvScreen />

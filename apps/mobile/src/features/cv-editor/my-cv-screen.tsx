@@ -19,7 +19,6 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 
 import { SectionRow } from './section-row';
-import { usePreloadEditor } from './use-preload-editor';
 
 const OPTIONAL_SECTIONS = CV_SECTIONS.filter((section) =>
   REQUIRED_SECTIONS.every((requiredSection) => requiredSection !== section),
@@ -56,7 +55,6 @@ export function MyCvScreen(): ReactNode {
   const { t } = useTranslation();
   const { cv, entries, error } = useOwnCv();
   useRefreshOnFocus();
-  usePreloadEditor();
   return (
     <Screen title={t('tabs.my-cv')}>
       <OfflineBanner />
