@@ -8,6 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <style>
       html,
       body,
@@ -20,6 +21,15 @@
       }
       #root {
         display: flex;
+      }
+      /* The splash screen, until the scripts have loaded. */
+      #root:empty::before {
+        content: '';
+        width: 80px;
+        height: 80px;
+        margin: auto;
+        border-radius: 20px;
+        background: url('/icons/icon-192.png') center / cover;
       }
       body :focus-visible {
         outline: 2px solid var(--color-ink);

@@ -1,23 +1,14 @@
 import fastifyStatic from '@fastify/static';
-import { ALL_ENDPOINTS } from '@onhand/core/contract/all-endpoints';
+import { NON_PAGE_URL_PATTERNS, SERVER_URL_PATTERN } from '@onhand/core/contract/server-paths';
 import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../lib/api-error';
 
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
-/** Served by feature plugins, outside the JSON contract. */
-const PLUGIN_PATHS = ['/events', '/staff', '/unsubscribe'];
+/** iOS requires this name, without an extension, and the JSON content type. */
+const APPLE_ASSOCIATION_FILE_NAME = 'apple-app-site-association';
 
-function getFirstSegment(url: string): string | undefined {
-  return url.split(/[/?]/)[1];
-}
-
-const SERVER_SEGMENTS = new Set(
-  [...ALL_ENDPOINTS.map(({ path }) => path), ...PLUGIN_PATHS].map(getFirstSegment),
-);
-
-/** Every other address belongs to the web app, which shares the origin. */
 export function isServerUrl(url: string): boolean {
-  return SERVER_SEGMENTS.has(getFirstSegment(url));
+  return SERVER_URL_PATTERN.test(url);
 }
 
 /** Serves the exported app, with `index.html` for each page address. */
@@ -25,6 +16,7 @@ export async function serveWebApp(app: FastifyInstance, webDirectory: string): P
   await app.register(fastifyStatic, {
     root: webDirectory,
     wildcard: false,
+    serveDotFiles: true,
     preCompressed: true,
     globIgnore: ['**/*.br', '**/*.gz'],
     cacheControl: false,
@@ -32,12 +24,16 @@ export async function serveWebApp(app: FastifyInstance, webDirectory: string): P
       const isImmutable = CONTENT_HASH.test(filePath);
       response.setHeader('cache-control', isImmutable ? 'max-age=31536000, immutable' : 'no-cache');
       response.setHeader('vary', 'accept-encoding');
+      if (filePath.endsWith(APPLE_ASSOCIATION_FILE_NAME)) {
+        response.setHeader('content-type', 'application/json');
+      }
     },
   });
 
   app.get('/*', (request, reply) => {
-    const isFileUrl = /^[^?]*\./.test(request.url);
-    if (isFileUrl || isServerUrl(request.url)) throw new ApiError('not_found');
+    if (NON_PAGE_URL_PATTERNS.some((pattern) => pattern.test(request.url))) {
+      throw new ApiError('not_found');
+    }
     return reply.sendFile('index.html');
   });
 }

@@ -1,4 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
@@ -13,6 +13,8 @@ const SCRIPT = 'console.log("app")';
 const FILES = {
   'index.html': PAGE,
   'manifest.json': '{}',
+  '.well-known/apple-app-site-association': '{}',
+  '.well-known/assetlinks.json': '{}',
   [`entry-${HASH}.js`]: SCRIPT,
   [`entry-${HASH}.js.br`]: brotliCompressSync(SCRIPT),
   [`[id]-${HASH}.js`]: SCRIPT,
@@ -21,6 +23,7 @@ const FILES = {
 };
 
 const webDirectory = await mkdtemp(path.join(tmpdir(), 'onhand-web-'));
+await mkdir(path.join(webDirectory, '.well-known'));
 for (const [name, content] of Object.entries(FILES)) {
   await writeFile(path.join(webDirectory, name), content);
 }
@@ -55,6 +58,15 @@ test('a file without a content hash must be revalidated', async () => {
   const { headers } = await app.inject('/manifest.json');
   expect(headers['cache-control']).toBe('no-cache');
 });
+
+test.each(['apple-app-site-association', 'assetlinks.json'])(
+  'the app link file %s is served as JSON',
+  async (fileName) => {
+    const { body, headers } = await app.inject(`/.well-known/${fileName}`);
+    expect(body).toBe('{}');
+    expect(headers['content-type']).toMatch(/^application\/json/);
+  },
+);
 
 test('an unchanged page is answered with 304', async () => {
   const { etag } = (await app.inject('/settings')).headers;

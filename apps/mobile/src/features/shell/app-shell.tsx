@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
+import { UpdatePrompt } from '@/features/app-update/update-prompt';
 import { startConnectivityMonitor } from '@/lib/connectivity';
 import { useServerEventsConnection } from '@/lib/events/server-events';
 import { startCachePersistence } from '@/lib/query/cache-persistence';
@@ -35,6 +36,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
       <KeyboardProvider>
         <NavigationTheme>
           <StatusBar />
+          <UpdatePrompt />
           {children}
           <ToastHost />
           <ConfirmHost />

@@ -44,6 +44,11 @@ export const common = {
     message: 'The link may be incomplete or out of date.',
     action: 'Back to the start',
   },
+  update: {
+    message: 'A new version is ready.',
+    action: 'Update',
+    dismiss: 'Later',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'This screen could not be shown. Check your connection and try again.',

@@ -46,6 +46,11 @@ export const common: Translation<'common'> = {
     message: 'Le lien est peut-être incomplet ou trop ancien.',
     action: 'Revenir à l’accueil',
   },
+  update: {
+    message: 'Une nouvelle version est prête.',
+    action: 'Mettre à jour',
+    dismiss: 'Plus tard',
+  },
   crash: {
     title: 'Un problème est survenu',
     message: 'Cet écran n’a pas pu s’afficher. Vérifiez votre connexion et réessayez.',
