@@ -4,6 +4,7 @@ import type { ConflictState } from '@onhand/core/outbox/entries';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSectionLines } from '@/features/cv-forms/use-section-lines';
 import { getOutbox } from '@/features/own-cv/outbox-store';
 import { navigateBack } from '@/lib/navigation/navigate-back';
 import { Banner } from '@/ui/banner';
@@ -13,8 +14,6 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { showErrorToast } from '@/ui/toast';
-
-import { useSectionLines } from './use-section-lines';
 
 interface VersionCardProps {
   title: string;

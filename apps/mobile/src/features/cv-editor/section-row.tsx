@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useSectionLines } from '@/features/cv-forms/use-section-lines';
 import { openSection } from '@/features/own-cv/open-section';
 import { Icon } from '@/ui/icon';
 import { Tag } from '@/ui/tag';
@@ -15,7 +16,6 @@ import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
 import { SectionWorth } from './section-worth';
-import { useSectionLines } from './use-section-lines';
 
 function SyncBadge({ entry }: { entry: OutboxEntry }): ReactNode {
   const { t } = useTranslation('editor');

@@ -3,6 +3,7 @@ import { LOCALES } from '@onhand/core/locale';
 import { useMutation } from '@tanstack/react-query';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileDown from 'lucide-react-native/icons/file-down';
+import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -66,7 +67,7 @@ export function ExportRow({ cv }: { cv: OwnCv }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow icon={FileDown} title={t('export.title')} onPress={() => setIsOpen(true)} />
+      <ListRow icon={Printer} title={t('export.title')} onPress={() => setIsOpen(true)} />
       <Sheet title={t('export.title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <ExportOptions cv={cv} />
       </Sheet>

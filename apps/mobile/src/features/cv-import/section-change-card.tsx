@@ -1,13 +1,16 @@
 import type { CvContent, CvSection } from '@onhand/core/cv/content';
+import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSectionLines } from '@/features/cv-editor/use-section-lines';
+import { useSectionLines } from '@/features/cv-forms/use-section-lines';
 import type { EditableCv } from '@/features/own-cv/editable-cv';
 import { Banner } from '@/ui/banner';
 import { IconButton } from '@/ui/button';
+import { Icon, type IconComponent } from '@/ui/icon';
 import { ListGroup } from '@/ui/list';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text, type TextColor } from '@/ui/text';
@@ -16,11 +19,12 @@ import { findSectionIssue } from './merge-draft';
 
 interface ChangedLinesProps {
   label: string;
+  icon: IconComponent;
   color: TextColor;
   lines: readonly string[];
 }
 
-function ChangedLines({ label, color, lines }: ChangedLinesProps): ReactNode {
+function ChangedLines({ label, icon, color, lines }: ChangedLinesProps): ReactNode {
   if (lines.length === 0) return null;
   return (
     <View className="gap-1">
@@ -28,7 +32,12 @@ function ChangedLines({ label, color, lines }: ChangedLinesProps): ReactNode {
         {label}
       </Text>
       {lines.map((line, index) => (
-        <Text key={index}>{line}</Text>
+        <View key={index} className="flex-row gap-1.5">
+          <View className="pt-1">
+            <Icon icon={icon} size={16} color={color} />
+          </View>
+          <Text className="flex-1">{line}</Text>
+        </View>
       ))}
     </View>
   );
@@ -74,11 +83,13 @@ export function SectionChangeCard({
             <ChangedLines
               label={t(isSelected ? 'review.adds' : 'review.wouldAdd')}
               color={isSelected ? 'brand' : 'muted'}
+              icon={Plus}
               lines={addedLines}
             />
             <ChangedLines
               label={t(isSelected ? 'review.replaces' : 'review.wouldReplace')}
               color={isSelected ? 'danger' : 'muted'}
+              icon={Minus}
               lines={removedLines}
             />
           </View>

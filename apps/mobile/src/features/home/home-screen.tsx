@@ -70,7 +70,7 @@ export function HomeScreen(): ReactNode {
             </XpCard>
           </View>
           <RankSection />
-          <NextStepsSection cv={cv} entries={entries} />
+          {hasRequiredSections(cv) && <NextStepsSection entries={entries} />}
           <InsightsSection />
         </>
       ) : (

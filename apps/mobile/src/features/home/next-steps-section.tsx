@@ -1,4 +1,3 @@
-import type { OwnCv } from '@onhand/core/contract/own-cv';
 import type { NextStep } from '@onhand/core/contract/stack';
 import type { OutboxEntries } from '@onhand/core/outbox/entries';
 import { useQuery } from '@tanstack/react-query';
@@ -7,26 +6,19 @@ import { useTranslation } from 'react-i18next';
 
 import { openSection } from '@/features/own-cv/open-section';
 import { nextStepsQuery, ranksQuery } from '@/features/own-cv/queries';
-import { listMissingRequiredSections } from '@/features/own-cv/required-sections';
 import { useStackNames } from '@/features/own-cv/use-stack-names';
 import { ListGroup, ListRow } from '@/ui/list';
 import { Section } from '@/ui/section';
 import { XpBadge } from '@/ui/xp-badge';
 
-interface NextStepsSectionProps {
-  cv: OwnCv;
-  entries: OutboxEntries;
-}
-
-export function NextStepsSection({ cv, entries }: NextStepsSectionProps): ReactNode {
+export function NextStepsSection({ entries }: { entries: OutboxEntries }): ReactNode {
   const { t } = useTranslation('home');
   const getStackName = useStackNames();
   const { data: allSteps = [] } = useQuery(nextStepsQuery);
   const mainRank = useQuery(ranksQuery).data?.[0];
 
-  // `GetListedCard` has the required sections, and the server has not scored the unsynced ones.
-  const omittedSections = [...listMissingRequiredSections(cv), ...Object.keys(entries)];
-  const steps = allSteps.filter(({ section }) => !omittedSections.includes(section));
+  // The server has not scored the unsynced sections.
+  const steps = allSteps.filter(({ section }) => !entries[section]);
   if (steps.length === 0) return null;
 
   function describeEffect({ section, position }: NextStep): string {
