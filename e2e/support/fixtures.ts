@@ -13,14 +13,24 @@ import { restoreSession } from './sign-in';
 interface Fixtures {
   /** This test's own server, which starts with no users. */
   server: ProductionServer;
-  /** Uncaught errors from every page. Any that remain at the end fail the test. */
+  /** Uncaught errors and policy violations from every page. Any that remain fail the test. */
   pageErrors: Error[];
   /** Opens `path` in a browser context of its own, signed in if `account` is given. */
   openPage: (path: string, account?: Account, options?: BrowserContextOptions) => Promise<Page>;
 }
 
-function collectErrors(context: BrowserContext, pageErrors: Error[]): void {
+/** Runs in the page. */
+function throwOnPolicyViolation(): void {
+  addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI }) => {
+    // A blocked eval throws by itself. Zod probes for eval, and catches that error.
+    if (blockedURI === 'eval') return;
+    throw new Error(`The content security policy's ${effectiveDirective} blocked ${blockedURI}.`);
+  });
+}
+
+async function collectErrors(context: BrowserContext, pageErrors: Error[]): Promise<void> {
   context.on('weberror', (webError) => pageErrors.push(webError.error()));
+  await context.addInitScript(throwOnPolicyViolation);
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -42,7 +52,7 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   async context({ context, pageErrors }, use) {
-    collectErrors(context, pageErrors);
+    await collectErrors(context, pageErrors);
     await use(context);
   },
 
@@ -51,7 +61,7 @@ export const test = baseTest.extend<Fixtures>({
     await use(async (path, account, options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      collectErrors(context, pageErrors);
+      await collectErrors(context, pageErrors);
       const page = await context.newPage();
       if (account) await restoreSession(page, server, account);
       await page.goto(path);

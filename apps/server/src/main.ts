@@ -8,6 +8,7 @@ import { buildApp } from './app';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { serveWebApp } from './http/web-app';
+import { registerWebAppPolicy } from './http/web-app-policy';
 import { readSettings, settingsSchema, toConfig } from './lib/config';
 import { startJobRunner } from './lib/jobs';
 import { createLogger } from './lib/logger';
@@ -35,6 +36,7 @@ async function startServer(): Promise<void> {
   await migrateDatabase(services.db, settings.DATABASE_URL);
 
   const app = await buildApp(services);
+  await registerWebAppPolicy(app, services.config, WEB_DIRECTORY);
   await serveWebApp(app, WEB_DIRECTORY);
   await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
     throw new OperatorError(`Cannot listen on HOST and PORT: ${error.message}`);

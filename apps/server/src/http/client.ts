@@ -1,3 +1,4 @@
+import { isIPv4 } from 'node:net';
 import { negotiate } from '@fastify/accept-negotiator';
 import { DEFAULT_LOCALE, type Locale, LOCALES } from '@onhand/core/locale';
 import type { FastifyRequest } from 'fastify';
@@ -9,8 +10,9 @@ export function getClientLocale(request: FastifyRequest): Locale {
 }
 
 /** The IPv4 address or the IPv6 /64, since one subscriber holds a whole /64. */
-export function getClientNetwork(request: FastifyRequest): string {
-  if (!ipaddr.isValid(request.ip)) return 'unknown';
-  const address = ipaddr.process(request.ip);
+export function getClientNetwork({ ip }: FastifyRequest): string {
+  if (isIPv4(ip)) return ip;
+  if (!ipaddr.isValid(ip)) return 'unknown';
+  const address = ipaddr.process(ip);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
