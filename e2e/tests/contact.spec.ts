@@ -1,23 +1,12 @@
-import type { Page } from '@playwright/test';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { createRecruiter, createVisibleSeeker, LYON, signIn, WAITER } from '../support/accounts';
 import { DESKTOP_CONTEXT } from '../support/browser-options';
 import { expect, test } from '../support/fixtures';
+import { completeProfile, getButton } from '../support/recruiter-page';
 import { signInThroughUi, signUpThroughUi } from '../support/sign-in';
 
 const PHONE = '06 39 98 00 01';
 const CALLABLE_IDENTITY = { first_name: 'Inès', phone: PHONE, allow_phone: true };
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function completeProfile(page: Page) {
-  await page.getByLabel('Company name').fill('Le Comptoir Vert');
-  await page.getByRole('radio', { name: 'Restaurant' }).click();
-  await page.getByLabel('Contact name').fill('Camille');
-  await getButton(page, 'Save and continue').click();
-}
 
 test('Message leads a visitor through sign-in and the profile to the thread', async ({
   server,

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { ChatSync } from '@/features/chat/chat-sync';
 import { PushSync } from '@/features/notifications/push-sync';
+import { OfferSync } from '@/features/offers/offer-sync';
 import { SeekerSync } from '@/features/own-cv/seeker-sync';
 import { AppShell } from '@/features/shell/app-shell';
 
@@ -15,6 +16,7 @@ export default function RootLayout(): ReactNode {
     <AppShell>
       <SeekerSync />
       <ChatSync />
+      <OfferSync />
       <PushSync />
       <Stack screenOptions={{ headerShown: false }} />
     </AppShell>

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { BusinessScreen } from '@/features/contact/business-screen';
+import { navigateBack } from '@/lib/navigation/navigate-back';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function BusinessRoute(): ReactNode {
   return (
     <RequireUser role="recruiter">
-      <BusinessScreen />
+      <BusinessScreen onSaved={() => navigateBack('/settings')} />
     </RequireUser>
   );
 }

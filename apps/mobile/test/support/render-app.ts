@@ -7,6 +7,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { endSelection } from '@/features/offers/selection-store';
 import { queryClient } from '@/lib/query/query-client';
 import { startSession, useSessionStore } from '@/lib/session/session-store';
 
@@ -46,6 +47,7 @@ export async function renderApp({ url = '/', user, extraRoutes = {} }: RenderOpt
 export async function terminateApp() {
   await cleanupAsync();
   queryClient.clear();
+  endSelection();
   resetSessionState();
   onlineManager.setOnline(true);
   focusManager.setFocused(undefined);

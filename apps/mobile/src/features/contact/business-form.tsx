@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { useBoundField } from '@/lib/form/form-context';
 import { useAppForm } from '@/lib/form/use-app-form';
 import { useLeaveGuard } from '@/lib/form/use-leave-guard';
-import { navigateBack } from '@/lib/navigation/navigate-back';
 import { Button } from '@/ui/button';
 import { Chip, ChipGroup } from '@/ui/chip';
 import { Field } from '@/ui/field';
@@ -45,8 +44,13 @@ function BusinessTypeField(): ReactNode {
   );
 }
 
-/** `profile` is null before the first save. */
-export function BusinessForm({ profile }: { profile: RecruiterProfile | null }): ReactNode {
+interface BusinessFormProps {
+  /** Null before the first save. */
+  profile: RecruiterProfile | null;
+  onSaved?: () => void;
+}
+
+export function BusinessForm({ profile, onSaved }: BusinessFormProps): ReactNode {
   const { t } = useTranslation(['contact', 'common']);
   const { form, submit, isSubmitting, hasChanges, errorBanner } = useAppForm({
     schema: recruiterEndpoints.saveProfile.body,
@@ -55,7 +59,7 @@ export function BusinessForm({ profile }: { profile: RecruiterProfile | null }):
       await saveRecruiterProfile(values);
       if (profile) showToast(t('business.saved'));
       allowLeave();
-      navigateBack('/settings');
+      onSaved?.();
     },
   });
   const { allowLeave } = useLeaveGuard(hasChanges);

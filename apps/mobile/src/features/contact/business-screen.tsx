@@ -9,11 +9,11 @@ import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
 import { BusinessForm } from './business-form';
 import { recruiterProfileQuery } from './recruiter-profile';
 
-export function BusinessScreen(): ReactNode {
+export function BusinessScreen({ onSaved }: { onSaved?: () => void }): ReactNode {
   const { t } = useTranslation('contact');
   const { data: profile, error, refetch } = useQuery(recruiterProfileQuery);
 
-  if (profile !== undefined) return <BusinessForm profile={profile} />;
+  if (profile !== undefined) return <BusinessForm profile={profile} onSaved={onSaved} />;
   return (
     <Screen title={t('business.title')} backFallback="/settings" width="narrow">
       {error ? (
@@ -27,4 +27,10 @@ export function BusinessScreen(): ReactNode {
       )}
     </Screen>
   );
+}
+
+/** Shows the Recruiter Profile in place of `children` until it has been saved. */
+export function RequireBusiness({ children }: { children: ReactNode }): ReactNode {
+  const { data: profile } = useQuery(recruiterProfileQuery);
+  return profile ? children : <BusinessScreen />;
 }

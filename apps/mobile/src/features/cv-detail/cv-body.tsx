@@ -2,6 +2,7 @@ import { isCertificate, translateSkill } from '@onhand/core/catalog/skills';
 import type { PublicCv } from '@onhand/core/contract/candidates';
 import type { Experience } from '@onhand/core/cv/content';
 import Award from 'lucide-react-native/icons/award';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,16 +39,25 @@ function ExperienceRow({ experience }: { experience: Experience }): ReactNode {
 interface CvBodyProps {
   cv: Omit<PublicCv, 'can_call'>;
   thumbnailUrl?: string | null;
+  /** A button below the header. */
+  action?: ReactNode;
 }
 
 /** A whole CV as recruiters read it, without its empty sections. It also accepts an `OwnCv`. */
-export function CvBody({ cv, thumbnailUrl }: CvBodyProps): ReactNode {
+export function CvBody({ cv, thumbnailUrl, action }: CvBodyProps): ReactNode {
   const { t } = useTranslation('cvDetail');
   const locale = useLocale();
+  const { verified_shift_count: shiftCount = 0 } = cv;
 
   return (
     <View className="gap-4">
       <CvHeader summary={cv} thumbnailUrl={thumbnailUrl} />
+      {shiftCount > 0 && (
+        <View className="flex-row">
+          <Tag icon={BadgeCheck} label={t('verifiedShifts', { count: shiftCount })} />
+        </View>
+      )}
+      {action}
       {cv.motivation !== '' && (
         <Card>
           <Text>{cv.motivation}</Text>

@@ -9,6 +9,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { ErrorState } from '@/ui/error-state';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
 
+import { OfferShiftButton } from './cv-actions';
 import { CvBody } from './cv-body';
 import { CvHeader, toCvSummary } from './cv-header';
 
@@ -25,7 +26,9 @@ export function CvContent({ cvQuery, card, unavailableAction }: CvContentProps):
   const { t } = useTranslation('cvDetail');
   const { data: cv, error, refetch } = cvQuery;
 
-  if (cv) return <CvBody cv={cv} thumbnailUrl={card?.photo_url} />;
+  if (cv) {
+    return <CvBody cv={cv} thumbnailUrl={card?.photo_url} action={<OfferShiftButton cv={cv} />} />;
+  }
   if (cv === null) {
     return (
       <EmptyState

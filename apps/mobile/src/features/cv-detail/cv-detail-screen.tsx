@@ -9,11 +9,11 @@ import { Button } from '@/ui/button';
 import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 
+import { CvHeaderActions, type CvActionsSlot } from './cv-actions';
 import { CvContent } from './cv-content';
 import { getCachedCard, usePublicCv } from './cv-queries';
-import { ShareCvButton } from './share-cv-button';
 
-export function CvDetailScreen(): ReactNode {
+export function CvDetailScreen({ renderCvActions }: CvActionsSlot): ReactNode {
   const { t } = useTranslation('cvDetail');
   const { id } = useLocalSearchParams<{ id: string }>();
   const cvQuery = usePublicCv(id);
@@ -25,7 +25,7 @@ export function CvDetailScreen(): ReactNode {
       title={cv?.first_name ?? t('title')}
       titleContent={null}
       backFallback="/search"
-      headerActions={cv && <ShareCvButton cv={cv} />}
+      headerActions={cv && <CvHeaderActions cv={cv} renderCvActions={renderCvActions} />}
       footer={cv && !isSeeker && <ContactActions candidateId={cv.id} canCall={cv.can_call} />}
     >
       <OfflineBanner />

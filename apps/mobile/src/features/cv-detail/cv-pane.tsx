@@ -6,17 +6,17 @@ import { ScrollView, View } from 'react-native';
 import { ContactActions } from '@/features/contact/contact-actions';
 import { useUser } from '@/lib/session/session-store';
 
+import { CvHeaderActions, type CvActionsSlot } from './cv-actions';
 import { CvContent } from './cv-content';
 import { usePublicCv } from './cv-queries';
-import { ShareCvButton } from './share-cv-button';
 
-interface CvPaneProps {
+interface CvPaneProps extends CvActionsSlot {
   candidateId: string;
   card: Card | undefined;
 }
 
 /** A CV beside a list, on wide screens. */
-export function CvPane({ candidateId, card }: CvPaneProps): ReactNode {
+export function CvPane({ candidateId, card, renderCvActions }: CvPaneProps): ReactNode {
   const { t } = useTranslation('cvDetail');
   const cvQuery = usePublicCv(candidateId);
   const cv = cvQuery.data;
@@ -29,7 +29,9 @@ export function CvPane({ candidateId, card }: CvPaneProps): ReactNode {
         className="web:!-outline-offset-2"
         contentContainerClassName="w-full max-w-readable grow self-center px-4 pb-6 pt-5"
       >
-        <View className="h-11 flex-row justify-end">{cv && <ShareCvButton cv={cv} />}</View>
+        <View className="h-11 flex-row justify-end gap-1">
+          {cv && <CvHeaderActions cv={cv} renderCvActions={renderCvActions} />}
+        </View>
         <View className="grow gap-4">
           <CvContent cvQuery={cvQuery} card={card} />
         </View>

@@ -3,7 +3,7 @@ import type { Card } from '@onhand/core/contract/stack';
 import { SECOND_MS } from '@onhand/core/durations';
 import { uuidSchema } from '@onhand/core/validation/primitives';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 
 import { callApi } from '@/lib/api/call-api';
 import { hasErrorCode } from '@/lib/api/errors';
@@ -34,9 +34,10 @@ export function usePublicCv(candidateId: string): UseQueryResult<PublicCv | null
   });
 }
 
-/** Call before opening a CV, so that its header shows without waiting for the server. */
-export function cacheCard(card: Card): void {
+/** Caches `card`, so that the CV's header shows without waiting for the server. */
+export function openCvScreen(card: Card): void {
   queryClient.setQueryData(['opened-card'], card);
+  router.push(`/cv/${card.id}`);
 }
 
 export function getCachedCard(candidateId: string): Card | undefined {

@@ -1,4 +1,6 @@
 import type { Role } from '@onhand/core/contract/endpoint';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
@@ -10,6 +12,8 @@ export const TAB_ICONS = {
   search: Layers,
   home: House,
   'my-cv': FileText,
+  saved: Bookmark,
+  shifts: CalendarClock,
   messages: MessageCircle,
   settings: Settings,
 };
@@ -19,6 +23,6 @@ export type TabBadgeCounts = Partial<Record<TabName, number>>;
 
 export const TABS_BY_AUDIENCE: Record<Role | 'visitor', TabName[]> = {
   visitor: ['search', 'settings'],
-  recruiter: ['search', 'messages', 'settings'],
-  seeker: ['home', 'my-cv', 'messages', 'settings'],
+  recruiter: ['search', 'saved', 'shifts', 'messages', 'settings'],
+  seeker: ['home', 'my-cv', 'shifts', 'messages', 'settings'],
 };

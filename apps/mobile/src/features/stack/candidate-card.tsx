@@ -1,5 +1,7 @@
 import { findActivity } from '@onhand/core/catalog/activities';
 import type { Card as CardData } from '@onhand/core/contract/stack';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,17 +9,32 @@ import { View } from 'react-native';
 import { useCityNames } from '@/features/catalog/use-city-catalog';
 import { AvailabilityStatus } from '@/features/cv-detail/availability-status';
 import { ContractTerms } from '@/features/cv-detail/contract-terms';
+import { SelectableAvatar } from '@/features/offers/selectable-avatar';
+import { useIsSelected } from '@/features/offers/selection-store';
 import { joinDetails } from '@/lib/i18n/format';
 import { useLocale } from '@/lib/i18n/locale';
-import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
+import { Icon, type IconComponent } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { XpBadge } from '@/ui/xp-badge';
+
+function CardMark({ icon, label }: { icon: IconComponent; label: string }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1 rounded-tag bg-line px-1.5 py-px">
+      <Icon icon={icon} size={12} />
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 interface CandidateCardProps {
   card: CardData;
   isAvailable: boolean;
   isHighlighted: boolean;
+  isContacted: boolean;
+  isShortlisted: boolean;
   onPress: (card: CardData) => void;
 }
 
@@ -25,25 +42,33 @@ export const CandidateCard = memo(function CandidateCard({
   card,
   isAvailable,
   isHighlighted,
+  isContacted,
+  isShortlisted,
   onPress,
 }: CandidateCardProps): ReactNode {
-  const { t } = useTranslation('stack');
+  const { t } = useTranslation(['stack', 'saved']);
   const locale = useLocale();
   const getCityName = useCityNames();
+  const isSelected = useIsSelected(card.id);
   const distanceKm = Math.round(card.distance_km ?? 0);
 
   return (
     <Card
       testID="candidate-card"
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
       aria-current={isHighlighted}
-      isHighlighted={isHighlighted}
+      isHighlighted={isSelected ?? isHighlighted}
       onPress={() => onPress(card)}
       className="gap-3"
     >
       <View className="flex-row gap-3">
-        <View className={isAvailable ? 'opacity-100' : 'opacity-40'}>
-          <Avatar name={card.first_name} photoUrl={card.photo_url} />
-        </View>
+        <SelectableAvatar
+          name={card.first_name}
+          photoUrl={card.photo_url}
+          isAvailable={isAvailable}
+          isSelected={isSelected}
+        />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="lead" color={isAvailable ? 'ink' : 'muted'} className="shrink">
@@ -62,6 +87,13 @@ export const CandidateCard = memo(function CandidateCard({
         </View>
       </View>
       <ContractTerms terms={card} />
+      {(isContacted || isShortlisted) && (
+        // On the card's top border, so that marks which load after the cards move nothing.
+        <View className="absolute -top-2 left-[88px] flex-row gap-1">
+          {isContacted && <CardMark icon={CheckCheck} label={t('saved:marks.contacted')} />}
+          {isShortlisted && <CardMark icon={Bookmark} label={t('saved:marks.shortlisted')} />}
+        </View>
+      )}
     </Card>
   );
 });

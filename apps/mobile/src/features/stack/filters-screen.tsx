@@ -13,7 +13,6 @@ import { useLocale } from '@/lib/i18n/locale';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 
-import { ChipSelectField } from './chip-select-field';
 import { filterFormSchema, toFilterValues } from './filter-form';
 import { SkillFilterField } from './skill-filter-field';
 import { getSearchHref, NO_FILTERS } from './stack-search';
@@ -69,8 +68,8 @@ export function FiltersScreen(): ReactNode {
     >
       {errorBanner}
       <form.AppField name="contract_type">
-        {() => (
-          <ChipSelectField
+        {(field) => (
+          <field.CheckboxChips
             label={t('filters.contractTypes')}
             hint={t('filters.contractTypesHint')}
             options={contractOptions}
@@ -113,8 +112,8 @@ export function FiltersScreen(): ReactNode {
         {() => <SkillFilterField activityId={search.activity_id} />}
       </form.AppField>
       <form.AppField name="weekday">
-        {() => (
-          <ChipSelectField
+        {(field) => (
+          <field.CheckboxChips
             label={t('filters.weekdays')}
             hint={t('filters.weekdaysHint')}
             options={weekdayOptions}

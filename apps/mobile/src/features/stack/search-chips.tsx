@@ -14,7 +14,22 @@ import { RadiusChip } from './radius-chip';
 import { countFilters, getSearchHref, NO_PERIOD, type StackSearch } from './stack-search';
 import { changeSearch } from './use-stack-search';
 
-const RELATIVE_PERIODS = ['now', 'tonight', 'tomorrow'] as const;
+interface PeriodChipProps {
+  search: StackSearch;
+  when: NonNullable<StackSearch['when']>;
+}
+
+function PeriodChip({ search, when }: PeriodChipProps): ReactNode {
+  const { t } = useTranslation('stack');
+  const isSelected = search.when === when;
+  return (
+    <Chip
+      label={t(`period.${when}`)}
+      isSelected={isSelected}
+      onPress={() => changeSearch(isSelected ? NO_PERIOD : { ...NO_PERIOD, when })}
+    />
+  );
+}
 
 interface SearchChipsProps {
   search: StackSearch;
@@ -36,15 +51,10 @@ export function SearchChips({ search, onPressDate }: SearchChipsProps): ReactNod
         isSelected={filterCount > 0}
         onPress={() => router.push(getSearchHref('/filters', search))}
       />
+      <PeriodChip search={search} when="tonight" />
       <RadiusChip radiusKm={search.radius_km} />
-      {RELATIVE_PERIODS.map((when) => (
-        <Chip
-          key={when}
-          label={t(`period.${when}`)}
-          isSelected={search.when === when}
-          onPress={() => changeSearch(search.when === when ? NO_PERIOD : { ...NO_PERIOD, when })}
-        />
-      ))}
+      <PeriodChip search={search} when="now" />
+      <PeriodChip search={search} when="tomorrow" />
       <Chip
         role="button"
         icon={Calendar}

@@ -4,6 +4,8 @@ import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FLOATING_BUTTON_INSET } from '@/features/offers/selection-bar';
+import { useCandidateMarks } from '@/features/shortlist/shortlist-queries';
 import { ErrorBanner } from '@/ui/error-banner';
 
 import { CandidateCard } from './candidate-card';
@@ -43,6 +45,9 @@ export function StackList({
   const listRef = useRef<FlashListRef<Card>>(null);
   useScrollToTop(listRef);
   const removedIds = new Set(stack.changes?.removed_ids);
+  const marks = useCandidateMarks(stack.cards.map((card) => card.id));
+  const contactedIds = new Set(marks?.contacted_ids);
+  const shortlistedIds = new Set(marks?.shortlisted_ids);
 
   function showNewProfiles(): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -61,18 +66,20 @@ export function StackList({
               card={card}
               isAvailable={!removedIds.has(card.id)}
               isHighlighted={card.id === highlightedId}
+              isContacted={contactedIds.has(card.id)}
+              isShortlisted={shortlistedIds.has(card.id)}
               onPress={onPressCard}
             />
           </View>
         )}
-        contentContainerStyle={{ paddingHorizontal: 16 }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_INSET }}
         // After a refresh the list must show its new first card, not follow the previous one.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={stack.isRefreshing}
         onRefresh={stack.refreshPages}
         onEndReached={stack.loadNextPage}
         onEndReachedThreshold={1}
-        ListHeaderComponent={<StackSummary stack={stack} />}
+        ListHeaderComponent={<StackSummary search={search} stack={stack} />}
         ListEmptyComponent={<StackPlaceholder search={search} stack={stack} />}
         ListFooterComponent={<NextPageFooter stack={stack} />}
       />

@@ -2,12 +2,15 @@ import type { Card } from '@onhand/core/contract/stack';
 import { hashKey } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import FileUser from 'lucide-react-native/icons/file-user';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import type { CvActionsSlot } from '@/features/cv-detail/cv-actions';
 import { CvPane } from '@/features/cv-detail/cv-pane';
-import { cacheCard } from '@/features/cv-detail/cv-queries';
+import { openCvScreen } from '@/features/cv-detail/cv-queries';
+import { SelectionBar } from '@/features/offers/selection-bar';
+import { toggleRecipient, useSelectionStore } from '@/features/offers/selection-store';
 import { EmptyState } from '@/ui/empty-state';
 import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
@@ -19,22 +22,14 @@ import { SearchControls } from './search-controls';
 import { SearchPrompt } from './search-prompt';
 import { StackList } from './stack-list';
 import { isCompleteSearch } from './stack-search';
+import { useOfferPrefill } from './use-offer-prefill';
 import { useStack } from './use-stack';
 import { useStackSearch } from './use-stack-search';
 
 /** In landscape or with large text, the cards need the space of the title. */
 const MIN_SCALED_HEIGHT_FOR_TITLE = 560;
 
-function openCvScreen(card: Card): void {
-  cacheCard(card);
-  router.push(`/cv/${card.id}`);
-}
-
-function openCvPane(card: Card): void {
-  router.setParams({ cv: card.id });
-}
-
-export function StackScreen(): ReactNode {
+export function StackScreen({ renderCvActions }: CvActionsSlot): ReactNode {
   const { t } = useTranslation('stack');
   const isWide = useIsWide();
   const { height, fontScale } = useWindowDimensions();
@@ -42,6 +37,17 @@ export function StackScreen(): ReactNode {
   const stack = useStack(search);
   useSaveRecentSearch(search);
   const { cv: selectedId = stack.cards[0]?.id } = useLocalSearchParams<{ cv?: string }>();
+  const offerPrefill = useOfferPrefill(search, stack.changes?.period);
+  const isSelecting = useSelectionStore(({ purpose }) => purpose !== null);
+
+  const handleCardPress = useCallback(
+    (card: Card) => {
+      if (isSelecting) toggleRecipient(card);
+      if (isWide) router.setParams({ cv: card.id });
+      else if (!isSelecting) openCvScreen(card);
+    },
+    [isSelecting, isWide],
+  );
 
   return (
     <Screen
@@ -64,11 +70,12 @@ export function StackScreen(): ReactNode {
               search={search}
               stack={stack}
               highlightedId={isWide ? selectedId : undefined}
-              onPressCard={isWide ? openCvPane : openCvScreen}
+              onPressCard={handleCardPress}
             />
           ) : (
             <SearchPrompt />
           )}
+          <SelectionBar prefill={offerPrefill} hasCandidates={stack.cards.length > 0} />
         </View>
         {isWide && (
           <View className="flex-1 border-l border-line">
@@ -77,6 +84,7 @@ export function StackScreen(): ReactNode {
                 key={selectedId}
                 candidateId={selectedId}
                 card={stack.cards.find((card) => card.id === selectedId)}
+                renderCvActions={renderCvActions}
               />
             ) : (
               <EmptyState icon={FileUser} title={t('pane.title')} message={t('pane.message')} />

@@ -6,11 +6,18 @@ import { Platform, View } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { Text } from '@/ui/text';
 
+import { AlertButton } from './alert-button';
 import { formatTotal } from './format-total';
+import type { CompleteSearch } from './stack-search';
 import type { Stack } from './use-stack';
 
+interface StackSummaryProps {
+  search: CompleteSearch;
+  stack: Stack;
+}
+
 /** The row above the cards: the number of matches, and the actions on the whole stack. */
-export function StackSummary({ stack }: { stack: Stack }): ReactNode {
+export function StackSummary({ search, stack }: StackSummaryProps): ReactNode {
   const { t } = useTranslation('stack');
   const { changes } = stack;
 
@@ -26,6 +33,7 @@ export function StackSummary({ stack }: { stack: Stack }): ReactNode {
           </>
         )}
       </Text>
+      {changes && <AlertButton search={search} />}
       {/* Browsers have no pull-to-refresh control. */}
       {Platform.OS === 'web' && (
         <IconButton

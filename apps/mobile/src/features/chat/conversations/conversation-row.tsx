@@ -12,11 +12,12 @@ import { Text, type TextColor } from '@/ui/text';
 
 import { CounterpartAvatar, useCounterpartName } from '../counterpart';
 import { formatTimeOrDay } from '../format-chat-time';
+import { isOfferMessage } from '../thread/thread-rows';
 import { getThreadStore } from '../thread/thread-store';
 
 /** What most needs attention: a failed message, then an unread one, then a draft, then the last. */
 function usePreview(conversation: Conversation): { text: string; color: TextColor } {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'offers']);
   const ownRole = useUser()?.role;
   const { draft, pendingMessages } = useStore(getThreadStore(conversation.id));
   const failedMessage = pendingMessages.findLast(({ status }) => status === 'failed');
@@ -30,6 +31,7 @@ function usePreview(conversation: Conversation): { text: string; color: TextColo
   if (draft.trim() && !hasUnread) return { text: t('preview.draft', { text: draft }), color };
   if (!lastMessage) return { text: t('preview.empty'), color };
   const { sender_role, text } = lastMessage;
+  if (isOfferMessage(lastMessage)) return { text: t('offers:preview', { text }), color };
   return { text: sender_role === ownRole ? t('preview.own', { text }) : text, color };
 }
 

@@ -10,7 +10,7 @@ import { CountBadge } from '@/ui/count-badge';
 
 import { MessageRow } from './message-row';
 import { loadOlderMessages } from './thread-history';
-import type { ThreadRow } from './thread-rows';
+import { isOfferMessage, type ThreadRow } from './thread-rows';
 import type { ThreadStore } from './thread-store';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
@@ -76,6 +76,7 @@ export function MessageList({
         tabIndex={0}
         data={rows}
         keyExtractor={(row) => row.key}
+        getItemType={({ message }) => (isOfferMessage(message) ? 'offer' : 'text')}
         renderItem={({ item }) => <MessageRow row={item} store={store} />}
         ListHeaderComponent={hasOlderMessages ? olderPageButton : null}
         maintainVisibleContentPosition={SCROLL_BEHAVIOR}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OfferMessage } from '@/features/offers/offer-message';
 import { joinDetails } from '@/lib/i18n/format';
 import { useLocale } from '@/lib/i18n/locale';
 import { Chip } from '@/ui/chip';
@@ -13,7 +14,7 @@ import { useAnnouncement } from '@/ui/use-announcement';
 
 import { formatDay, formatTime } from '../format-chat-time';
 import { enqueueMessage } from './send-message';
-import type { ThreadRow } from './thread-rows';
+import { isOfferMessage, type ThreadRow } from './thread-rows';
 import type { ThreadStore } from './thread-store';
 
 interface MessageRowProps {
@@ -80,7 +81,13 @@ export function MessageRow({ row, store }: MessageRowProps): ReactNode {
           {formatDay(message.created_at, locale)}
         </Text>
       )}
-      <MessageBubble text={message.text} isOwn={isOwn} />
+      {isOfferMessage(message) ? (
+        <View className="pb-1">
+          <OfferMessage offerId={message.offer_id} message={message} />
+        </View>
+      ) : (
+        <MessageBubble text={message.text} isOwn={isOwn} />
+      )}
       {status === 'failed' && <FailureActions row={row} store={store} />}
       {status !== 'failed' && row.isLastOfGroup && (
         <Text variant="caption" color="muted" className={clsx('px-1 pb-1.5', isOwn && 'self-end')}>

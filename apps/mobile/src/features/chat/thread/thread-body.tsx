@@ -14,7 +14,7 @@ import { MessageList } from './message-list';
 import { QuickReplies, ThreadStarters } from './suggestions';
 import { useThreadHistory } from './thread-history';
 import { getLastContiguousSeq } from './thread-reducer';
-import { buildThreadRows } from './thread-rows';
+import { buildThreadRows, isOfferMessage } from './thread-rows';
 import type { ThreadStore } from './thread-store';
 import { useMarkRead } from './use-mark-read';
 
@@ -62,7 +62,13 @@ export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyP
     return <ErrorState error={history.error} onRetry={() => void history.refetch()} />;
   }
 
-  const isReplyDue = kind === 'hire' && !is_closed && rows.at(-1)?.status === 'incoming';
+  const lastRow = rows.at(-1);
+  // Under an offer, a quick "Yes" could be mistaken for accepting it.
+  const isReplyDue =
+    kind === 'hire' &&
+    !is_closed &&
+    lastRow?.status === 'incoming' &&
+    !isOfferMessage(lastRow.message);
   return (
     <>
       <MessageList

@@ -16,9 +16,16 @@ interface ThreadMenuProps {
   counterpartId: string;
   name: string;
   onBlocked: () => void;
+  /** Rows above "Block". */
+  children?: ReactNode;
 }
 
-export function ThreadMenu({ counterpartId, name, onBlocked }: ThreadMenuProps): ReactNode {
+export function ThreadMenu({
+  counterpartId,
+  name,
+  onBlocked,
+  children,
+}: ThreadMenuProps): ReactNode {
   const { t } = useTranslation('chat');
   const [isOpen, setIsOpen] = useState(false);
   const block = useMutation({
@@ -50,6 +57,7 @@ export function ThreadMenu({ counterpartId, name, onBlocked }: ThreadMenuProps):
       />
       <Sheet title={name} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <ListGroup>
+          {children}
           <ListRow
             isDestructive
             icon={Ban}

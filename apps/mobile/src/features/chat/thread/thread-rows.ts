@@ -19,6 +19,12 @@ export interface ThreadRow {
   isLastOfGroup: boolean;
 }
 
+export function isOfferMessage(
+  message: DisplayedMessage,
+): message is Message & { offer_id: string } {
+  return 'offer_id' in message && message.offer_id !== undefined;
+}
+
 export function buildThreadRows(
   { messages, pendingMessages }: ThreadState,
   ownRole: Role,
@@ -32,7 +38,11 @@ export function buildThreadRows(
 
   function isSameGroup(message: DisplayedMessage, next: DisplayedMessage): boolean {
     const intervalMs = dayjs(next.created_at).diff(message.created_at);
-    return getStatus(next) === getStatus(message) && intervalMs <= MAX_GROUP_INTERVAL_MS;
+    return (
+      !isOfferMessage(next) &&
+      getStatus(next) === getStatus(message) &&
+      intervalMs <= MAX_GROUP_INTERVAL_MS
+    );
   }
 
   return [...messages, ...pendingMessages].map((message, index, allMessages) => {

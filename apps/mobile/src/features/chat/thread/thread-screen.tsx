@@ -25,7 +25,12 @@ import { ThreadMenu } from './thread-menu';
 import { getThreadStore } from './thread-store';
 import { ThreadTitle } from './thread-title';
 
-interface NavigationProps {
+export interface ThreadMenuSlot {
+  /** Adds rows to a thread's menu. Route files pass it. */
+  renderMenuRows?: (conversation: Conversation) => ReactNode;
+}
+
+interface ThreadProps extends ThreadMenuSlot {
   /** Omitted beside the list of conversations, where the thread has no back button. */
   backFallback?: Href;
   /** Leaves the thread after a block has hidden it. */
@@ -37,7 +42,8 @@ function LoadedThread({
   ownRole,
   backFallback,
   onClose,
-}: NavigationProps & { conversation: Conversation; ownRole: Role }): ReactNode {
+  renderMenuRows,
+}: ThreadProps & { conversation: Conversation; ownRole: Role }): ReactNode {
   const { t } = useTranslation('chat');
   const { counterpart } = conversation;
   const name = useCounterpartName(counterpart);
@@ -54,7 +60,9 @@ function LoadedThread({
   const headerActions = counterpart && counterpart.role !== 'support' && (
     <>
       {conversation.can_call && <CallButton candidateId={counterpart.id} />}
-      <ThreadMenu counterpartId={counterpart.id} name={name} onBlocked={onClose} />
+      <ThreadMenu counterpartId={counterpart.id} name={name} onBlocked={onClose}>
+        {renderMenuRows?.(conversation)}
+      </ThreadMenu>
     </>
   );
   const closedNotice = (
@@ -84,8 +92,8 @@ function LoadedThread({
 
 export function ThreadScreen({
   conversationId,
-  ...navigationProps
-}: NavigationProps & { conversationId: string }): ReactNode {
+  ...threadProps
+}: ThreadProps & { conversationId: string }): ReactNode {
   const { t } = useTranslation('chat');
   const ownRole = useUser()?.role;
   const { data: conversation, error, refetch } = useConversation(conversationId);
@@ -97,17 +105,13 @@ export function ThreadScreen({
         key={conversationId}
         conversation={conversation}
         ownRole={ownRole}
-        {...navigationProps}
+        {...threadProps}
       />
     );
   }
 
   return (
-    <Screen
-      title={t('thread.title')}
-      backFallback={navigationProps.backFallback}
-      isScrollable={false}
-    >
+    <Screen title={t('thread.title')} backFallback={threadProps.backFallback} isScrollable={false}>
       {!error && <ThreadSkeleton />}
       {error && !isMissing && <ErrorState error={error} onRetry={() => void refetch()} />}
       {isMissing && (

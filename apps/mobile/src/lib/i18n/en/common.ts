@@ -34,6 +34,8 @@ export const common = {
     search: 'Stack',
     home: 'Home',
     'my-cv': 'My CV',
+    saved: 'Saved',
+    shifts: 'Shifts',
     messages: 'Messages',
     settings: 'Settings',
     withUnread_one: '{{label}}, {{count}} unread',

@@ -4,6 +4,8 @@ export const cvDetail = {
   noLongerAvailable: 'No longer available',
   lastActive: 'active {{timeAgo}}',
   currentJob: 'now',
+  verifiedShifts_one: '{{count}} shift confirmed by a verified business',
+  verifiedShifts_other: '{{count, number}} shifts confirmed by verified businesses',
   share: 'Share this CV',
   shareTitle: '{{name}}’s CV',
   linkCopied: 'Link copied',

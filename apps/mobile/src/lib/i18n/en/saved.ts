@@ -1,1 +1,35 @@
-export const saved = {};
+export const saved = {
+  browse: 'Browse profiles',
+  marks: { contacted: 'Contacted', shortlisted: 'Shortlisted' },
+  shortlist: {
+    title: 'Shortlist',
+    availableCount_one: '{{count}} of {{total}} available now',
+    availableCount_other: '{{count}} of {{total}} available now',
+    add: 'Add {{name}} to the shortlist',
+    added: '{{name}} is on your shortlist',
+    remove: 'Remove {{name}} from the shortlist',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage: 'Your private note will be erased too.',
+    removeConfirm: 'Remove',
+    emptyTitle: 'Nobody on your shortlist yet',
+    emptyMessage:
+      'Tap the bookmark on a CV. You will see here who is available when you need them.',
+  },
+  note: {
+    add: 'Add a private note',
+    label: 'Private note',
+    hint: 'Only you can read it.',
+  },
+  searches: {
+    title: 'Searches',
+    withNew_one: 'Searches · {{count}} new',
+    withNew_other: 'Searches · {{count}} new',
+    alertMe: 'Alert me',
+    alertOn: 'Alert on',
+    saved: 'Search saved. We will tell you about new people, once a day at most.',
+    delete: 'Delete this search',
+    newMatch: 'Newly available',
+    emptyTitle: 'No saved searches yet',
+    emptyMessage: 'Tap “Alert me” on a search to hear when someone new is available.',
+  },
+} as const;

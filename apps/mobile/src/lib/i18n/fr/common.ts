@@ -36,6 +36,8 @@ export const common: Translation<'common'> = {
     search: 'Profils',
     home: 'Accueil',
     'my-cv': 'Mon CV',
+    saved: 'Favoris',
+    shifts: 'Missions',
     messages: 'Messages',
     settings: 'Réglages',
     withUnread_one: '{{label}}, {{count}} non lu',

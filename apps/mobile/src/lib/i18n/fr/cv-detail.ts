@@ -6,6 +6,8 @@ export const cvDetail: Translation<'cvDetail'> = {
   noLongerAvailable: 'N’est plus disponible',
   lastActive: 'actif {{timeAgo}}',
   currentJob: 'aujourd’hui',
+  verifiedShifts_one: '{{count}} mission confirmée par une entreprise vérifiée',
+  verifiedShifts_other: '{{count, number}} missions confirmées par des entreprises vérifiées',
   share: 'Partager ce CV',
   shareTitle: 'CV · {{name}}',
   linkCopied: 'Lien copié',

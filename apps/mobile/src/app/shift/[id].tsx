@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { ShiftScreen } from '@/features/shifts/shift-screen';
+import { RequireUser } from '@/lib/navigation/require-user';
+
+export default function ShiftRoute(): ReactNode {
+  return (
+    <RequireUser>
+      <ShiftScreen />
+    </RequireUser>
+  );
+}

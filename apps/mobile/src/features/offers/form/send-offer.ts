@@ -1,0 +1,25 @@
+import { availabilityEndpoints } from '@onhand/core/contract/availability';
+import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
+import type * as z from 'zod';
+
+import { callApi } from '@/lib/api/call-api';
+import { queryClient } from '@/lib/query/query-client';
+
+import { latestOfferQuery, storeOffer } from '../offer-queries';
+import type { offerFormSchema } from './offer-values';
+
+/** A repeated `clientId` returns the original offer, so a retry never sends a second one. */
+export async function sendOffer(
+  clientId: string,
+  { date, start_time, end_time, ...fields }: z.output<typeof offerFormSchema>,
+): Promise<Offer> {
+  const { starts_at, ends_at } = await callApi(availabilityEndpoints.resolvePeriod, {
+    query: { city_id: fields.city_id, date, start_time, end_time },
+  });
+  const offer = await callApi(offerEndpoints.createOffer, {
+    body: { ...fields, starts_at, ends_at, client_id: clientId },
+  });
+  storeOffer(offer);
+  queryClient.setQueryData(latestOfferQuery.queryKey, offer);
+  return offer;
+}

@@ -1,0 +1,90 @@
+import type { List } from '@onhand/core/contract/endpoint';
+import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
+import { MINUTE_MS } from '@onhand/core/durations';
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { callApi } from '@/lib/api/call-api';
+import { ApiError } from '@/lib/api/errors';
+import { queryClient } from '@/lib/query/query-client';
+import { refreshQueries } from '@/lib/query/refresh-queries';
+import { showErrorToast } from '@/ui/toast';
+
+import { offerKeys, refreshOffer, type OfferPeriod } from './offer-cache';
+
+/** The end of a shift is the only change that has no event. */
+const POLL_INTERVAL_MS = MINUTE_MS;
+
+export function useOffer(id: string): UseQueryResult<Offer> {
+  return useQuery({
+    queryKey: offerKeys.offer(id),
+    queryFn: ({ signal }) => callApi(offerEndpoints.getOffer, { params: { id }, signal }),
+    subscribed: useIsFocused(),
+    refetchInterval: ({ state }) => state.data?.has_ended === false && POLL_INTERVAL_MS,
+    meta: { persist: true },
+  });
+}
+
+function flattenPages({ pages }: InfiniteData<List<Offer>>): Offer[] {
+  return pages.flatMap((page) => page.items);
+}
+
+export function useOffers(period: OfferPeriod): UseInfiniteQueryResult<Offer[]> {
+  return useInfiniteQuery({
+    queryKey: offerKeys.list(period),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      callApi(offerEndpoints.listOffers, { query: { period, cursor }, signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next_cursor,
+    select: flattenPages,
+    subscribed: useIsFocused(),
+    refetchInterval: POLL_INTERVAL_MS,
+    meta: { persist: true },
+  });
+}
+
+async function fetchLatestOffer(): Promise<Offer | null> {
+  const [upcoming, past] = await Promise.all([
+    callApi(offerEndpoints.listOffers, { query: { period: 'upcoming' } }),
+    callApi(offerEndpoints.listOffers, { query: { period: 'past' } }),
+  ]);
+  const offers = [...upcoming.items, ...past.items];
+  return offers.sort((left, right) => right.created_at.localeCompare(left.created_at))[0] ?? null;
+}
+
+/** The offer that the recruiter sent last, or null before their first. */
+export const latestOfferQuery = queryOptions({
+  queryKey: offerKeys.latest,
+  queryFn: fetchLatestOffer,
+});
+
+/** Stores an offer that the server has just changed. */
+export function storeOffer(offer: Offer): void {
+  queryClient.setQueryData(offerKeys.offer(offer.id), offer);
+  // The event of a later change may have arrived before this response.
+  refreshOffer(offer.id);
+}
+
+/** Sends a request that changes an offer. A refusal means that the cached offers are outdated. */
+export function useOfferMutation(
+  changeOffer: () => Promise<Offer>,
+  showError: (error: Error) => void = showErrorToast,
+): UseMutationResult<Offer, Error, void> {
+  return useMutation({
+    mutationFn: changeOffer,
+    onSuccess: storeOffer,
+    onError(error) {
+      showError(error);
+      if (error instanceof ApiError) void refreshQueries(offerKeys.all);
+    },
+  });
+}

@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+
+import type { ServerEvent } from '@/lib/events/event-socket';
+import { serverEvents } from '@/lib/events/server-events';
+import { refreshQueries } from '@/lib/query/refresh-queries';
+
+import { offerKeys, refreshOffer } from './offer-cache';
+
+function handleServerEvent(event: ServerEvent): void {
+  if (event.type === 'resync') void refreshQueries(offerKeys.all);
+  if (event.type === 'offer.changed') refreshOffer(event.offer_id);
+}
+
+/** Applies the server's offer events to every card and list. */
+export function OfferSync(): null {
+  useEffect(() => serverEvents.subscribe(handleServerEvent), []);
+  return null;
+}

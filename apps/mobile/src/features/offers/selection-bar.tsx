@@ -1,0 +1,112 @@
+import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
+import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { callApi } from '@/lib/api/call-api';
+import { getErrorMessage } from '@/lib/i18n/error-messages';
+import { useLocale } from '@/lib/i18n/locale';
+import { useUser } from '@/lib/session/session-store';
+import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
+import { showToast } from '@/ui/toast';
+
+import { openOfferForm, type OfferPrefill } from './offer-prefill';
+import { useOfferMutation } from './offer-queries';
+import { formatOfferTitle } from './offer-summary';
+import type { Recipient } from './recipients';
+import { describeRefusal, listUnavailableRecipients } from './refusals';
+import {
+  endSelection,
+  startSelection,
+  toggleRecipient,
+  useSelectionStore,
+} from './selection-store';
+
+/** The bottom padding that lets a list's last row scroll clear of the floating button. */
+export const FLOATING_BUTTON_INSET = 68;
+
+function InviteButton({ offer, recipients }: { offer: Offer; recipients: Recipient[] }): ReactNode {
+  const { t } = useTranslation('offers');
+  const count = recipients.length;
+  const body = { candidate_ids: recipients.map(({ id }) => id) };
+  const invite = useOfferMutation(
+    () => callApi(offerEndpoints.inviteCandidates, { params: { id: offer.id }, body }),
+    (error) => {
+      showToast(describeRefusal(error, recipients) ?? getErrorMessage(error), 'error');
+      listUnavailableRecipients(error, recipients).forEach(toggleRecipient);
+    },
+  );
+
+  function returnToShift(): void {
+    endSelection();
+    showToast(t('sent'));
+    router.push(`/shift/${offer.id}`);
+  }
+
+  return (
+    <Button
+      label={count > 0 ? t('selection.invite', { count }) : t('selection.send')}
+      isDisabled={count === 0}
+      isLoading={invite.isPending}
+      onPress={() => invite.mutate(undefined, { onSuccess: returnToShift })}
+      className="grow-[4]"
+    />
+  );
+}
+
+interface SelectionBarProps {
+  prefill: OfferPrefill;
+  /** Whether the list above has anyone to select. */
+  hasCandidates: boolean;
+}
+
+/** Below a list of candidates: the button that starts a selection, then the bar that sends it. */
+export function SelectionBar({ prefill, hasCandidates }: SelectionBarProps): ReactNode {
+  const { t } = useTranslation(['offers', 'common']);
+  const locale = useLocale();
+  const isSeeker = useUser()?.role === 'seeker';
+  const { purpose, recipients } = useSelectionStore();
+  const count = recipients.length;
+
+  if (!purpose) {
+    if (isSeeker || !hasCandidates) return null;
+    return (
+      <View className="absolute bottom-3 right-4">
+        <Button
+          icon={CalendarPlus}
+          label={t('offerShift')}
+          onPress={() => startSelection({ type: 'new' })}
+        />
+      </View>
+    );
+  }
+
+  const repeat = purpose.type === 'repeat' ? purpose.offer.id : undefined;
+  const hint =
+    purpose.type === 'invite'
+      ? t('selection.inviteHint', { title: formatOfferTitle(purpose.offer, locale) })
+      : t('selection.hint');
+  return (
+    <View className="gap-2 border-t border-line bg-surface px-4 pb-3 pt-2">
+      <Text role="status" variant="small" color="muted" numberOfLines={2}>
+        {count > 0 ? recipients.map(({ first_name }) => first_name).join(', ') : hint}
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        <Button variant="soft" label={t('common:cancel')} onPress={endSelection} className="grow" />
+        {purpose.type === 'invite' ? (
+          <InviteButton offer={purpose.offer} recipients={recipients} />
+        ) : (
+          <Button
+            label={count > 0 ? t('selection.sendTo', { count }) : t('selection.send')}
+            isDisabled={count === 0}
+            onPress={() => openOfferForm(recipients, { ...prefill, repeat })}
+            className="grow-[4]"
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { offerEndpoints, type Invitation, type Offer } from '@onhand/core/contract/offer';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { navigateToThread } from '@/features/chat/open-thread';
+import { getInvitationState } from '@/features/offers/offer-rules';
+import { OfferSummary } from '@/features/offers/offer-summary';
+import { SeekerAnswer } from '@/features/offers/seeker-answer';
+import { callApi } from '@/lib/api/call-api';
+import { joinDetails } from '@/lib/i18n/format';
+import { Card } from '@/ui/card';
+import { ListGroup, ListRow } from '@/ui/list';
+
+import { CalendarRow } from './calendar-row';
+import { CancelRow } from './cancel-row';
+
+interface SeekerShiftProps {
+  offer: Offer;
+  invitation: Invitation;
+}
+
+export function SeekerShift({ offer, invitation }: SeekerShiftProps): ReactNode {
+  const { t } = useTranslation(['offers', 'chat']);
+  const { id, recruiter } = offer;
+  const isBooked = getInvitationState(offer, invitation) === 'accepted';
+
+  return (
+    <>
+      <Card className="gap-3.5">
+        <OfferSummary
+          offer={offer}
+          overline={recruiter?.company_name ?? t('chat:names.deletedAccount')}
+        />
+        <SeekerAnswer offer={offer} invitation={invitation} />
+      </Card>
+      {recruiter && (
+        <ListGroup>
+          <ListRow
+            icon={MessageCircle}
+            title={t('shift.message')}
+            subtitle={joinDetails([recruiter.contact_name, recruiter.company_name])}
+            onPress={() => navigateToThread(invitation.conversation_id)}
+          />
+          {isBooked && <CalendarRow offer={offer} />}
+          {isBooked && (
+            <CancelRow
+              title={t('cancel.ownTitle')}
+              message={t('cancel.ownMessage')}
+              requestCancellation={() => callApi(offerEndpoints.declineOffer, { params: { id } })}
+            />
+          )}
+        </ListGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Offer } from '@onhand/core/contract/offer';
+import { useLocalSearchParams } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOffer } from '@/features/offers/offer-queries';
+import { hasErrorCode } from '@/lib/api/errors';
+import { EmptyState } from '@/ui/empty-state';
+import { ListPlaceholder } from '@/ui/list-placeholder';
+import { OfflineBanner } from '@/ui/offline-banner';
+import { Screen } from '@/ui/screen';
+
+import { InviteMoreButton, RecruiterShift } from './recruiter-shift';
+import { SeekerShift } from './seeker-shift';
+
+interface ShiftScreenProps {
+  /** Adds buttons to the header. The route file passes it. */
+  renderActions?: (offer: Offer) => ReactNode;
+}
+
+export function ShiftScreen({ renderActions }: ShiftScreenProps): ReactNode {
+  const { t } = useTranslation('offers');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: offer, error, refetch } = useOffer(id);
+  const isMissing = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed');
+
+  if (!offer || isMissing) {
+    return (
+      <Screen title={t('shift.title')} backFallback="/shifts" isScrollable={false}>
+        {isMissing ? (
+          <EmptyState
+            icon={CalendarX}
+            title={t('shift.missingTitle')}
+            message={t('shift.missingMessage')}
+          />
+        ) : (
+          <ListPlaceholder error={error} onRetry={() => void refetch()} />
+        )}
+      </Screen>
+    );
+  }
+
+  const { invitation } = offer;
+  return (
+    <Screen
+      title={t('shift.title')}
+      backFallback="/shifts"
+      headerActions={renderActions?.(offer)}
+      footer={!invitation && offer.status === 'open' && <InviteMoreButton offer={offer} />}
+    >
+      <OfflineBanner />
+      {invitation ? (
+        <SeekerShift offer={offer} invitation={invitation} />
+      ) : (
+        <RecruiterShift offer={offer} />
+      )}
+    </Screen>
+  );
+}
