@@ -37,6 +37,16 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    name: 'thread-offer',
+    path: '/messages',
+    role: 'seeker',
+    contextOptions: { colorScheme: 'dark' },
+    async preparePage(page) {
+      await page.getByRole('button', { name: /Le Comptoir Vert/ }).click();
+      await page.getByText('Place des Terreaux, Lyon').waitFor();
+    },
+  },
+  {
     name: 'stack-desktop',
     path: WAITER_LYON_PATH,
     role: 'recruiter',

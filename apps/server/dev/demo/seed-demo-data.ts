@@ -7,6 +7,7 @@ import { seedConversations } from './steps/conversations';
 import { seedInsights } from './steps/insights';
 import { refreshLastUse } from './steps/last-use';
 import { seedMetrics } from './steps/metrics';
+import { seedOffers, seedSavedLists } from './steps/offers';
 import { seedPortraits } from './steps/portraits';
 import { seedRecruiters } from './steps/recruiter';
 import { seedStaff } from './steps/staff';
@@ -20,6 +21,8 @@ const SEED_STEPS: SeedStep[] = [
   seedRecruiters,
   seedInsights,
   seedConversations,
+  seedOffers,
+  seedSavedLists,
   seedStaff,
   seedSupportQuestions,
   seedReports,

@@ -1,4 +1,6 @@
 import PQueue from 'p-queue';
+import { runTransaction, type TransactionContext } from '../../src/db/transaction';
+import { ApiError } from '../../src/lib/api-error';
 import type { Services } from '../../src/lib/services';
 import type { DemoCandidate } from './demo-candidate';
 
@@ -23,6 +25,18 @@ export interface SeedContext {
  * complete one is skipped, and a new step reaches existing databases.
  */
 export type SeedStep = (context: SeedContext) => Promise<void>;
+
+/** Ignores a refusal, which means that an account was blocked or hidden through the app. */
+export async function runUnlessRefused(
+  services: Services,
+  work: (context: TransactionContext) => Promise<void>,
+): Promise<void> {
+  try {
+    await runTransaction(services, work);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+  }
+}
 
 export async function processInBatches<Item>(
   { reportProgress }: SeedContext,

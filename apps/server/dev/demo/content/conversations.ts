@@ -3,7 +3,7 @@ import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
 import { DEMO_EMAILS, DEMO_RECRUITER_PROFILE } from '../demo-accounts';
 
 const CAFE_EMAIL = 'recruiter2@example.com';
-const AGENCY_EMAIL = 'recruiter3@example.com';
+export const AGENCY_EMAIL = 'recruiter3@example.com';
 
 export const DEMO_PROFILES_BY_EMAIL: Record<string, RecruiterProfile> = {
   [DEMO_EMAILS.recruiter]: DEMO_RECRUITER_PROFILE,

@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { getHireConversationId } from '@onhand/core/contract/chat';
 import { addMilliseconds, MINUTE_MS } from '@onhand/core/durations';
-import { runTransaction, type TransactionContext } from '../../../src/db/transaction';
+import type { TransactionContext } from '../../../src/db/transaction';
 import { findUserByEmail } from '../../../src/features/auth/users';
 import { markRead } from '../../../src/features/chat/mark-read';
 import { lockMembership } from '../../../src/features/chat/memberships';
 import { openHireConversations } from '../../../src/features/chat/open-conversations';
 import { appendMessage } from '../../../src/features/chat/send-message';
-import { ApiError } from '../../../src/lib/api-error';
 import { DEMO_CONVERSATIONS, type DemoConversation } from '../content/conversations';
-import type { SeedContext } from '../seed-step';
+import { runUnlessRefused, type SeedContext } from '../seed-step';
 
 async function seedConversation(
   context: TransactionContext,
@@ -42,11 +41,6 @@ async function seedConversation(
 
 export async function seedConversations({ services }: SeedContext): Promise<void> {
   for (const conversation of DEMO_CONVERSATIONS) {
-    try {
-      await runTransaction(services, (context) => seedConversation(context, conversation));
-    } catch (error) {
-      // A refusal means that a member was blocked or hidden through the app since the last start.
-      if (!(error instanceof ApiError)) throw error;
-    }
+    await runUnlessRefused(services, (context) => seedConversation(context, conversation));
   }
 }

@@ -1,0 +1,104 @@
+import type { User } from '@onhand/core/contract/account';
+import { savedSearchEndpoints } from '@onhand/core/contract/saved-search';
+import { addMilliseconds, DAY_MS } from '@onhand/core/durations';
+import type { TransactionContext } from '../../../src/db/transaction';
+import { findUserByEmail } from '../../../src/features/auth/users';
+import { acceptOffer, confirmShift, declineOffer } from '../../../src/features/offers/answer-offer';
+import { cancelOffer } from '../../../src/features/offers/cancel-offers';
+import { createOffer } from '../../../src/features/offers/send-offer';
+import { getLocalDateTime } from '../../../src/features/periods/local-time';
+import { resolvePeriod } from '../../../src/features/periods/resolve-period';
+import { saveSearch } from '../../../src/features/saved-searches/searches';
+import { listShortlist, saveShortlistEntry } from '../../../src/features/shortlist/entries';
+import { getRequestedCity } from '../../../src/features/stack/search';
+import { CITY_IDS } from '../content/areas';
+import { DEMO_OFFERS, DEMO_SHORTLIST_NOTES, type DemoOffer } from '../content/offers';
+import { getActivityByName } from '../content/trade';
+import { DEMO_EMAILS } from '../demo-accounts';
+import { runUnlessRefused, type SeedContext } from '../seed-step';
+
+const STACK_KEY = { activity_id: getActivityByName('Waiter').id, city_id: CITY_IDS.lyon };
+/** Earlier candidates take part in the demo conversations and reports. */
+const FIRST_REGULAR_INDEX = 7;
+
+/** The waiters whom the demo recruiter invites and shortlists. */
+async function listRegulars({ services, candidates }: SeedContext): Promise<User[]> {
+  const users = await Promise.all(
+    candidates
+      .slice(FIRST_REGULAR_INDEX)
+      .filter(({ isAvailable, portrait }) => isAvailable && portrait)
+      .slice(0, DEMO_SHORTLIST_NOTES.length)
+      .map(({ email }) => findUserByEmail(services.db, email)),
+  );
+  return users.flatMap((user) => user ?? []);
+}
+
+function scheduleOffer(
+  { dayOffset, hours }: DemoOffer,
+  now: Date,
+): { sentAt: Date; starts_at: string; ends_at: string } {
+  const { timeZone } = getRequestedCity(STACK_KEY.city_id);
+  const hasStarted = dayOffset === 0 && getLocalDateTime(now, timeZone).time >= hours.start_time;
+  const shiftDay = addMilliseconds(now, (hasStarted ? 1 : dayOffset) * DAY_MS);
+  const sentAt = dayOffset < 0 ? addMilliseconds(shiftDay, -DAY_MS) : now;
+  const { date } = getLocalDateTime(shiftDay, timeZone);
+  const period = resolvePeriod({ date, ...hours }, timeZone, sentAt);
+  if (!period) throw new Error(`The hours of the demo offer on ${date} did not resolve.`);
+  return { sentAt, starts_at: period.startsAt.toISOString(), ends_at: period.endsAt.toISOString() };
+}
+
+async function seedOffer(
+  context: TransactionContext,
+  offer: DemoOffer,
+  regulars: User[],
+): Promise<void> {
+  const { db, now } = context;
+  const recruiter = await findUserByEmail(db, offer.recruiterEmail);
+  const seeker = await findUserByEmail(db, DEMO_EMAILS.seeker);
+  const storedOffer = await db
+    .selectFrom('offers')
+    .select('id')
+    .where('client_id', '=', offer.clientId)
+    .executeTakeFirst();
+  if (!recruiter || !seeker || storedOffer) return;
+
+  const answers = [offer.answers].flat();
+  const invitees = Array.isArray(offer.answers) ? regulars.slice(0, answers.length) : [seeker];
+  const { sentAt, ...period } = scheduleOffer(offer, now);
+  const sendingContext = { ...context, now: sentAt };
+  const offerId = await createOffer(sendingContext, recruiter, {
+    ...STACK_KEY,
+    ...offer.fields,
+    ...period,
+    client_id: offer.clientId,
+    candidate_ids: invitees.map(({ id }) => id),
+  });
+
+  for (const [index, invitee] of invitees.entries()) {
+    const answer = answers[index];
+    if (answer === 'declined') await declineOffer(sendingContext, invitee, offerId);
+    else if (answer !== 'pending') await acceptOffer(sendingContext, invitee, offerId);
+    if (answer === 'worked') await confirmShift(context, recruiter, offerId, invitee.id);
+  }
+  if (offer.isCancelled) await cancelOffer(context, recruiter, offerId);
+}
+
+export async function seedOffers(seedContext: SeedContext): Promise<void> {
+  const regulars = await listRegulars(seedContext);
+  for (const offer of DEMO_OFFERS) {
+    await runUnlessRefused(seedContext.services, (context) => seedOffer(context, offer, regulars));
+  }
+}
+
+export async function seedSavedLists(seedContext: SeedContext): Promise<void> {
+  const regulars = await listRegulars(seedContext);
+  await runUnlessRefused(seedContext.services, async (context) => {
+    const recruiter = await findUserByEmail(context.db, DEMO_EMAILS.recruiter);
+    if (!recruiter || (await listShortlist(context.db, recruiter.id)).length > 0) return;
+    for (const [index, { id }] of regulars.entries()) {
+      await saveShortlistEntry(context, recruiter, id, DEMO_SHORTLIST_NOTES[index]);
+    }
+    const query = { ...STACK_KEY, radius_km: 25, when: 'tonight' };
+    await saveSearch(context, recruiter, savedSearchEndpoints.saveSearch.body.parse(query));
+  });
+}
