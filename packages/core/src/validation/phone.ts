@@ -5,10 +5,21 @@ import { createParsedTextSchema } from './primitives';
 /** The country of numbers typed without an international prefix. */
 export const DEFAULT_PHONE_COUNTRY = MARKET.homeCountry as CountryCode;
 
+/** Overseas numbers are dialled like mainland ones, but have country codes of their own. */
+const FRENCH_OVERSEAS_RANGES = [
+  { pattern: /^\+33(?=26[239]|639|69[23])/, countryCode: '+262' },
+  { pattern: /^\+33(?=590|69[01])/, countryCode: '+590' },
+  { pattern: /^\+33(?=[56]94)/, countryCode: '+594' },
+  { pattern: /^\+33(?=596|69[67])/, countryCode: '+596' },
+];
+
 /** Converts "06.12.34.56.78" or "+33 (0)6 12 34 56 78" to E.164. */
 function parsePhone(text: string): string | null {
   const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_PHONE_COUNTRY);
-  return phoneNumber?.isValid() ? phoneNumber.number : null;
+  if (!phoneNumber?.isValid()) return null;
+  const { number } = phoneNumber;
+  const range = FRENCH_OVERSEAS_RANGES.find(({ pattern }) => pattern.test(number));
+  return range ? number.replace(range.pattern, range.countryCode) : number;
 }
 
 export const phoneSchema = createParsedTextSchema(parsePhone, 'invalid_phone');

@@ -4,6 +4,8 @@ import { rejectField } from './field-errors';
 
 /** Control characters except tab and line feed, and unpaired surrogates. */
 const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\ud800-\udfff]/u;
+/** Joiners, fillers and the blank Braille pattern draw nothing on their own. */
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 interface TextOptions {
   minLength?: number;
@@ -21,7 +23,8 @@ export function createTextSchema({
     .string()
     .meta({ minLength, maxLength })
     .transform((input, context) => {
-      const text = isMultiline ? cleanMultilineText(input) : cleanLine(input);
+      const cleanText = isMultiline ? cleanMultilineText(input) : cleanLine(input);
+      const text = VISIBLE_CHARACTER.test(cleanText) ? cleanText : '';
       const length = countCodePoints(text);
       if (UNSTORABLE_CHARACTERS.test(text)) {
         return rejectField(context, { code: 'invalid_characters' });

@@ -36,6 +36,10 @@ describe('identity', () => {
     ['\u202d06\u00a012\u00a034\u00a056\u00a078\u202c', '+33612345678'],
     ['+32 470 12 34 56', '+32470123456'],
     [' ', null],
+    ['0692 12 34 56', '+262692123456'],
+    ['06 90 00 12 34', '+590690001234'],
+    ['+33 6 96 20 12 34', '+596696201234'],
+    ['05 94 10 12 34', '+594594101234'],
     ['06 12 34', 'invalid_phone'],
   ])('phone %j gives %j', (phone, expected) => {
     expect(parseField(sectionSchemas.identity, { first_name: '', phone }, 'phone')).toBe(expected);
@@ -145,5 +149,12 @@ test.each([
   (end_time, ends_next_day, expected) => {
     const input = { id, weekday: 4, start_time: '19:00', end_time, ends_next_day };
     expect(parseField(slotInputSchema, input, 'end_time')).toBe(expected);
+  },
+);
+
+test.each(['\u200d', '\u3164', ' \u2800\ufe0f '])(
+  'the invisible first name %j is empty',
+  (text) => {
+    expect(parseField(sectionSchemas.identity, { first_name: text }, 'first_name')).toBe('');
   },
 );
