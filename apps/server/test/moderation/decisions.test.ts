@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { createVisibleSeeker } from '../support/accounts';
 import { createConversation, sendText } from '../support/chat';
+import { runDueJobs } from '../support/jobs';
 import { deliverMails, deliverMailSubjects } from '../support/notifications';
 import { createAcceptedOffer } from '../support/offers';
 import { createImage, listPhotoFiles } from '../support/photos';
@@ -113,4 +114,22 @@ test('removal cancels an offer and erases its text', async () => {
     address: '[…]',
     note: '',
   });
+});
+
+test('a removed first name leaves shortlists too', async () => {
+  const { recruiter, seeker } = await createConversation(server);
+  await recruiter.put(`/me/shortlist/${seeker.id}`, {});
+  await removeContent(await fileReport(recruiter, 'cv', seeker.id), ['identity']);
+  expect((await recruiter.get('/me/shortlist')).body.items).toMatchObject([
+    { candidate: { first_name: '' } },
+  ]);
+});
+
+test('a removed message is not pushed afterwards', async () => {
+  const { recruiter, seeker, id } = await createConversation(server);
+  await seeker.put('/me/device', { push_token: 'ExponentPushToken[seeker]' });
+  await sendText(recruiter, id, 'Pay the fee first');
+  await removeContent(await fileReport(seeker, 'thread', id));
+  await runDueJobs(server);
+  expect(server.pushes).toMatchObject([{ title: 'We have reviewed your report' }]);
 });

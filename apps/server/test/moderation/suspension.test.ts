@@ -1,6 +1,7 @@
 import { CLOSE_CODES } from '@onhand/core/contract/events';
 import { DAY_MS, HOUR_MS } from '@onhand/core/durations';
 import { describe, expect, test } from 'vitest';
+import { createUnsubscribeUrl } from '../../src/features/notifications/unsubscribe-token';
 import { type Account, createVisibleSeeker, readLatestCode, signIn } from '../support/accounts';
 import { createConversation, sendText } from '../support/chat';
 import { runDueJobs, runScheduledJob } from '../support/jobs';
@@ -171,4 +172,22 @@ test('an admin cannot delete an account that is not suspended', async () => {
   const seeker = await signIn(server, 'seeker');
   await (await signInStaff(server, 'admin')).post(`/staff/users/${seeker.id}/delete`);
   expect((await seeker.get('/me')).status).toBe(200);
+});
+
+test('unsubscribing during a suspension still holds once it is lifted', async () => {
+  const seeker = await createVisibleSeeker(server);
+  const { liftSuspension } = await suspendAccount(seeker);
+  await server.anonymous.post(createUnsubscribeUrl(server.services.config, seeker.id));
+  await liftSuspension();
+  const account = await signIn(server, 'seeker', seeker.email);
+  expect((await account.get('/me')).body.notifications_enabled).toBe(false);
+});
+
+test('lifting a suspension restores a thread whose other member left meanwhile', async () => {
+  const { recruiter, seeker, url } = await createConversation(server);
+  const { liftSuspension } = await suspendAccount(seeker);
+  await recruiter.delete('/me');
+  await liftSuspension();
+  const account = await signIn(server, 'seeker', seeker.email);
+  expect((await account.get(url)).body).toMatchObject({ is_closed: true, counterpart: null });
 });

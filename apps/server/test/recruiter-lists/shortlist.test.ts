@@ -101,3 +101,14 @@ test('marks name whom the caller shortlisted, wrote to or called', async () => {
     contacted_ids: [invited.id, called.id],
   });
 });
+
+test('a block without a conversation removes the Call button of that entry alone', async () => {
+  const recruiter = await createRecruiter(server);
+  const seekers = await createCallableSeekers(server, 3);
+  for (const seeker of seekers) await recruiter.put(`/me/shortlist/${seeker.id}`, {});
+  await seekers[1].put(`/me/blocks/${recruiter.id}`);
+  const { items } = (await recruiter.get('/me/shortlist')).body;
+  expect(items.filter(({ candidate }) => !candidate.can_call)).toMatchObject([
+    { candidate: { id: seekers[1].id } },
+  ]);
+});

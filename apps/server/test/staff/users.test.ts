@@ -47,3 +47,10 @@ test('a recruiter cannot be rewarded', async () => {
   const fields = { reward_id: randomUUID(), points: 25, note: 'Workshop' };
   expect((await admin.post(`/staff/users/${id}/reward`, fields)).status).toBe(404);
 });
+
+test("staff see no phone number typed into a CV's text", async () => {
+  const motivation = { motivation: 'Call 06 12 34 56 78' };
+  const seeker = await createVisibleSeeker(server, { motivation });
+  const html = await (await signInStaff(server)).readPage(`/staff/users/${seeker.id}`);
+  expect(html).toContain('Call •••');
+});

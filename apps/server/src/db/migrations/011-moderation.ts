@@ -37,10 +37,10 @@ export const moderationMigration = `
   create index on reports (author_email_hash) where author_id is null;
 
   create table suspensions (
-    email_hash text primary key,
+    id bigint primary key generated always as identity,
+    email_hash text not null unique,
     user_id uuid unique references users on delete set null,
     reason text not null,
-    had_notifications_enabled boolean not null,
     created_at timestamptz(3) not null,
     expires_at timestamptz(3)
   );

@@ -36,11 +36,11 @@ export interface ModerationTables {
     created_at: Date;
   };
   suspensions: {
+    /** For job payloads, which can outlive the account. */
+    id: Generated<number>;
     email_hash: string;
     user_id: string | null;
     reason: string;
-    /** The user's setting, which lifting the suspension restores. */
-    had_notifications_enabled: boolean;
     created_at: Date;
     /** Null while the account exists. */
     expires_at: Date | null;

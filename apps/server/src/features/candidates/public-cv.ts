@@ -2,8 +2,11 @@ import type { PublicCv } from '@onhand/core/contract/candidates';
 import { type Candidate, getPhotoUrl } from './candidate';
 import { maskContactDetails } from './mask-contact-details';
 
-export function toPublicCv(candidate: Candidate): PublicCv {
-  const { phone, allow_phone, ...content } = candidate.content;
+/** The part of a public CV that needs neither the viewer nor another query. */
+export function toPublicCv(
+  candidate: Candidate,
+): Omit<PublicCv, 'can_call' | 'verified_shift_count'> {
+  const { phone: _phone, allow_phone: _allowPhone, ...content } = candidate.content;
   return {
     ...content,
     id: candidate.id,
@@ -11,7 +14,6 @@ export function toPublicCv(candidate: Candidate): PublicCv {
     xp: candidate.xp,
     is_available: candidate.isAvailable,
     last_active_at: candidate.lastActiveAt.toISOString(),
-    can_call: allow_phone && phone !== null,
     first_name: maskContactDetails(content.first_name),
     motivation: maskContactDetails(content.motivation),
     skills: content.skills.map(maskContactDetails),

@@ -9,7 +9,7 @@ export interface Relationship {
   isBlocked: boolean;
 }
 
-export const NO_RELATIONSHIP: Relationship = { hasCandidateAnswered: false, isBlocked: false };
+const NO_RELATIONSHIP: Relationship = { hasCandidateAnswered: false, isBlocked: false };
 
 interface CandidateAccess {
   canViewCv: boolean;

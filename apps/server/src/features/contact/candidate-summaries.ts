@@ -1,12 +1,12 @@
 import type { CandidateSummary } from '@onhand/core/contract/candidates';
 import { getHireConversationId } from '@onhand/core/contract/chat';
-import { sql } from 'kysely';
 import { isAnyOf } from '../../db/bulk';
-import type { Database } from '../../db/database';
+import type { Services } from '../../lib/services';
 import { type Candidate, getPhotoUrl, isCandidateVisible } from '../candidates/candidate';
 import { loadCandidates } from '../candidates/load-candidates';
 import { maskContactDetails } from '../candidates/mask-contact-details';
-import { getCandidateAccess, NO_RELATIONSHIP, type Relationship } from './candidate-access';
+import { listBlockedCandidateIds } from './blocked-candidates';
+import { getCandidateAccess, type Relationship } from './candidate-access';
 
 export function toCandidateSummary(
   candidate: Candidate,
@@ -24,29 +24,32 @@ export function toCandidateSummary(
   };
 }
 
-/** Maps each existing candidate to what `recruiterId` may see of them, in two statements. */
+/** Maps each existing candidate to what `recruiterId` may see of them. */
 export async function loadCandidateSummaries(
-  db: Database,
+  services: Services,
   recruiterId: string,
   candidateIds: string[],
 ): Promise<Map<string, CandidateSummary>> {
   const conversationIds = candidateIds.map((id) => getHireConversationId(recruiterId, id));
-  const rows = await db
+  const answers = await services.db
     .selectFrom('conversation_members')
-    .select([
-      'conversation_id',
-      sql<boolean>`bool_or(role = 'seeker' and has_written)`.as('hasCandidateAnswered'),
-      sql<boolean>`bool_or(is_blocking)`.as('isBlocked'),
-    ])
+    .select('user_id')
     .where(isAnyOf('conversation_id', conversationIds))
-    .groupBy('conversation_id')
+    .where('role', '=', 'seeker')
+    .where('has_written', '=', true)
     .execute();
-  const relationships = new Map(rows.map((row) => [row.conversation_id, row]));
+  const answeringIds = new Set(answers.map((row) => row.user_id));
+  const blockedIds = await listBlockedCandidateIds(services, recruiterId, [
+    ...new Set(candidateIds),
+  ]);
 
   const summaries = new Map<string, CandidateSummary>();
-  for (const candidate of await loadCandidates(db, candidateIds)) {
-    const relationship = relationships.get(getHireConversationId(recruiterId, candidate.id));
-    summaries.set(candidate.id, toCandidateSummary(candidate, relationship ?? NO_RELATIONSHIP));
+  for (const candidate of await loadCandidates(services.db, candidateIds)) {
+    const summary = toCandidateSummary(candidate, {
+      hasCandidateAnswered: answeringIds.has(candidate.id),
+      isBlocked: blockedIds.includes(candidate.id),
+    });
+    summaries.set(candidate.id, summary);
   }
   return summaries;
 }

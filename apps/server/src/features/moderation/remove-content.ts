@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { type CompleteRow, isAnyOf } from '../../db/bulk';
 import type { ReportedContent } from '../../db/tables/moderation';
 import type { TransactionContext } from '../../db/transaction';
@@ -51,6 +52,13 @@ async function removeCvParts(
     revisions[section] += 1;
   }
   await updateCandidateRow(db, candidateId, { section_revisions: revisions });
+  if (parts.includes('identity')) {
+    await db
+      .updateTable('shortlist_entries')
+      .set({ first_name: '' })
+      .where('candidate_id', '=', candidateId)
+      .execute();
+  }
   if (parts.includes('photo') && candidate.photoId) {
     await updateCandidateRow(db, candidateId, { photo_id: null });
     await releasePhoto(context, candidate.photoId);
@@ -74,7 +82,7 @@ async function removeBusinessNames(
 /** The rows stay, because `seq` has no gaps. */
 async function removeMessageTexts(
   { db }: TransactionContext,
-  conversationId: string,
+  { target_id: conversationId, author_id: authorId }: CompleteRow<'reports'>,
   { authorRole, messages }: Extract<ReportedContent, { kind: 'thread' }>,
 ): Promise<void> {
   const reportedSeqs = messages.map((message) => message.seq);
@@ -84,6 +92,11 @@ async function removeMessageTexts(
     .where('conversation_id', '=', conversationId)
     .where('sender_role', '=', authorRole)
     .where(isAnyOf('seq', reportedSeqs))
+    .execute();
+  await db
+    .deleteFrom('pending_notifications')
+    .where('sender_id', '=', authorId)
+    .where(sql`data ->> 'conversationId'`, '=', conversationId)
     .execute();
 }
 
@@ -108,16 +121,17 @@ async function removeOffer(context: TransactionContext, offerId: string): Promis
 /** Content that no longer exists needs nothing. `cvParts` applies to a reported CV only. */
 export function removeReportedContent(
   context: TransactionContext,
-  { target_id, content }: CompleteRow<'reports'>,
+  report: CompleteRow<'reports'>,
   cvParts: RemovableCvPart[],
 ): Promise<void> {
+  const { target_id, content } = report;
   switch (content.kind) {
     case 'cv':
       return removeCvParts(context, target_id, cvParts);
     case 'business':
       return removeBusinessNames(context, target_id);
     case 'thread':
-      return removeMessageTexts(context, target_id, content);
+      return removeMessageTexts(context, report, content);
     case 'offer':
       return removeOffer(context, target_id);
   }

@@ -17,14 +17,14 @@ import { SUSPENSION_LIFTED_TEXTS, SUSPENSION_MAILS } from './notices';
 const RETENTION_AFTER_DELETION_MS = 3 * 365 * DAY_MS;
 
 /** Unlike a notification, this mail is sent whatever the user's settings. */
-export const sendSuspensionMailJob: Job<{ userId: string }> = {
+export const sendSuspensionMailJob: Job<{ suspensionId: number }> = {
   name: 'send_suspension_mail',
-  async run({ db, mailer }, { userId }) {
+  async run({ db, mailer }, { suspensionId }) {
     const row = await db
       .selectFrom('suspensions')
       .innerJoin('users', 'users.id', 'suspensions.user_id')
       .select(['email', 'locale', 'reason'])
-      .where('user_id', '=', userId)
+      .where('suspensions.id', '=', suspensionId)
       .executeTakeFirst();
     if (row) await mailer.sendMail({ to: row.email, ...SUSPENSION_MAILS[row.locale](row.reason) });
   },
@@ -42,7 +42,8 @@ async function setBlockingInHireThreads(
     .set({ is_blocking: isBlocking })
     .where('own.user_id', '=', userId)
     .whereRef('counterpart.conversation_id', '=', 'own.conversation_id')
-    .where('counterpart.user_id', '!=', userId)
+    .whereRef('counterpart.role', '!=', 'own.role')
+    .where('counterpart.role', '!=', 'support')
     .returning(['counterpart.conversation_id', 'counterpart.user_id', 'counterpart.listed_at'])
     .execute();
   for (const { conversation_id, user_id, listed_at } of counterparts) {
@@ -67,24 +68,19 @@ export async function suspendUser(
   const user = await loadUserForUpdate(db, userId);
   if (await isAnyUserSuspended(db, [userId])) return;
 
-  await db
+  const suspension = await db
     .insertInto('suspensions')
     .values({
       email_hash: hashEmail(config, user.email),
       user_id: userId,
       reason,
-      had_notifications_enabled: user.notifications_enabled,
       created_at: now,
     })
-    .execute();
+    .returning('id')
+    .executeTakeFirstOrThrow();
   // Sockets and push tokens end with their session.
   await db.deleteFrom('sessions').where('user_id', '=', userId).execute();
-  await db
-    .updateTable('users')
-    .set({ notifications_enabled: false })
-    .where('id', '=', userId)
-    .execute();
-  await enqueueJob(db, sendSuspensionMailJob, { userId }, { runAt: now });
+  await enqueueJob(db, sendSuspensionMailJob, { suspensionId: suspension.id }, { runAt: now });
   await setBlockingInHireThreads(context, userId, sql`true`);
   for (const feature of features) await feature.handleSuspension?.(context, user);
   await refreshStackEntries(context, user);
@@ -94,16 +90,11 @@ export async function suspendUser(
 export async function liftSuspension(context: TransactionContext, userId: string): Promise<void> {
   const { db } = context;
   const user = await loadUserForUpdate(db, userId);
-  const suspension = await db
+  await db
     .deleteFrom('suspensions')
     .where('user_id', '=', userId)
-    .returning('had_notifications_enabled')
+    .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError('revision_conflict'));
-  await db
-    .updateTable('users')
-    .set({ notifications_enabled: suspension.had_notifications_enabled })
-    .where('id', '=', userId)
-    .execute();
 
   const hasOwnBlock = sql<boolean>`exists (
     select from blocks where blocker_id = own.user_id and blocked_id = counterpart.user_id
@@ -129,7 +120,6 @@ export async function suspendDeletedAccount(
     .values({
       ...columns,
       email_hash: emailHash,
-      had_notifications_enabled: false,
       created_at: now,
     })
     .onConflict((conflict) => conflict.column('email_hash').doUpdateSet(columns))

@@ -5,7 +5,7 @@ import { type CompleteRow, isAnyOf } from '../../db/bulk';
 import type { TransactionContext } from '../../db/transaction';
 import { selectActiveDevices } from './devices';
 import { sendMailJob } from './mail-job';
-import type { DeliveryJob } from './pending-notifications';
+import { type DeliveryJob, IS_NOTIFIABLE } from './pending-notifications';
 import { sendPushJob } from './push-jobs';
 
 /** The queue runs lower numbers first. */
@@ -74,7 +74,7 @@ async function loadRecipients(
     .selectFrom('users')
     .select(['id', 'locale', sql<boolean>`exists ${devices}`.as('hasDevice')])
     .where(isAnyOf('id', userIds))
-    .where('notifications_enabled', '=', true)
+    .where(IS_NOTIFIABLE)
     .execute();
   return new Map(users.map((user) => [user.id, user]));
 }

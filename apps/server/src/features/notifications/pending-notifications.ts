@@ -1,10 +1,15 @@
 import type { User } from '@onhand/core/contract/account';
+import { sql } from 'kysely';
 import type { CompleteRow } from '../../db/bulk';
 import type { Job } from '../../lib/jobs';
 import type { Services } from '../../lib/services';
 import { isContactBlocked } from '../blocks/find-blocks';
 
 const MAX_DELIVERY_ATTEMPTS = 10;
+
+/** A condition on `users`. */
+export const IS_NOTIFIABLE = sql<boolean>`users.notifications_enabled
+  and not exists (select from suspensions where suspensions.user_id = users.id)`;
 
 export type PendingNotification = CompleteRow<'pending_notifications'> &
   Pick<User, 'email' | 'locale'>;
@@ -22,7 +27,7 @@ async function findDeliverableNotification(
     .selectAll('pending_notifications')
     .select(['users.email', 'users.locale'])
     .where('pending_notifications.id', '=', notificationId)
-    .where('users.notifications_enabled', '=', true)
+    .where(IS_NOTIFIABLE)
     .executeTakeFirst();
   if (!notification?.sender_id) return notification;
   const { user_id, sender_id } = notification;

@@ -95,7 +95,7 @@ function selectPastOffers({ db, clock }: Services, viewer: User): OfferQuery {
 }
 
 async function loadViewData(
-  { db, clock }: Services,
+  services: Services,
   viewer: User,
   offers: StoredOffer[],
 ): Promise<OfferViewData> {
@@ -103,11 +103,11 @@ async function loadViewData(
   const candidateIds = offers.flatMap((offer) => offer.invitations).map((row) => row.candidate_id);
   return {
     viewer,
-    now: clock.now(),
-    profiles: await loadRecruiterProfiles(db, recruiterIds),
+    now: services.clock.now(),
+    profiles: await loadRecruiterProfiles(services.db, recruiterIds),
     candidates:
       viewer.role === 'recruiter'
-        ? await loadCandidateSummaries(db, viewer.id, candidateIds)
+        ? await loadCandidateSummaries(services, viewer.id, candidateIds)
         : new Map<string, CandidateSummary>(),
   };
 }

@@ -6,11 +6,11 @@ import type { FieldErrors } from '@onhand/core/validation/field-errors';
 import type { TransactionContext } from '../../db/transaction';
 import { ApiError, createFieldError } from '../../lib/api-error';
 import { lockUsers } from '../auth/user-locks';
-import { isContactBlocked } from '../blocks/find-blocks';
 import { isCandidateVisible } from '../candidates/candidate';
 import { loadCandidates } from '../candidates/load-candidates';
 import { appendOfferCard, cancelUnreadMails } from '../chat/offer-cards';
 import { openHireConversations } from '../chat/open-conversations';
+import { listBlockedCandidateIds } from '../contact/blocked-candidates';
 import type { Period } from '../periods/local-time';
 import { checkDuration, checkHorizon } from '../periods/resolve-period';
 import { consumeRateLimits, lockRateLimitBucket, type RateLimit } from '../rate-limits/rate-limits';
@@ -153,12 +153,11 @@ async function checkCandidatesReachable(
 ): Promise<void> {
   const candidates = await loadCandidates(context.db, candidateIds);
   const visibleIds = new Set(candidates.filter(isCandidateVisible).map(({ id }) => id));
-  const hasAnyBlock = await isContactBlocked(context, recruiterId, candidateIds);
+  const blockedIds = await listBlockedCandidateIds(context, recruiterId, candidateIds);
 
   const fields: FieldErrors = {};
   for (const id of candidateIds) {
-    const isBlocked = hasAnyBlock && (await isContactBlocked(context, recruiterId, [id]));
-    if (visibleIds.has(id) && !isBlocked) continue;
+    if (visibleIds.has(id) && !blockedIds.includes(id)) continue;
     fields[`candidate_ids.${requestedIds.indexOf(id)}`] = { code: 'unknown_id' };
   }
   if (Object.keys(fields).length > 0) throw new ApiError('candidate_unavailable', { fields });

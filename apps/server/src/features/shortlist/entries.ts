@@ -1,9 +1,9 @@
 import type { User } from '@onhand/core/contract/account';
 import { SHORTLIST_LIMITS, type ShortlistEntry } from '@onhand/core/contract/shortlist';
 import { HOUR_MS } from '@onhand/core/durations';
-import type { Database } from '../../db/database';
 import type { TransactionContext } from '../../db/transaction';
 import { ApiError } from '../../lib/api-error';
+import type { Services } from '../../lib/services';
 import { lockUsers } from '../auth/user-locks';
 import { loadCandidateSummaries } from '../contact/candidate-summaries';
 import { consumeRateLimits, type RateLimit } from '../rate-limits/rate-limits';
@@ -15,7 +15,11 @@ const SAVE_LIMIT: RateLimit = {
   windowMs: HOUR_MS,
 };
 
-export async function listShortlist(db: Database, recruiterId: string): Promise<ShortlistEntry[]> {
+export async function listShortlist(
+  services: Services,
+  recruiterId: string,
+): Promise<ShortlistEntry[]> {
+  const { db } = services;
   const rows = await db
     .selectFrom('shortlist_entries')
     .selectAll()
@@ -24,7 +28,7 @@ export async function listShortlist(db: Database, recruiterId: string): Promise<
     .orderBy('candidate_id')
     .execute();
   const candidateIds = rows.map((row) => row.candidate_id);
-  const summaries = await loadCandidateSummaries(db, recruiterId, candidateIds);
+  const summaries = await loadCandidateSummaries(services, recruiterId, candidateIds);
   const cards = await loadCards(db, candidateIds);
 
   const entries = rows.flatMap(({ candidate_id, first_name, note, created_at }) => {
@@ -68,7 +72,9 @@ export async function saveShortlistEntry(
   }
 
   if (rows.length >= SHORTLIST_LIMITS.entryCount) throw new ApiError('list_full');
-  const summary = (await loadCandidateSummaries(db, recruiter.id, [candidateId])).get(candidateId);
+  const summary = (await loadCandidateSummaries(context, recruiter.id, [candidateId])).get(
+    candidateId,
+  );
   if (!summary?.can_view_cv) throw new ApiError('not_found');
   await db
     .insertInto('shortlist_entries')

@@ -8,7 +8,7 @@ import { listShortlist, saveShortlistEntry } from './entries';
 export const shortlistFeature: Feature = {
   routes: [
     defineRoute(shortlistEndpoints.listShortlist, async ({ services, session }) => ({
-      items: await listShortlist(services.db, session.user.id),
+      items: await listShortlist(services, session.user.id),
       next_cursor: null,
     })),
 

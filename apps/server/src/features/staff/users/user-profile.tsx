@@ -2,6 +2,7 @@ import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
 import { BadgeCheck, Zap } from 'lucide';
 import type { VNode } from 'preact';
 import { type Candidate, getPhotoUrl, isCandidateVisible } from '../../candidates/candidate';
+import { toPublicCv } from '../../candidates/public-cv';
 import { Avatar, Facts, Icon } from '../ui/elements';
 import { defineTexts, useTexts } from '../ui/page-context';
 import { Timestamp } from '../ui/time';
@@ -116,7 +117,7 @@ export function UserProfile({ user }: { user: UserDetails }): VNode {
         </div>
       </div>
       <Facts facts={[[texts.email, user.email]]} />
-      {candidate && <CvView cv={candidate.content} />}
+      {candidate && <CvView cv={toPublicCv(candidate)} />}
       {profile && <BusinessView profile={profile} />}
       <hr />
       <Facts
