@@ -65,6 +65,11 @@ test('emoji are left out of the PDF', async () => {
   expect(await readPdfText(seeker)).toContain('Motivée et ponctuelle.');
 });
 
+test('words in a script that no font covers leave a mark in the PDF', async () => {
+  const seeker = await createVisibleSeeker(server, { identity: { first_name: 'Mei 美玲 王' } });
+  expect(await readPdfText(seeker)).toContain('Mei […]\n');
+});
+
 test('the file name is plain ASCII, whatever the first name holds', async () => {
   const seeker = await createVisibleSeeker(server, { identity: { first_name: 'Łukasz"; é' } });
   expect((await seeker.get('/me/cv/pdf')).headers).toMatchObject({

@@ -133,3 +133,10 @@ describe('the unsubscribe link', () => {
     expect((await recruiter.get('/me')).body.notifications_enabled).toBe(true);
   });
 });
+
+test("the unsubscribe page can load the product's font", async () => {
+  const { body, headers } = await server.anonymous.get('/unsubscribe');
+  const [, fontUrl] = /url\((.+?)\)/.exec(String(body));
+  expect(headers['content-security-policy']).toContain("font-src 'self'");
+  expect((await server.anonymous.get(fontUrl)).headers['content-type']).toBe('font/ttf');
+});

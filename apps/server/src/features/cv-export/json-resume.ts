@@ -4,11 +4,14 @@ import { describeActivities, type ExportedCv, listCvCities } from './exported-cv
 
 export function toJsonResume(exportedCv: ExportedCv): object {
   const { cv, cvUrl, locale } = exportedCv;
+  const { activity_ids, city_ids, contract_types } = cv;
   const [city] = listCvCities(cv);
   return {
     $schema: 'https://raw.githubusercontent.com/jsonresume/resume-schema/v1.0.0/schema.json',
     basics: {
       name: cv.first_name,
+      // The schema allows further properties, and `name` alone reads as a name and a surname.
+      givenName: cv.first_name,
       label: describeActivities(exportedCv),
       phone: cv.phone ?? undefined,
       url: cvUrl,
@@ -32,5 +35,8 @@ export function toJsonResume(exportedCv: ExportedCv): object {
       endDate: String(year),
     })),
     skills: cv.skills.map((label) => ({ name: translateSkill(label, locale) })),
+    meta: {
+      onhand: { activity_ids, city_ids, contract_types },
+    },
   };
 }

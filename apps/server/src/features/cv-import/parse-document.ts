@@ -14,7 +14,7 @@ const PDF_HEADER_SEARCH_BYTES = 1024;
 /** Word stores a password-protected DOCX in an OLE container, as a stream of this name. */
 const ENCRYPTED_DOCX_STREAM_NAME = Buffer.from('EncryptedPackage', 'utf16le');
 /** A Markdown code fence or a comment line, which pasted JSON often comes with. */
-const PASTE_WRAPPER_LINE = /^(?:```|\/\/).*$/gm;
+const PASTE_WRAPPER_LINE = /(?<=^|[\r\n])(?:```|\/\/).*/g;
 const JSON_START = /^\s*(\{|\[\s*[[\]{"\d])/;
 
 export async function parseDocument(bytes: Buffer): Promise<CvDraft> {
@@ -24,7 +24,7 @@ export async function parseDocument(bytes: Buffer): Promise<CvDraft> {
 async function readFields(bytes: Buffer): Promise<CvFields> {
   const header = bytes.toString('latin1', 0, PDF_HEADER_SEARCH_BYTES);
   if (header.startsWith('PK\x03\x04')) return parseLines(await readDocx(bytes));
-  if (header.includes('%PDF-')) return parseLines(await readPdf(bytes));
+  if (header.includes('%PDF-') && !JSON_START.test(header)) return parseLines(await readPdf(bytes));
   if (bytes.includes(ENCRYPTED_DOCX_STREAM_NAME)) throw new ApiError('encrypted_document');
   const text = decodeText(bytes).replace(PASTE_WRAPPER_LINE, '');
   return JSON_START.test(text) ? readJsonResume(text) : parseLines(readText(text));

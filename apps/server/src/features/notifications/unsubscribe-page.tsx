@@ -5,6 +5,8 @@ import type { Locale } from '@onhand/core/locale';
 import { PRODUCT_NAME } from '@onhand/core/product';
 import { renderToString } from 'preact-render-to-string';
 import { BASE_STYLES } from '../../http/page-styles';
+import { buildFontFaceRules } from '../page-assets/page-assets';
+import { UNSUBSCRIBE_PATH } from './unsubscribe-token';
 
 type PageState = 'confirm' | 'done' | 'invalid';
 
@@ -45,7 +47,7 @@ const TEXTS: Record<Locale, Record<PageState, { title: string; body: string; act
   },
 };
 
-export const PAGE_STYLES = BASE_STYLES;
+export const PAGE_STYLES = buildFontFaceRules(UNSUBSCRIBE_PATH) + BASE_STYLES;
 
 export function renderUnsubscribePage(locale: Locale, state: PageState): string {
   const { title, body, action } = TEXTS[locale][state];

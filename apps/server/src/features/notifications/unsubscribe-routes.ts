@@ -4,13 +4,14 @@ import * as z from 'zod';
 import { getClientLocale } from '../../http/client';
 import type { Services } from '../../lib/services';
 import { findUserById } from '../auth/users';
+import { FONTS, registerAssetRoutes } from '../page-assets/page-assets';
 import { PAGE_STYLES, renderUnsubscribePage } from './unsubscribe-page';
 import { UNSUBSCRIBE_PATH, verifyUnsubscribeToken } from './unsubscribe-token';
 
 const STYLES_HASH = createHash('sha256').update(PAGE_STYLES).digest('base64');
 const PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
-  'content-security-policy': `default-src 'none'; style-src 'sha256-${STYLES_HASH}'; form-action 'self'; frame-ancestors 'none'`,
+  'content-security-policy': `default-src 'none'; style-src 'sha256-${STYLES_HASH}'; font-src 'self'; form-action 'self'; frame-ancestors 'none'`,
   'cache-control': 'no-store',
   'referrer-policy': 'no-referrer',
 };
@@ -25,6 +26,7 @@ export function registerUnsubscribeRoutes(
   // Mail clients post either form encoding, and the body carries no information.
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _bytes, accept) => accept(null));
 
+  registerAssetRoutes(app, UNSUBSCRIBE_PATH, FONTS);
   app.route({
     method: ['GET', 'POST'],
     url: UNSUBSCRIBE_PATH,

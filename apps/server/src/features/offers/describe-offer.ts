@@ -1,6 +1,6 @@
 import { findActivity } from '@onhand/core/catalog/activities';
 import { findCity, getCityName } from '@onhand/core/catalog/cities';
-import { MARKET } from '@onhand/core/catalog/market';
+import { formatMoney } from '@onhand/core/cv/labels';
 import { fromCents } from '@onhand/core/cv/salary';
 import type { Locale } from '@onhand/core/locale';
 import { getLocalDateTime } from '../periods/local-time';
@@ -13,11 +13,7 @@ import type { StoredOffer } from './stored-offer';
 export function describeOffer(offer: StoredOffer, locale: Locale): string {
   const { starts_at, ends_at, time_zone: timeZone } = offer;
   const city = findCity(offer.city_id);
-  const hourlyRate = fromCents(offer.hourly_rate_cents).toLocaleString(locale, {
-    style: 'currency',
-    currency: MARKET.currency,
-    trailingZeroDisplay: 'stripIfInteger',
-  });
+  const hourlyRate = formatMoney(fromCents(offer.hourly_rate_cents), locale);
   const parts = [
     findActivity(offer.activity_id)?.name[locale],
     city && getCityName(city, locale),

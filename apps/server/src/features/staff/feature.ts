@@ -2,6 +2,7 @@ import fastifyFormbody from '@fastify/formbody';
 import { checkSameOrigin } from '../../http/origin';
 import { ApiError } from '../../lib/api-error';
 import type { Feature } from '../../lib/feature';
+import { registerAssetRoutes } from '../page-assets/page-assets';
 import { registerEnrollmentRoutes, registerSignInRoutes } from './accounts/routes';
 import { deleteExpiredStaffSessionsJob } from './accounts/sessions';
 import { deleteExpiredAuditEntriesJob } from './audit/audit-log';
@@ -13,7 +14,7 @@ import { inboxRoutes } from './inbox/routes';
 import { overviewPage } from './overview/overview-page';
 import { PATHS, STAFF_ROOT } from './paths';
 import { reportRoutes } from './reports/routes';
-import { registerAssetRoutes } from './ui/assets';
+import { STAFF_ASSETS } from './ui/assets';
 import { userRoutes } from './users/routes';
 import { verificationRoutes } from './verification/routes';
 import { xpRoutes } from './xp/routes';
@@ -43,7 +44,7 @@ export function createStaffFeature(features: Feature[]): Feature {
         done();
       });
 
-      registerAssetRoutes(app);
+      registerAssetRoutes(app, PATHS.assets, STAFF_ASSETS);
       registerSignInRoutes(app, services);
       registerEnrollmentRoutes(app, services);
       registerStaffRoutes(app, STAFF_ROUTES, { services, features });

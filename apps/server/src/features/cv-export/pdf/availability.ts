@@ -1,5 +1,4 @@
-import { MARKET } from '@onhand/core/catalog/market';
-import type { Slot } from '@onhand/core/cv/content';
+import { formatGrossSalary, listSlotHours } from '@onhand/core/cv/labels';
 import { WEEKDAYS } from '@onhand/core/cv/slots';
 import { Info } from 'luxon';
 import type { ExportedCv } from '../exported-cv';
@@ -17,11 +16,11 @@ const TERMS_HEIGHT = 16;
 export function drawAvailability(pdf: Pdf, exportedCv: ExportedCv): void {
   const { cv, locale } = exportedCv;
   const terms = listTerms(exportedCv);
-  const timesByWeekday = WEEKDAYS.map((weekday) => listTimes(cv.slots, weekday));
+  const timesByWeekday = WEEKDAYS.map((weekday) => listSlotHours(cv.slots, weekday));
   const rowCount = Math.max(...timesByWeekday.map((times) => times.length));
   const weekHeight = rowCount > 0 ? TILE_BASE_HEIGHT + rowCount * SLOT_HEIGHT : 0;
   if (rowCount === 0 && terms.length === 0) return;
-  drawHeading(pdf, LABELS[locale].availability, weekHeight + TILE_GAP + TERMS_HEIGHT);
+  drawHeading(pdf, LABELS[locale].slots, weekHeight + TILE_GAP + TERMS_HEIGHT);
 
   if (rowCount > 0) {
     Info.weekdays('long', { locale }).forEach((name, weekday) =>
@@ -39,13 +38,6 @@ export function drawAvailability(pdf: Pdf, exportedCv: ExportedCv): void {
   }
 }
 
-function listTimes(slots: Slot[], weekday: number): string[] {
-  return slots
-    .filter((slot) => slot.weekday === weekday)
-    .map((slot) => `${slot.start_time} – ${slot.end_time}`)
-    .sort();
-}
-
 function listTerms({ cv, locale }: ExportedCv): string[] {
   const labels = LABELS[locale];
   const terms: string[] = [];
@@ -54,12 +46,8 @@ function listTerms({ cv, locale }: ExportedCv): string[] {
     terms.push(`${labels.contractsPrefix} ${contractNames.join(', ')}`);
   }
   if (cv.salary_amount !== null && cv.salary_period !== null) {
-    const amount = cv.salary_amount.toLocaleString(locale, {
-      style: 'currency',
-      currency: MARKET.currency,
-      trailingZeroDisplay: 'stripIfInteger',
-    });
-    terms.push(`${labels.salaryPrefix} ${amount} ${labels.salaryPeriods[cv.salary_period]}`);
+    const salary = formatGrossSalary(cv.salary_amount, cv.salary_period, locale);
+    terms.push(`${labels.salaryPrefix} ${salary}`);
   }
   return terms;
 }

@@ -7,13 +7,16 @@ const MISSING_IN_FIGTREE =
 const MISSING_IN_NOTO_SANS =
   /[^\n -~\u00a0-\u0377\u0384-\u038a\u038c\u038e-\u03a1\u03a3-\u03e1\u03f0-\u052f\u0900-\u097f\u1e00-\u1eff\u2010-\u205e\u20a0-\u20c0\u2100-\u215f−]/gu;
 
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
 const require = createRequire(import.meta.url);
 
-/** Removes emoji and other characters that would print as empty boxes. */
+/** No character prints as an empty box: symbols are removed, and omitted words leave "[…]". */
 export function toPrintableText(text: string): string {
   return text
     .replace(/[^\S\n\u00a0]/g, ' ')
-    .replace(MISSING_IN_NOTO_SANS, '')
+    .replace(MISSING_IN_NOTO_SANS, (character) => (LETTER_OR_DIGIT.test(character) ? '[…]' : ''))
+    .replace(/\[…\](?: *\[…\])+/g, '[…]')
     .replace(/ {2,}/g, ' ')
     .replace(/^ | $| (?=[.,](?:\s|$))/gm, '');
 }

@@ -17,6 +17,7 @@ const QR_TILE_SIZE = 86;
 /** The white border that scanners need, in modules. */
 const QR_QUIET_ZONE = 4;
 const NAME_HEIGHT = 36;
+const NAME_LABEL_HEIGHT = 10;
 const DETAIL_GAP = 2;
 
 /** Draws a card that extends into the margins, so that its content aligns with the sections. */
@@ -38,9 +39,12 @@ export async function drawHeader(
     },
     { text: cv.phone ? formatPhone(cv.phone) : '', style: TEXT_STYLES.title },
   ].filter(({ text }) => text !== '');
+  // Without a label, the last word of "Mohamed Amine" reads as a surname.
+  const hasNameLabel = cv.first_name.includes(' ');
+  const labelHeight = hasNameLabel ? NAME_LABEL_HEIGHT : 0;
   const textHeight = details.reduce(
     (sum, { text, style }) => sum + DETAIL_GAP + measureParagraphHeight(pdf, text, style, width),
-    NAME_HEIGHT,
+    labelHeight + NAME_HEIGHT,
   );
   const height = Math.max(PHOTO_SIZE, textHeight);
 
@@ -55,9 +59,16 @@ export async function drawHeader(
     )
     .fill(COLORS.brandSoft);
 
-  const textTop = PAGE.margin + (height - textHeight) / 2;
-  drawLine(pdf, cv.first_name, TEXT_STYLES.name, { x, width, baseline: textTop + 27 });
-  pdf.y = textTop + NAME_HEIGHT;
+  const nameTop = PAGE.margin + (height - textHeight) / 2 + labelHeight;
+  if (hasNameLabel) {
+    drawLine(pdf, LABELS[locale].identity, TEXT_STYLES.caption, {
+      x,
+      width,
+      baseline: nameTop - 3,
+    });
+  }
+  drawLine(pdf, cv.first_name, TEXT_STYLES.name, { x, width, baseline: nameTop + 27 });
+  pdf.y = nameTop + NAME_HEIGHT;
   for (const { text, style } of details) {
     pdf.y += DETAIL_GAP;
     drawParagraph(pdf, text, style, { x, width });

@@ -1,8 +1,6 @@
 import { buffer } from 'node:stream/consumers';
-import type { Experience } from '@onhand/core/cv/content';
-import type { Locale } from '@onhand/core/locale';
+import { formatJobPeriod } from '@onhand/core/cv/labels';
 import { PRODUCT_NAME } from '@onhand/core/product';
-import { DateTime } from 'luxon';
 import PDFDocument from 'pdfkit';
 import type { ExportedCv } from '../exported-cv';
 import { drawAvailability } from './availability';
@@ -45,7 +43,7 @@ export async function renderCvPdf({
     cv.experiences.map((job) => ({
       ...job,
       organization: job.employer,
-      period: formatPeriod(job, locale),
+      period: formatJobPeriod(job, locale),
     })),
   );
   drawEntries(
@@ -61,13 +59,6 @@ export async function renderCvPdf({
   drawFooters(pdf, cv.first_name);
   pdf.end();
   return buffer(pdf);
-}
-
-function formatPeriod({ start_month, end_month }: Experience, locale: Locale): string {
-  const formatMonth = (month: string): string =>
-    DateTime.fromISO(month, { locale }).toFormat('LLL yyyy');
-  if (end_month === start_month) return formatMonth(start_month);
-  return `${formatMonth(start_month)} – ${end_month ? formatMonth(end_month) : LABELS[locale].present}`;
 }
 
 function drawFooters(pdf: Pdf, firstName: string): void {

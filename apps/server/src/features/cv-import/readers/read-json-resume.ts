@@ -1,4 +1,7 @@
+import { findActivity } from '@onhand/core/catalog/activities';
+import { findCity } from '@onhand/core/catalog/cities';
 import type { DraftExperience } from '@onhand/core/contract/cv-document';
+import { sectionSchemas } from '@onhand/core/cv/section-schemas';
 import * as z from 'zod';
 import { ApiError } from '../../../lib/api-error';
 import type { CvFields } from '../stages/build-draft';
@@ -29,6 +32,7 @@ const jobSchema = datesSchema.extend({
 
 const basicsSchema = z.object({
   name: textSchema,
+  givenName: textSchema,
   label: textSchema,
   phone: textSchema,
   summary: textSchema,
@@ -51,6 +55,27 @@ const resumeSchema = z.object({
   languages: createLenientListSchema(z.object({ language: textSchema })),
 });
 
+/** Our exports add the choices that the standard has no field for. */
+const extensionSchema = z.object({
+  meta: z.object({
+    onhand: z
+      .object({
+        ...sectionSchemas.activities.shape,
+        ...sectionSchemas.locations.shape,
+        ...sectionSchemas.contracts.shape,
+      })
+      .refine(
+        ({ activity_ids, city_ids }) =>
+          activity_ids.every(findActivity) && city_ids.every(findCity),
+      ),
+  }),
+});
+
+/** An editor that does not know `givenName` leaves it stale when `name` changes. */
+function readFirstName({ name, givenName }: z.infer<typeof basicsSchema>): string {
+  return givenName && name.includes(givenName) ? givenName : pickFirstName(name);
+}
+
 function readPeriod({ startDate, endDate }: z.infer<typeof datesSchema>): Period {
   return findPeriod(`${startDate || endDate} – ${endDate || 'present'}`)?.period ?? UNKNOWN_PERIOD;
 }
@@ -72,7 +97,8 @@ export function readJsonResume(text: string): CvFields {
   const { basics, ...resume } = resumeSchema.parse(json);
   const { postalCode, city, countryCode } = basics.location;
   return {
-    firstName: pickFirstName(basics.name),
+    firstName: readFirstName(basics),
+    statedChoices: extensionSchema.safeParse(json).data?.meta.onhand,
     phoneTexts: [basics.phone],
     headerTexts: [basics.label, `${postalCode} ${city}, ${countryCode}`],
     motivation: basics.summary,

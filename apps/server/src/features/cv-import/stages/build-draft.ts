@@ -17,6 +17,8 @@ export interface CvFields extends Pick<
   phoneTexts: string[];
   /** The headline, address and other short lines around the name. */
   headerTexts: string[];
+  /** Replaces what would be inferred from the text. */
+  statedChoices?: Pick<CvDraft, 'activity_ids' | 'city_ids' | 'contract_types'>;
 }
 
 const CONTROL_CHARACTERS = /(?![\t\n\r])[\p{Cc}\p{Cs}]/gu;
@@ -54,6 +56,7 @@ export function buildDraft(fields: CvFields): CvDraft {
     ),
     city_ids: [...new Set(headerTexts.flatMap(matchCityIds))].slice(0, CV_LIMITS.cityCount),
     contract_types: matchContractTypes([...headerTexts, fields.motivation]),
+    ...fields.statedChoices,
     skills: fitSkills(fields.skills),
     motivation: fitText(fields.motivation, CV_LIMITS.motivationLength),
     experiences,

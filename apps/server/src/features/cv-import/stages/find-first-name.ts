@@ -6,8 +6,9 @@ import { findHeadingKind } from '../vocabulary/headings';
 import { isCertainPlace } from '../vocabulary/places';
 import { splitItems } from '../vocabulary/words';
 
+/** The value follows its label on the same line or on the next. */
 const FIRST_NAME_FIELD =
-  /(?:^|\t)(?:pr[ée]nom|first name|given name)(?:\(s\)|s)? ?[:\t]\s*([\p{L}'’ -]+)/iu;
+  /(?:^|\t)(?:pr[ée]nom|first name|given name)(?:\(s\)|s)? ?[:\t\n][ \t]*([\p{L}'’ -]+)/imu;
 const NAME_PREFIX =
   /^(?:(?:nom|name|full name)\b[^:\t]{0,20}[:\t]|(?:curriculum vit(?:ae|æ)|cv|r[ée]sum[ée]|europass)(?: de| of)?(?!\p{L})|(?:m|mr|mrs|ms|mme|mlle|monsieur|madame)\.? |.*(?:je m['’]appelle|my name is))/iu;
 const NAME = /^\p{L}[\p{L}\p{M}'’.-]*(?: \p{L}[\p{L}\p{M}'’.-]*){0,4}$/u;
@@ -27,15 +28,17 @@ export function pickFirstName(fullName: string): string {
   const firstName = words.every(isGivenName)
     ? words.join(' ')
     : (words.find(isGivenName) ?? words[0] ?? '');
-  return isUpperCase(firstName) ? capitalizeWords(firstName) : firstName;
+  return normalizeCase(firstName);
+}
+
+function normalizeCase(name: string): string {
+  return isUpperCase(name) ? capitalizeWords(name) : name;
 }
 
 /** The name is the largest name-like text of `headerLines`, or the largest text of all `lines`. */
 export function findFirstName(lines: Line[], headerLines: Line[]): string {
-  const labelledName = headerLines
-    .map(({ text }) => FIRST_NAME_FIELD.exec(text)?.[1])
-    .find(Boolean);
-  if (labelledName) return capitalizeWords(labelledName);
+  const labelledName = FIRST_NAME_FIELD.exec(headerLines.map(({ text }) => text).join('\n'))?.[1];
+  if (labelledName) return normalizeCase(labelledName);
 
   const maxFontSize = Math.max(...lines.map((line) => line.fontSize));
   const largestLines = lines.filter((line) => line.fontSize === maxFontSize);

@@ -32,7 +32,7 @@ const SEASONS = [
 ];
 const WHOLE_YEAR = { firstMonth: 1, lastMonth: 12 };
 
-const YEAR = String.raw`(?:19[5-9]\d|20\d\d)`;
+const YEAR = String.raw`(?:19[5-9]\d|20\d\d|2100)`;
 const MONTH_NUMBER = '(?:1[0-2]|0?[1-9])';
 const DAY = String.raw`[0-3]?\d(?:er|st|nd|rd|th)?`;
 const MONTH_NAME = `${createAlternation(`jan(?:vier|uary|v)? f[eé]v(?:rier|r)? feb(?:ruary)? mar(?:ch|s)?

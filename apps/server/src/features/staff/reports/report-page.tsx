@@ -1,3 +1,4 @@
+import { CV_LABELS } from '@onhand/core/cv/labels';
 import type { VNode } from 'preact';
 import type { CompleteRow } from '../../../db/bulk';
 import { REMOVABLE_CV_PARTS } from '../../moderation/remove-content';
@@ -8,7 +9,6 @@ import { useTexts } from '../ui/page-context';
 import { SectionPage } from '../ui/shell';
 import { Timestamp } from '../ui/time';
 import { SuspensionForm } from '../users/account-forms';
-import { CV_TEXTS } from '../users/cv-view';
 import type { UserSummary } from '../users/user-details';
 import { ContentCopy } from './content-copy';
 import { REPORT_TEXTS } from './texts';
@@ -20,7 +20,7 @@ interface ReportPageProps {
 }
 
 function CvPartsField(): VNode {
-  const labels = useTexts(CV_TEXTS);
+  const labels = useTexts(CV_LABELS);
   const error = useFieldError('parts');
   return (
     <fieldset class="field-grid" aria-labelledby="removal-effect">

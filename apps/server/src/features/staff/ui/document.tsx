@@ -1,5 +1,6 @@
 import { PRODUCT_NAME } from '@onhand/core/product';
 import type { ComponentChildren, VNode } from 'preact';
+import { PATHS } from '../paths';
 import { SCRIPTS, STYLESHEET } from './assets';
 import { FormAlert } from './forms';
 import { useLocale } from './page-context';
@@ -17,9 +18,9 @@ export function Document({ title, bodyClass, children }: DocumentProps): VNode {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex" />
         <title>{`${title} · ${PRODUCT_NAME}`}</title>
-        <link rel="stylesheet" href={STYLESHEET.url} />
-        {SCRIPTS.map(({ url }) => (
-          <script defer src={url} />
+        <link rel="stylesheet" href={`${PATHS.assets}/${STYLESHEET.fileName}`} />
+        {SCRIPTS.map(({ fileName }) => (
+          <script defer src={`${PATHS.assets}/${fileName}`} />
         ))}
       </head>
       <body class={bodyClass}>{children}</body>

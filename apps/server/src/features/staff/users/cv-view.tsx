@@ -1,60 +1,18 @@
 import { findActivity } from '@onhand/core/catalog/activities';
 import { findCity, getCityName } from '@onhand/core/catalog/cities';
-import { MARKET } from '@onhand/core/catalog/market';
 import { translateSkill } from '@onhand/core/catalog/skills';
 import type { CvContent, Slot } from '@onhand/core/cv/content';
+import {
+  CV_LABELS,
+  formatGrossSalary,
+  formatJobPeriod,
+  listSlotHours,
+} from '@onhand/core/cv/labels';
 import type { Locale } from '@onhand/core/locale';
-import { DateTime, Info } from 'luxon';
+import { Info } from 'luxon';
 import type { ComponentChildren, VNode } from 'preact';
 import { Facts } from '../ui/elements';
-import { defineTexts, useLocale, useTexts } from '../ui/page-context';
-
-export const CV_TEXTS = defineTexts({
-  en: {
-    photo: 'Photo',
-    identity: 'First name',
-    activities: 'Activities',
-    locations: 'Cities',
-    contracts: 'Contract types',
-    salary: 'Salary',
-    skills: 'Skills',
-    experiences: 'Experience',
-    education: 'Education',
-    motivation: 'Motivation',
-    slots: 'Availability',
-    ongoing: 'now',
-    contractTypes: {
-      long_term: 'Long term',
-      short_term: 'Short term',
-      freelance: 'Freelance',
-      seasonal: 'Seasonal',
-      internship: 'Internship',
-    },
-    salaryPeriods: { hour: 'h', month: 'month', year: 'year' },
-  },
-  fr: {
-    photo: 'Photo',
-    identity: 'Prénom',
-    activities: 'Métiers',
-    locations: 'Villes',
-    contracts: 'Types de contrat',
-    salary: 'Salaire',
-    skills: 'Compétences',
-    experiences: 'Expérience',
-    education: 'Formation',
-    motivation: 'Motivation',
-    slots: 'Disponibilités',
-    ongoing: 'aujourd’hui',
-    contractTypes: {
-      long_term: 'CDI',
-      short_term: 'CDD / extra',
-      freelance: 'Freelance',
-      seasonal: 'Saisonnier',
-      internship: 'Stage',
-    },
-    salaryPeriods: { hour: 'h', month: 'mois', year: 'an' },
-  },
-});
+import { useLocale, useTexts } from '../ui/page-context';
 
 export function formatActivity(activityId: number, locale: Locale): string {
   return findActivity(activityId)?.name[locale] ?? `#${activityId}`;
@@ -65,21 +23,11 @@ export function formatCity(cityId: number, locale: Locale): string {
   return city ? getCityName(city, locale) : `#${cityId}`;
 }
 
-function formatMoney(amount: number, locale: Locale): string {
-  return amount.toLocaleString(locale, {
-    style: 'currency',
-    currency: MARKET.currency,
-    trailingZeroDisplay: 'stripIfInteger',
-  });
-}
-
 /** Returns one line for each weekday that has slots. */
 function formatSlots(slots: Slot[], locale: Locale): string {
   const lines = Info.weekdays('short', { locale }).flatMap((weekdayName, weekday) => {
-    const ranges = slots
-      .filter((slot) => slot.weekday === weekday)
-      .map((slot) => `${slot.start_time}–${slot.end_time}`);
-    return ranges.length > 0 ? `${weekdayName} ${ranges.toSorted().join(', ')}` : [];
+    const ranges = listSlotHours(slots, weekday);
+    return ranges.length > 0 ? `${weekdayName} ${ranges.join(', ')}` : [];
   });
   return lines.join('\n');
 }
@@ -115,18 +63,16 @@ function renderEntries(
 }
 
 export function CvView({ cv }: { cv: Omit<CvContent, 'phone' | 'allow_phone'> }): VNode {
-  const texts = useTexts(CV_TEXTS);
+  const texts = useTexts(CV_LABELS);
   const locale = useLocale();
-  const formatMonth = (month: string | null): string =>
-    month ? DateTime.fromISO(month, { locale }).toFormat('LLL yyyy') : texts.ongoing;
 
   const salary =
     cv.salary_amount &&
     cv.salary_period &&
-    `${formatMoney(cv.salary_amount, locale)}/${texts.salaryPeriods[cv.salary_period]}`;
+    formatGrossSalary(cv.salary_amount, cv.salary_period, locale);
   const experiences = cv.experiences.map((job) => ({
     ...job,
-    subtitle: `${job.employer} · ${formatMonth(job.start_month)} – ${formatMonth(job.end_month)}`,
+    subtitle: `${job.employer} · ${formatJobPeriod(job, locale)}`,
   }));
   const education = cv.education.map(({ title, school, year }) => ({
     title,
