@@ -46,5 +46,11 @@ async function copyWebApp(): Promise<void> {
   );
 }
 
+/** read-legal-text.ts looks for them in the directory that it is in itself. */
+function copyLegalTexts(): Promise<void> {
+  const destination = path.join(OUTPUT_DIRECTORY, 'legal-texts');
+  return cp('src/features/legal/legal-texts', destination, { recursive: true });
+}
+
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
-await Promise.all([bundleServer(), copyWebApp()]);
+await Promise.all([bundleServer(), copyWebApp(), copyLegalTexts()]);

@@ -21,7 +21,7 @@ import { rateLimitsFeature } from './features/rate-limits/feature';
 import { createRealtimeFeature } from './features/realtime/feature';
 import { recruitersFeature } from './features/recruiters/feature';
 import { reportsFeature } from './features/reports/feature';
-import { retentionFeature } from './features/retention/feature';
+import { createRetentionFeature } from './features/retention/feature';
 import { savedSearchesFeature } from './features/saved-searches/feature';
 import { shortlistFeature } from './features/shortlist/feature';
 import { stackFeature } from './features/stack/feature';
@@ -57,7 +57,6 @@ const productFeatures: Feature[] = [
   insightsFeature,
   accountSecurityFeature,
   legalFeature,
-  retentionFeature,
   // Last, because erasing a CV locks stack_counts rows, which every transaction locks last.
   cvFeature,
 ];
@@ -65,6 +64,7 @@ const userDataFeatures = [createBlocksFeature(productFeatures), ...productFeatur
 export const ALL_FEATURES = [
   ...userDataFeatures,
   createAccountFeature(userDataFeatures),
+  createRetentionFeature(userDataFeatures),
   createStaffFeature(userDataFeatures),
 ];
 

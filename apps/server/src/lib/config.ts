@@ -1,3 +1,6 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { LOCALES } from '@onhand/core/locale';
 import dotenv from 'dotenv';
 import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
@@ -10,6 +13,8 @@ export interface Config {
   sessionSecret: string;
   /** Addresses or CIDR ranges whose X-Forwarded-* headers are believed. */
   trustedProxies: string[];
+  /** Each file here replaces the default legal text of the same name. */
+  legalDirectory?: string;
 }
 
 const MIN_SECRET_LENGTH = 32;
@@ -46,6 +51,13 @@ export const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host:465' }),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must contain an email address'),
   PHOTO_DIR: z.string(),
+  LEGAL_DIR: z
+    .string()
+    .refine(
+      (directory) => LOCALES.every((locale) => existsSync(path.join(directory, locale))),
+      `must hold one directory per language: ${LOCALES.join(', ')}`,
+    )
+    .optional(),
   PUSH_URL: z
     .url({ protocol: /^https?$/, error: `must look like ${EXPO_PUSH_URL}` })
     .default(EXPO_PUSH_URL),
@@ -83,5 +95,6 @@ export function toConfig(settings: Settings): Config {
     publicUrl: settings.PUBLIC_URL,
     sessionSecret: settings.SESSION_SECRET,
     trustedProxies: settings.TRUST_PROXY,
+    legalDirectory: settings.LEGAL_DIR,
   };
 }

@@ -10,13 +10,22 @@ export interface AccountTables {
     locale: Locale;
     notifications_enabled: Generated<boolean>;
     created_at: Date;
+    /** Accurate to a day. Unlike that of a session, it outlives sign-out and expiry. */
+    last_used_at: Generated<Date>;
+    deletion_warned_at: Date | null;
   };
   sessions: {
     id: Generated<string>;
     user_id: string;
     created_at: Date;
     last_used_at: Date;
+    client_name: string | null;
+    system_name: string | null;
+    is_mobile: Generated<boolean>;
   };
+  expired_sessions: { id: string; user_id: string };
+  legal_versions: { version: string; terms: string; privacy: string };
+  legal_acceptances: { user_id: string; version: string; minimum_age: number; accepted_at: Date };
   sign_in_codes: {
     email_hash: string;
     code_hash: string;

@@ -1,3 +1,45 @@
+import { securityEndpoints } from '@onhand/core/contract/security';
+import { getClientLocale, getClientNetwork } from '../../http/client';
+import { defineRoute } from '../../http/route';
 import type { Feature } from '../../lib/feature';
+import { getBearerToken, getCookieToken } from '../auth/credentials';
+import { isSessionRevoked } from '../auth/sessions';
+import { changeEmail, requestEmailChange } from './change-email';
+import { listDeviceSessions, revokeOtherSessions, revokeSession } from './device-sessions';
+import { sendEmailChangeNoticeJob } from './email-change-notice';
 
-export const accountSecurityFeature: Feature = {};
+export const accountSecurityFeature: Feature = {
+  routes: [
+    defineRoute(securityEndpoints.listSessions, async ({ services, session }) => ({
+      items: await listDeviceSessions(services, session),
+      next_cursor: null,
+    })),
+
+    defineRoute(securityEndpoints.revokeSession, ({ services, session, params }) =>
+      revokeSession(services.db, session.user.id, params.id),
+    ),
+
+    defineRoute(securityEndpoints.revokeOtherSessions, ({ services, session }) =>
+      revokeOtherSessions(services.db, session),
+    ),
+
+    defineRoute(securityEndpoints.getRevocation, async ({ services, request }) => {
+      const token = getBearerToken(request) ?? getCookieToken(request);
+      return { is_revoked: token !== undefined && (await isSessionRevoked(services, token)) };
+    }),
+
+    defineRoute(securityEndpoints.requestEmailChange, ({ services, session, body, request }) =>
+      requestEmailChange(services, session.user, {
+        email: body.email,
+        network: getClientNetwork(request),
+        locale: getClientLocale(request),
+      }),
+    ),
+
+    defineRoute(securityEndpoints.changeEmail, ({ services, session, body, request }) =>
+      changeEmail(services, session.user.id, { ...body, network: getClientNetwork(request) }),
+    ),
+  ],
+
+  jobs: [sendEmailChangeNoticeJob],
+};

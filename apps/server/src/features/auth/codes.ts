@@ -22,10 +22,12 @@ const MAX_FAILED_ATTEMPTS_PER_CODE = 5;
 interface CodeRecipient {
   email: string;
   /** Codes and limits of one scope are apart from those of the app's sign-in, which has none. */
-  scope?: 'staff';
+  scope?: 'staff' | 'email-change';
+  /** Binds the code to the account that requested it. */
+  userId?: string;
 }
 
-interface CodeRequest extends CodeRecipient {
+export interface CodeRequest extends CodeRecipient {
   network: string;
   locale: Locale;
 }
@@ -42,13 +44,15 @@ function getRecipientKey({ email, scope }: CodeRecipient): string {
   return scope ? `${scope}:${email}` : email;
 }
 
-function hashCode(config: Config, recipientKey: string, code: string): string {
-  return computeKeyedHash(config, 'sign-in-code', recipientKey, code);
+function hashCode(config: Config, recipient: CodeRecipient, code: string): string {
+  const { userId = '' } = recipient;
+  return computeKeyedHash(config, 'sign-in-code', getRecipientKey(recipient), userId, code);
 }
 
 /** Replaces the email's code and mails it. It never reads `users`, so it reveals no account. */
 export async function sendCode(services: Services, request: CodeRequest): Promise<void> {
-  const { email, network, locale } = request;
+  const { email, network, locale, scope } = request;
+  const purpose = scope === 'email-change' ? scope : 'sign-in';
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const recipientKey = getRecipientKey(request);
   const buckets = getCodeRequestBuckets(recipientKey, network);
@@ -57,7 +61,7 @@ export async function sendCode(services: Services, request: CodeRequest): Promis
     await consumeRateLimits(context, buckets);
     const row = {
       email_hash: hashEmail(context.config, recipientKey),
-      code_hash: hashCode(context.config, recipientKey, code),
+      code_hash: hashCode(context.config, request, code),
       failed_attempt_count: 0,
       expires_at: addMilliseconds(context.now, SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
     };
@@ -70,7 +74,7 @@ export async function sendCode(services: Services, request: CodeRequest): Promis
 
   try {
     // Sent directly, because a job's payload would store the code in clear.
-    await services.mailer.sendMail(createCodeMail(email, code, locale));
+    await services.mailer.sendMail(createCodeMail(email, code, locale, purpose));
   } catch (cause) {
     // Retrying during a mail outage must not lock the user out once it ends.
     await runTransaction(services, (context) => refundRateLimitEvents(context, buckets));
@@ -113,7 +117,7 @@ async function consumeCode(context: TransactionContext, attempt: CodeAttempt): P
     .executeTakeFirst();
   if (!storedCode) return false;
 
-  const codeHash = hashCode(config, recipientKey, attempt.code);
+  const codeHash = hashCode(config, attempt, attempt.code);
   const isRightCode = timingSafeEqual(Buffer.from(storedCode.code_hash), Buffer.from(codeHash));
   if (isRightCode && (!attempt.verifySecondFactor || (await attempt.verifySecondFactor(context)))) {
     await db.deleteFrom('sign_in_codes').where('email_hash', '=', emailHash).execute();

@@ -36,12 +36,16 @@ export function getCookieToken(request: FastifyRequest): string | undefined {
   return request.cookies[COOKIE_NAME];
 }
 
+export function getBearerToken(request: FastifyRequest): string | undefined {
+  return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
 /** Reads the bearer token (phones, API clients) or else the cookie (browsers). */
 export async function findRequestSession(
   services: Services,
   request: FastifyRequest,
 ): Promise<Session | null> {
-  const bearerToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const bearerToken = getBearerToken(request);
   if (bearerToken) return findSession(services, bearerToken);
 
   const cookieToken = getCookieToken(request);

@@ -1,7 +1,7 @@
 import type { Feature } from '../../lib/feature';
 import { hashEmail } from '../../lib/keyed-hash';
 import { authRoutes } from './routes';
-import { getSessionExpiryCutoff } from './sessions';
+import { deleteExpiredSessions } from './sessions';
 
 export const authFeature: Feature = {
   routes: authRoutes,
@@ -13,10 +13,7 @@ export const authFeature: Feature = {
       async run({ db, clock }) {
         const now = clock.now();
         await db.deleteFrom('sign_in_codes').where('expires_at', '<=', now).execute();
-        await db
-          .deleteFrom('sessions')
-          .where('last_used_at', '<=', getSessionExpiryCutoff(now))
-          .execute();
+        await deleteExpiredSessions(db, now);
       },
     },
   ],
@@ -24,7 +21,7 @@ export const authFeature: Feature = {
   async exportUserData({ db }, user) {
     const sessions = await db
       .selectFrom('sessions')
-      .select(['created_at', 'last_used_at'])
+      .select(['client_name', 'system_name', 'created_at', 'last_used_at'])
       .where('user_id', '=', user.id)
       .execute();
     return { sessions };

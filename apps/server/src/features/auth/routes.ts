@@ -3,6 +3,7 @@ import { getClientLocale, getClientNetwork } from '../../http/client';
 import { defineRoute } from '../../http/route';
 import { sendCode } from './codes';
 import { clearSessionCookie, setSessionCookie } from './credentials';
+import { describeDevice } from './describe-device';
 import { deleteSession } from './sessions';
 import { signInWithCode } from './sign-in';
 
@@ -18,6 +19,7 @@ export const authRoutes = [
   defineRoute(authEndpoints.verifyCode, async ({ services, body, request, reply }) => {
     const result = await signInWithCode(services, {
       ...body,
+      device: describeDevice(request.headers['user-agent']),
       network: getClientNetwork(request),
       locale: getClientLocale(request),
     });

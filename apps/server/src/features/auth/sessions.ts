@@ -1,12 +1,14 @@
+import type { DeviceDescription } from '@onhand/core/contract/security';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@onhand/core/durations';
 import { jwtVerify, SignJWT } from 'jose';
 import { isAnyOf } from '../../db/bulk';
+import type { Database } from '../../db/database';
 import type { TransactionContext } from '../../db/transaction';
 import type { Session } from '../../http/route';
 import type { Config } from '../../lib/config';
 import { computeKeyedHash } from '../../lib/keyed-hash';
 import type { Services } from '../../lib/services';
-import { USER_COLUMNS } from './users';
+import { recordAccountUse, USER_COLUMNS } from './users';
 
 const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 /** Saves a write on most requests. */
@@ -23,10 +25,15 @@ export function getSessionExpiryCutoff(now: Date): Date {
 }
 
 /** Returns a token that only names the session row, so deleting the row revokes it. */
-export async function createSession(context: TransactionContext, userId: string): Promise<string> {
+export async function createSession(
+  context: TransactionContext,
+  userId: string,
+  device?: DeviceDescription,
+): Promise<string> {
+  await recordAccountUse(context.db, userId, context.now);
   const session = await context.db
     .insertInto('sessions')
-    .values({ user_id: userId, created_at: context.now, last_used_at: context.now })
+    .values({ ...device, user_id: userId, created_at: context.now, last_used_at: context.now })
     .returning('id')
     .executeTakeFirstOrThrow();
   return new SignJWT({ sid: session.id })
@@ -34,14 +41,19 @@ export async function createSession(context: TransactionContext, userId: string)
     .sign(getSigningKey(context.config));
 }
 
-export async function findSession(services: Services, token: string): Promise<Session | null> {
-  const { db, config, clock } = services;
+/** Returns the session id, or undefined if this server did not sign `token`. */
+async function verifyToken(config: Config, token: string): Promise<string | undefined> {
   const verifiedToken = await jwtVerify<{ sid: string }>(token, getSigningKey(config), {
     algorithms: [TOKEN_ALGORITHM],
   }).catch(() => null);
-  if (!verifiedToken) return null;
+  return verifiedToken?.payload.sid;
+}
 
-  const id = verifiedToken.payload.sid;
+export async function findSession(services: Services, token: string): Promise<Session | null> {
+  const { db, config, clock } = services;
+  const id = await verifyToken(config, token);
+  if (!id) return null;
+
   const now = clock.now();
   const row = await db
     .selectFrom('sessions')
@@ -55,8 +67,37 @@ export async function findSession(services: Services, token: string): Promise<Se
   const { last_used_at: lastUsedAt, ...user } = row;
   if (now >= addMilliseconds(lastUsedAt, LAST_USE_RESOLUTION_MS)) {
     await db.updateTable('sessions').set({ last_used_at: now }).where('id', '=', id).execute();
+    await recordAccountUse(db, user.id, now);
   }
   return { id, user };
+}
+
+/** True after a sign-out, a suspension or the account's deletion, and false after an expiry. */
+export async function isSessionRevoked({ db, config }: Services, token: string): Promise<boolean> {
+  const id = await verifyToken(config, token);
+  if (!id) return false;
+  const row = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', id)
+    .unionAll(db.selectFrom('expired_sessions').select('id').where('id', '=', id))
+    .executeTakeFirst();
+  return row === undefined;
+}
+
+/** Keeps only their ids, for `isSessionRevoked`. */
+export async function deleteExpiredSessions(db: Database, now: Date): Promise<void> {
+  await db
+    .with('deleted', (builder) =>
+      builder
+        .deleteFrom('sessions')
+        .where('last_used_at', '<=', getSessionExpiryCutoff(now))
+        .returning(['id', 'user_id']),
+    )
+    .insertInto('expired_sessions')
+    .columns(['id', 'user_id'])
+    .expression((builder) => builder.selectFrom('deleted').select(['id', 'user_id']))
+    .execute();
 }
 
 /** Maps each of `sessionIds` that is still valid to the time when it expires if left unused. */

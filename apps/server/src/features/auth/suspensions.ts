@@ -1,3 +1,4 @@
+import type { User } from '@onhand/core/contract/account';
 import { isAnyOf } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import { ApiError } from '../../lib/api-error';
@@ -15,6 +16,16 @@ export async function checkEmailNotSuspended(
     .where('email_hash', '=', hashEmail(config, email))
     .executeTakeFirst();
   if (suspension) throw new ApiError('account_suspended');
+}
+
+/** Reports against a deleted account follow its email, so that a suspension reaches `user`. */
+export async function linkReportsByEmail({ db, config }: Services, user: User): Promise<void> {
+  await db
+    .updateTable('reports')
+    .set({ author_id: user.id })
+    .where('author_id', 'is', null)
+    .where('author_email_hash', '=', hashEmail(config, user.email))
+    .execute();
 }
 
 export async function isAnyUserSuspended(db: Database, userIds: string[]): Promise<boolean> {

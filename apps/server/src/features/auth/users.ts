@@ -1,4 +1,5 @@
 import type { User } from '@onhand/core/contract/account';
+import { addMilliseconds, DAY_MS } from '@onhand/core/durations';
 import type { Database } from '../../db/database';
 import type { Transaction, TransactionContext } from '../../db/transaction';
 import { ApiError } from '../../lib/api-error';
@@ -35,6 +36,16 @@ export function findUserByEmail(db: Database, email: string): Promise<User | und
     .executeTakeFirst();
 }
 
+/** Cancels a pending deletion for idleness. Writes at most once a day. */
+export async function recordAccountUse(db: Database, userId: string, now: Date): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ last_used_at: now, deletion_warned_at: null })
+    .where('id', '=', userId)
+    .where('last_used_at', '<=', addMilliseconds(now, -DAY_MS))
+    .execute();
+}
+
 /** A seeker gets an empty CV at once, so no later code meets a seeker without one. */
 export async function createUser(
   { db, now }: TransactionContext,
@@ -42,7 +53,7 @@ export async function createUser(
 ): Promise<User> {
   const user = await db
     .insertInto('users')
-    .values({ email, role, locale, created_at: now })
+    .values({ email, role, locale, created_at: now, last_used_at: now })
     .returning(USER_COLUMNS)
     .executeTakeFirstOrThrow();
   if (role === 'seeker') {

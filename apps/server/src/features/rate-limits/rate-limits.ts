@@ -26,8 +26,12 @@ function getEventCount(bucket: RateLimitBucket): number {
   return bucket.batch?.size ?? 1;
 }
 
+function hashSubject({ config }: TransactionContext, subject: string[]): string {
+  return computeKeyedHash(config, 'rate-limit', ...subject);
+}
+
 function getBucketKey(context: TransactionContext, { limit, subject }: RateLimitBucket): string {
-  return `${limit.name}:${computeKeyedHash(context.config, 'rate-limit', ...subject)}`;
+  return `${limit.name}:${hashSubject(context, subject)}`;
 }
 
 /** Held until the transaction ends. Take it before deciding whether an action counts. */
@@ -118,4 +122,20 @@ export async function refundRateLimitEvents(
       .skipLocked();
     await context.db.deleteFrom('rate_limit_events').where('id', '=', newestEvent).execute();
   }
+}
+
+/** Counts the events of every limit against `targetSubject` too. Copying back adds no duplicate. */
+export async function copyRateLimitEvents(
+  context: TransactionContext,
+  sourceSubject: string[],
+  targetSubject: string[],
+): Promise<void> {
+  const targetHash = hashSubject(context, targetSubject);
+  await sql`
+    insert into rate_limit_events (key, expires_at)
+    select split_part(key, ':', 1) || ':' || ${targetHash}, expires_at from rate_limit_events
+    where split_part(key, ':', 2) = ${hashSubject(context, sourceSubject)}
+    except all
+    select key, expires_at from rate_limit_events
+    where split_part(key, ':', 2) = ${targetHash}`.execute(context.db);
 }
