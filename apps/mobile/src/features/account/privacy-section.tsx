@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Download from 'lucide-react-native/icons/download';
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ import { showErrorToast } from '@/ui/toast';
 import { downloadAccountData } from './account-actions';
 
 export function PrivacySection(): ReactNode {
-  const { t } = useTranslation(['account', 'chat']);
+  const { t } = useTranslation(['account', 'chat', 'trust']);
   const download = useMutation({ mutationFn: downloadAccountData, onError: showErrorToast });
   return (
     <Section title={t('privacy')}>
@@ -21,6 +22,11 @@ export function PrivacySection(): ReactNode {
           icon={Ban}
           title={t('chat:blocks.title')}
           onPress={() => router.push('/blocked')}
+        />
+        <ListRow
+          icon={Flag}
+          title={t('trust:reports.title')}
+          onPress={() => router.push('/my-reports')}
         />
         <ListRow
           icon={Download}

@@ -13,13 +13,22 @@ import { StepLayout } from './step-layout';
 const codeFormSchema = authEndpoints.verifyCode.body.pick({ code: true });
 
 interface CodeStepProps {
+  title: string;
+  submitLabel: string;
   email: string;
   onSubmit: (code: string) => Promise<void>;
   onResend: () => Promise<void>;
   onChangeEmail: () => void;
 }
 
-export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepProps): ReactNode {
+export function CodeStep({
+  title,
+  submitLabel,
+  email,
+  onSubmit,
+  onResend,
+  onChangeEmail,
+}: CodeStepProps): ReactNode {
   const { t } = useTranslation('auth');
   const { form, submit, isSubmitting, errorBanner } = useAppForm({
     schema: codeFormSchema,
@@ -38,9 +47,10 @@ export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepP
 
   return (
     <StepLayout
+      title={title}
       heading={t('code.heading')}
       message={t('code.message', { email })}
-      footer={<Button label={t('code.submit')} isLoading={isSubmitting} onPress={submit} />}
+      footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />}
     >
       <form.AppField name="code" listeners={{ onChange: ({ value }) => submitCompleteCode(value) }}>
         {(field) => (

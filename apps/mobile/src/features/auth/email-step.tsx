@@ -8,16 +8,18 @@ import { useSessionStore } from '@/lib/session/session-store';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 
-import { StepLayout } from './step-layout';
+import { StepLayout, type StepTexts } from './step-layout';
 
-interface EmailStepProps {
+interface EmailStepProps extends StepTexts {
   defaultEmail: string;
   onSubmit: (email: string) => Promise<void>;
 }
 
-export function EmailStep({ defaultEmail, onSubmit }: EmailStepProps): ReactNode {
+export function EmailStep({ defaultEmail, onSubmit, ...texts }: EmailStepProps): ReactNode {
   const { t } = useTranslation(['auth', 'errors']);
-  const hasSessionExpired = useSessionStore((session) => session.endReason === 'expired');
+  const hasLostSession = useSessionStore(
+    ({ endReason }) => endReason === 'expired' || endReason === 'revoked',
+  );
   const { form, submit, isSubmitting, errorBanner } = useAppForm({
     schema: authEndpoints.requestCode.body,
     defaultValues: { email: defaultEmail },
@@ -26,11 +28,10 @@ export function EmailStep({ defaultEmail, onSubmit }: EmailStepProps): ReactNode
 
   return (
     <StepLayout
-      heading={t('email.heading')}
-      message={t('email.message')}
+      {...texts}
       footer={<Button label={t('email.submit')} isLoading={isSubmitting} onPress={submit} />}
     >
-      {hasSessionExpired && <Banner message={t('errors:api.unauthenticated')} />}
+      {hasLostSession && <Banner message={t('errors:api.unauthenticated')} />}
       <form.AppField name="email">
         {(field) => (
           <field.TextField

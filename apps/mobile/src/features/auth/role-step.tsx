@@ -3,6 +3,7 @@ import { ROLES, type Role } from '@onhand/core/contract/endpoint';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConsentNote } from '@/features/legal/consent-note';
 import { useAppForm } from '@/lib/form/use-app-form';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -33,9 +34,15 @@ export function RoleStep({ defaultRole, onSubmit }: RoleStepProps): ReactNode {
 
   return (
     <StepLayout
+      title={t('title')}
       heading={t('role.heading')}
       message={t('role.message')}
-      footer={<Button label={t('role.submit')} isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <>
+          <ConsentNote />
+          <Button label={t('role.submit')} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
     >
       <form.AppField name="role">
         {(field) => <field.RadioGroup isLabelHidden label={t('role.label')} options={options} />}

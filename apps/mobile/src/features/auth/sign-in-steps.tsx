@@ -1,6 +1,7 @@
 import { authEndpoints } from '@onhand/core/contract/auth';
 import type { Role } from '@onhand/core/contract/endpoint';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { callApi } from '@/lib/api/call-api';
 import { hasErrorCode } from '@/lib/api/errors';
@@ -23,6 +24,7 @@ async function verifyCode(body: { email: string; code: string; role?: Role }): P
 }
 
 export function SignInSteps({ intent }: { intent: SignInIntent }): ReactNode {
+  const { t } = useTranslation('auth');
   const [step, setStep] = useState<Step>();
   const [sentCodeCount, setSentCodeCount] = useState(0);
 
@@ -67,12 +69,22 @@ export function SignInSteps({ intent }: { intent: SignInIntent }): ReactNode {
     case undefined:
       return null;
     case 'email':
-      return <EmailStep defaultEmail={step.email} onSubmit={sendCode} />;
+      return (
+        <EmailStep
+          title={t('title')}
+          heading={t('email.heading')}
+          message={t('email.message')}
+          defaultEmail={step.email}
+          onSubmit={sendCode}
+        />
+      );
     case 'code':
       return (
         <CodeStep
           // A new code empties the field and its error.
           key={sentCodeCount}
+          title={t('title')}
+          submitLabel={t('code.submit')}
           email={step.email}
           onSubmit={(code) => submitCode(step.email, code)}
           onResend={() => sendCode(step.email)}

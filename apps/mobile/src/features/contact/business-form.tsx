@@ -6,6 +6,8 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RenameWarning } from '@/features/verification/rename-warning';
+import { VerificationCard } from '@/features/verification/verification-card';
 import { useBoundField } from '@/lib/form/form-context';
 import { useAppForm } from '@/lib/form/use-app-form';
 import { useLeaveGuard } from '@/lib/form/use-leave-guard';
@@ -84,6 +86,11 @@ export function BusinessForm({ profile, onSaved }: BusinessFormProps): ReactNode
           />
         )}
       </form.AppField>
+      {profile && (
+        <form.Subscribe selector={(state) => state.values.company_name ?? ''}>
+          {(newName) => <RenameWarning profile={profile} newName={newName} />}
+        </form.Subscribe>
+      )}
       <form.AppField name="business_type">{() => <BusinessTypeField />}</form.AppField>
       <form.AppField name="contact_name">
         {(field) => (
@@ -97,6 +104,7 @@ export function BusinessForm({ profile, onSaved }: BusinessFormProps): ReactNode
           />
         )}
       </form.AppField>
+      {profile && <VerificationCard profile={profile} />}
     </Screen>
   );
 }

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteAccountSection } from '@/features/account/delete-account-section';
 import { PrivacySection } from '@/features/account/privacy-section';
+import { SecuritySection } from '@/features/account/security-section';
 import { SupportSection } from '@/features/chat/support-section';
 import { BusinessSection } from '@/features/contact/business-section';
+import { AboutSection } from '@/features/legal/about-section';
 import { NotificationsSection } from '@/features/notifications/notifications-section';
 import { useUser } from '@/lib/session/session-store';
 import { OfflineBanner } from '@/ui/offline-banner';
@@ -25,7 +27,9 @@ export function SettingsScreen(): ReactNode {
       {user && <NotificationsSection />}
       {user && <SupportSection />}
       <LanguageSection />
+      {user && <SecuritySection />}
       {user && <PrivacySection />}
+      <AboutSection />
       {user && <SignOutSection />}
       {user && <DeleteAccountSection user={user} />}
     </Screen>

@@ -1,6 +1,7 @@
 import { accountEndpoints, type User } from '@onhand/core/contract/account';
 import { authEndpoints } from '@onhand/core/contract/auth';
 import type { EndpointInput } from '@onhand/core/contract/endpoint';
+import { securityEndpoints } from '@onhand/core/contract/security';
 
 import { callApi } from '../api/call-api';
 import { hasErrorCode } from '../api/errors';
@@ -21,6 +22,12 @@ export function updateSettings(
   body: EndpointInput<typeof accountEndpoints.updateSettings, 'body'>,
 ): Promise<void> {
   return saveReturnedUser(callApi(accountEndpoints.updateSettings, { body }));
+}
+
+export function changeEmail(
+  body: EndpointInput<typeof securityEndpoints.changeEmail, 'body'>,
+): Promise<void> {
+  return saveReturnedUser(callApi(securityEndpoints.changeEmail, { body }));
 }
 
 /** Rejects when the server is unreachable, since only it can end the cookie and the pushes. */

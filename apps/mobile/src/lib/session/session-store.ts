@@ -4,9 +4,10 @@ import { create } from 'zustand';
 import { deleteSharedFiles } from '../files/save-file';
 import { clearAccountStorage, createStoredValue } from '../storage';
 import { credentials } from './credentials';
+import { fetchIsSessionRevoked } from './revocation';
 
-/** `expired` keeps the account's stored data for its next sign-in; `signed_out` erases it. */
-type SessionEndReason = 'expired' | 'signed_out';
+/** `expired` keeps the account's stored data for its next sign-in; the others erase it. */
+type SessionEndReason = 'expired' | 'revoked' | 'signed_out';
 
 interface SessionState {
   user: User | null;
@@ -71,14 +72,23 @@ async function endSession(endReason: SessionEndReason): Promise<void> {
   await Promise.all([credentials.clear(), storedUser.remove()]);
 }
 
-/** Ends a session that the server no longer accepts, and keeps the account's stored data. */
+/** Ends a session that the server refuses. Stored data is erased only if it was revoked. */
 export async function expireSession(): Promise<void> {
-  if (getUser()) await endSession('expired');
+  const user = getUser();
+  if (!user) return;
+  // The request starts first, because it needs the token that `endSession` clears.
+  const [isRevoked] = await Promise.all([fetchIsSessionRevoked(), endSession('expired')]);
+  // The user may have signed in or out during the request.
+  const isStillExpired = useSessionStore.getState().endReason === 'expired';
+  if (isRevoked && isStillExpired) await eraseSession(user.id, 'revoked');
 }
 
 /** Ends the session on this device, and erases everything stored for `userId`. */
-export async function eraseSession(userId: string): Promise<void> {
-  await endSession('signed_out');
+export async function eraseSession(
+  userId: string,
+  endReason: Exclude<SessionEndReason, 'expired'> = 'signed_out',
+): Promise<void> {
+  await endSession(endReason);
   await clearAccountStorage(userId);
   deleteSharedFiles();
 }

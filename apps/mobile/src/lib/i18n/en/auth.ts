@@ -31,4 +31,12 @@ export const auth = {
     warning: 'This choice is permanent. To do both, use a second email address.',
     submit: 'Create my account',
   },
+  emailChange: {
+    title: 'Change email',
+    heading: 'What’s your new email?',
+    message: 'You now sign in with {{email}}. We’ll send a code to the new address to confirm it.',
+    unchanged: 'This is already your email address.',
+    submit: 'Confirm',
+    done: 'Your email has been changed',
+  },
 } as const;

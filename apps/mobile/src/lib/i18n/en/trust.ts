@@ -1,1 +1,83 @@
-export const trust = {};
+export const trust = {
+  verified: {
+    store: 'Verified store',
+    restaurant: 'Verified restaurant',
+    shop: 'Verified shop',
+    company: 'Verified company',
+    agency: 'Verified agency',
+    other: 'Verified business',
+  },
+  safety: {
+    title: 'This business is not verified yet',
+    message: 'Never pay to get a job. Don’t send your ID, bank details or a sign-in code here.',
+  },
+  verification: {
+    none: {
+      title: 'Get verified',
+      message: 'Candidates see a verified mark with your name. It is free and optional.',
+      action: 'Ask for verification',
+    },
+    pending: {
+      title: 'Verification in progress',
+      message: 'Our team is checking these details. You keep every feature meanwhile.',
+      action: 'Edit the request',
+      renameWarning: 'Changing the name cancels your verification request.',
+    },
+    approved: {
+      message: 'Candidates see this mark with your name.',
+      renameWarning: 'Changing the name removes your verified mark. You can ask for it again.',
+    },
+    rejected: {
+      title: 'Not verified',
+      message: 'Our team could not verify your business, for this reason:',
+      action: 'Ask again',
+    },
+    form: {
+      title: 'Verification',
+      message: 'Our team checks that these details match “{{name}}”.',
+      number: 'SIREN or SIRET number',
+      numberHint: '9 or 14 digits, as on your invoices.',
+      website: 'Website',
+      websiteHint: 'Or your business’s page on a social network.',
+      submit: 'Send the request',
+    },
+  },
+  report: {
+    titles: {
+      cv: 'Report this CV',
+      business: 'Report this business',
+      thread: 'Report this conversation',
+      offer: 'Report this offer',
+    },
+    introduction: 'Our team will review it. We never say who reported.',
+    threadIntroduction: 'Our team will read this conversation. We never say who reported.',
+    reason: 'Reason',
+    reasons: {
+      scam: 'Scam or request for money',
+      harassment: 'Harassment or threats',
+      discrimination: 'Discrimination',
+      inappropriate: 'Inappropriate content',
+      fake: 'Fake or misleading',
+      spam: 'Spam or advertising',
+      other: 'Something else',
+    },
+    details: 'What happened? (optional)',
+    block: 'Block them too',
+    blockHint: 'You can undo this in Settings.',
+    submit: 'Send report',
+    submitAndBlock: 'Report and block',
+    sent: 'Report sent. Thank you.',
+  },
+  reports: {
+    title: 'My reports',
+    emptyTitle: 'No reports',
+    emptyMessage: 'When you report something, our team’s decision appears here.',
+    kinds: { cv: 'CV', business: 'Business', thread: 'Conversation', offer: 'Offer' },
+    outcomes: {
+      pending: 'In review',
+      dismissed: 'No action taken',
+      content_removed: 'Content removed',
+      suspended: 'Account suspended',
+    },
+  },
+} as const;

@@ -2,6 +2,24 @@ import type { Translation } from '../translation';
 
 export const account: Translation<'account'> = {
   privacy: 'Confidentialité',
+  security: 'Sécurité',
+  devices: {
+    title: 'Appareils connectés',
+    introduction: 'Déconnectez tout appareil perdu ou que vous ne reconnaissez pas.',
+    onlyDevice: 'Votre compte n’est ouvert nulle part ailleurs.',
+    name: '{{client}} sur {{system}}',
+    unknown: 'Appareil inconnu',
+    current: 'Cet appareil',
+    lastUse: 'Utilisé {{time}}',
+    signOutOne: 'Déconnecter {{name}}',
+    signOutOthers: 'Déconnecter les autres appareils',
+    confirmOne: 'Déconnecter {{name}}\u00a0?',
+    confirmOthers: 'Déconnecter les autres appareils\u00a0?',
+    confirmMessage:
+      'Les messages et les notifications s’y arrêtent aussitôt. Les modifications non synchronisées sont perdues.',
+    confirm: 'Déconnecter',
+    done: 'Déconnexion effectuée',
+  },
   download: {
     title: 'Télécharger mes données',
     hint: 'Tout ce que nous conservons sur vous, en un fichier',

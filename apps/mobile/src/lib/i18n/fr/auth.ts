@@ -34,4 +34,13 @@ export const auth: Translation<'auth'> = {
     warning: 'Ce choix est définitif. Pour faire les deux, utilisez une seconde adresse e-mail.',
     submit: 'Créer mon compte',
   },
+  emailChange: {
+    title: 'Changer d’e-mail',
+    heading: 'Quel est votre nouvel e-mail\u00a0?',
+    message:
+      'Vous vous connectez avec {{email}}. Nous envoyons un code à la nouvelle adresse pour la confirmer.',
+    unchanged: 'C’est déjà votre adresse e-mail.',
+    submit: 'Confirmer',
+    done: 'Votre e-mail a été modifié',
+  },
 };

@@ -1,0 +1,104 @@
+import { reportEndpoints, type NewReport } from '@onhand/core/contract/report';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { callApi } from '@/lib/api/call-api';
+import { useAppForm } from '@/lib/form/use-app-form';
+import { confirmDiscard } from '@/lib/form/use-leave-guard';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+
+const { reason: reasonSchema, details: detailsSchema } =
+  reportEndpoints.createReport.body.options[0].shape;
+const formSchema = z.object({
+  reason: reasonSchema,
+  details: detailsSchema,
+  shouldBlock: z.boolean(),
+});
+
+export type ReportTarget = Pick<NewReport, 'kind' | 'target_id'>;
+
+interface ReportSheetProps {
+  target: ReportTarget;
+  /** Offers to block the author too. */
+  blockAuthor?: () => Promise<void>;
+  onSent: () => void;
+  onCancel: () => void;
+}
+
+export function ReportSheet({
+  target,
+  blockAuthor,
+  onSent,
+  onCancel,
+}: ReportSheetProps): ReactNode {
+  const { t } = useTranslation('trust', { keyPrefix: 'report' });
+  const isReportSent = useRef(false);
+  const defaultValues: Partial<z.input<typeof formSchema>> = {
+    reason: undefined,
+    details: '',
+    shouldBlock: blockAuthor !== undefined,
+  };
+  const { form, submit, isSubmitting, errorBanner } = useAppForm({
+    schema: formSchema,
+    defaultValues,
+    async onSubmit({ shouldBlock, ...complaint }) {
+      // A retry after a failed block must not file a second report.
+      if (!isReportSent.current) {
+        await callApi(reportEndpoints.createReport, { body: { ...target, ...complaint } });
+        isReportSent.current = true;
+      }
+      if (shouldBlock) await blockAuthor?.();
+      onSent();
+    },
+  });
+  const reasonOptions = reasonSchema.options.map((value) => ({
+    value,
+    label: t(`reasons.${value}`),
+  }));
+
+  async function requestClose(): Promise<void> {
+    if (!form.state.values.details || (await confirmDiscard())) onCancel();
+  }
+
+  const footer = (
+    <>
+      {errorBanner}
+      <form.Subscribe selector={(state) => state.values.shouldBlock}>
+        {(shouldBlock) => (
+          <Button
+            label={t(shouldBlock ? 'submitAndBlock' : 'submit')}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        )}
+      </form.Subscribe>
+    </>
+  );
+
+  return (
+    <Sheet
+      isOpen
+      title={t(`titles.${target.kind}`)}
+      onClose={() => void requestClose()}
+      footer={footer}
+    >
+      <Text variant="small" color="muted">
+        {t(target.kind === 'thread' ? 'threadIntroduction' : 'introduction')}
+      </Text>
+      <form.AppField name="reason">
+        {(field) => <field.RadioGroup isLabelHidden label={t('reason')} options={reasonOptions} />}
+      </form.AppField>
+      {blockAuthor && (
+        <form.AppField name="shouldBlock">
+          {(field) => <field.Switch label={t('block')} hint={t('blockHint')} />}
+        </form.AppField>
+      )}
+      <form.AppField name="details">
+        {(field) => <field.TextField multiline label={t('details')} />}
+      </form.AppField>
+    </Sheet>
+  );
+}

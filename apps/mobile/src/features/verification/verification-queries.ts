@@ -1,0 +1,36 @@
+import {
+  verificationEndpoints,
+  type VerificationRequest,
+} from '@onhand/core/contract/verification';
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '@/lib/api/call-api';
+import { hasErrorCode } from '@/lib/api/errors';
+import { queryClient } from '@/lib/query/query-client';
+
+/** A request holds for one name, since renaming the business deletes it. */
+function getQueryKey(companyName: string): QueryKey {
+  return ['verification', companyName];
+}
+
+/** The data is null when the business has made no request. */
+export function useVerificationRequest(
+  companyName: string,
+): UseQueryResult<VerificationRequest | null> {
+  return useQuery({
+    queryKey: getQueryKey(companyName),
+    queryFn: ({ signal }) =>
+      callApi(verificationEndpoints.getVerificationRequest, { signal }).catch((error: unknown) => {
+        if (hasErrorCode(error, 'not_found')) return null;
+        throw error;
+      }),
+    staleTime: 0,
+  });
+}
+
+export async function requestVerification(
+  body: Pick<VerificationRequest, 'company_number' | 'website'>,
+): Promise<void> {
+  const request = await callApi(verificationEndpoints.requestVerification, { body });
+  queryClient.setQueryData(getQueryKey(request.company_name), request);
+}
