@@ -12,6 +12,7 @@ import { seedPortraits } from './steps/portraits';
 import { seedRecruiters } from './steps/recruiter';
 import { seedStaff } from './steps/staff';
 import { seedReports, seedSupportQuestions, seedVerificationRequests } from './steps/staff-queues';
+import { seedVerifiedBusiness } from './steps/verified-business';
 
 /** In dependency order. A feature adds its demo data as one more file in `steps/`. */
 const SEED_STEPS: SeedStep[] = [
@@ -27,6 +28,7 @@ const SEED_STEPS: SeedStep[] = [
   seedSupportQuestions,
   seedReports,
   seedVerificationRequests,
+  seedVerifiedBusiness,
   seedMetrics,
 ];
 

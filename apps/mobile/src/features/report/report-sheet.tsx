@@ -1,5 +1,5 @@
 import { reportEndpoints, type NewReport } from '@onhand/core/contract/report';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
@@ -9,6 +9,7 @@ import { confirmDiscard } from '@/lib/form/use-leave-guard';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { showToast } from '@/ui/toast';
 
 const { reason: reasonSchema, details: detailsSchema } =
   reportEndpoints.createReport.body.options[0].shape;
@@ -20,20 +21,14 @@ const formSchema = z.object({
 
 export type ReportTarget = Pick<NewReport, 'kind' | 'target_id'>;
 
-interface ReportSheetProps {
+export interface ReportSheetProps {
   target: ReportTarget;
-  /** Offers to block the author too. */
+  /** Offers to block the author too. It must also leave the screen, which the block hides. */
   blockAuthor?: () => Promise<void>;
-  onSent: () => void;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
-export function ReportSheet({
-  target,
-  blockAuthor,
-  onSent,
-  onCancel,
-}: ReportSheetProps): ReactNode {
+export function ReportSheet({ target, blockAuthor, onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation('trust', { keyPrefix: 'report' });
   const isReportSent = useRef(false);
   const defaultValues: Partial<z.input<typeof formSchema>> = {
@@ -51,7 +46,7 @@ export function ReportSheet({
         isReportSent.current = true;
       }
       if (shouldBlock) await blockAuthor?.();
-      onSent();
+      else onClose();
     },
   });
   const reasonOptions = reasonSchema.options.map((value) => ({
@@ -59,8 +54,16 @@ export function ReportSheet({
     label: t(`reasons.${value}`),
   }));
 
+  // After unmount, because a toast shown earlier would disappear with the sheet.
+  useEffect(
+    () => () => {
+      if (isReportSent.current) showToast(t('sent'));
+    },
+    [t],
+  );
+
   async function requestClose(): Promise<void> {
-    if (!form.state.values.details || (await confirmDiscard())) onCancel();
+    if (!form.state.values.details || (await confirmDiscard())) onClose();
   }
 
   const footer = (

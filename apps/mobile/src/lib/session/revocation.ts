@@ -7,10 +7,16 @@ import { credentials } from './credentials';
 /** False unless the server confirms it. It avoids `callApi`, which depends on the session store. */
 export async function fetchIsSessionRevoked(): Promise<boolean> {
   const { method, path, response: responseSchema } = securityEndpoints.getRevocation;
-  const init = { method, credentials: credentials.cookieMode, headers: credentials.getHeaders() };
+  const init = {
+    method,
+    credentials: credentials.cookieMode,
+    headers: credentials.getHeaders(),
+    body: undefined,
+    isDownload: false,
+  };
   try {
-    const { text } = await sendRequest(resolveApiUrl(path), init, {});
-    return responseSchema.parse(JSON.parse(text)).is_revoked;
+    const { body } = await sendRequest(resolveApiUrl(path), init, {});
+    return responseSchema.parse(JSON.parse(String(body))).is_revoked;
   } catch {
     return false;
   }
