@@ -16,14 +16,17 @@ interface CandidateAccess {
   canCall: boolean;
 }
 
+export function isPhoneShared({ content }: Candidate): boolean {
+  return content.allow_phone && content.phone !== null;
+}
+
 /** A hidden candidate stays reachable only by a recruiter whom they have answered. */
 export function getCandidateAccess(
   candidate: Candidate,
   { hasCandidateAnswered, isBlocked }: Relationship,
 ): CandidateAccess {
-  const { allow_phone, phone } = candidate.content;
   const canViewCv = isCandidateVisible(candidate) || (hasCandidateAnswered && !isBlocked);
-  return { canViewCv, canCall: canViewCv && !isBlocked && allow_phone && phone !== null };
+  return { canViewCv, canCall: canViewCv && !isBlocked && isPhoneShared(candidate) };
 }
 
 export async function loadCandidateAccess(

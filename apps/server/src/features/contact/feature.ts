@@ -12,15 +12,19 @@ import type { Candidate } from '../candidates/candidate';
 import { loadCandidate } from '../candidates/load-candidates';
 import { toPublicCv } from '../candidates/public-cv';
 import { recordCvView } from '../insights/cv-views';
-import { loadCandidateAccess } from './candidate-access';
+import { isPhoneShared, loadCandidateAccess } from './candidate-access';
 import { revealPhone } from './reveal-phone';
 import { countVerifiedShifts } from './track-record';
 
 const REVEAL_RETENTION_MS = 90 * DAY_MS;
 
-async function loadPublicCv(db: Database, candidate: Candidate): Promise<PublicCv> {
+async function loadPublicCv(
+  db: Database,
+  candidate: Candidate,
+  canCall: boolean,
+): Promise<PublicCv> {
   const verified_shift_count = await countVerifiedShifts(db, candidate.id);
-  return { ...toPublicCv(candidate), verified_shift_count };
+  return { ...toPublicCv(candidate), can_call: canCall, verified_shift_count };
 }
 
 export const contactFeature: Feature = {
@@ -31,12 +35,13 @@ export const contactFeature: Feature = {
       if (!canViewCv) throw new ApiError('not_found');
       const viewer = { network: getClientNetwork(request), userId: session?.user.id };
       recordCvView(services, candidate, viewer);
-      return { ...(await loadPublicCv(services.db, candidate)), can_call: canCall };
+      return loadPublicCv(services.db, candidate, canCall);
     }),
 
-    defineRoute(insightEndpoints.getCvPreview, async ({ services, session }) =>
-      loadPublicCv(services.db, await loadCandidate(services.db, session.user.id)),
-    ),
+    defineRoute(insightEndpoints.getCvPreview, async ({ services, session }) => {
+      const candidate = await loadCandidate(services.db, session.user.id);
+      return loadPublicCv(services.db, candidate, isPhoneShared(candidate));
+    }),
 
     defineRoute(callEndpoints.revealPhone, ({ services, session, params }) =>
       runTransaction(services, async (context) => ({
