@@ -11,7 +11,11 @@ export type Database = Kysely<Tables>;
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+export function createDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  poolOptions?: pg.PoolConfig,
+): Database {
   const types = new pg.TypeOverrides();
   // Every bigint in this schema is below 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -22,6 +26,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...poolOptions,
     types,
     // JIT compilation takes longer than any statement of this application takes to run.
     onConnect: (client) => client.query('set jit = off'),
