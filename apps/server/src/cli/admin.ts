@@ -1,7 +1,8 @@
 import { Command } from 'commander';
 import { migrateDatabase } from '../db/migrate';
 import { exitWithError } from '../lib/operator-error';
-import { runWithDatabase } from './run-with-database';
+import { addDerivedTablesCommand } from './derived-tables-command';
+import { runWithConnection } from './run-with-database';
 import { addStaffCommands } from './staff-commands';
 import { addXpCommands } from './xp-commands';
 
@@ -11,9 +12,10 @@ program
   .command('migrate')
   .description('migrate the database and load the catalogue; safe to repeat')
   .action(async () => {
-    await runWithDatabase(migrateDatabase);
+    await runWithConnection(migrateDatabase);
     console.log('The database is up to date.');
   });
+addDerivedTablesCommand(program);
 addXpCommands(program);
 addStaffCommands(program);
 

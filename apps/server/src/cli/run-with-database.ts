@@ -1,12 +1,13 @@
 import { checkConnection } from '../db/check-connection';
 import { createDatabase, type Database } from '../db/database';
+import { checkSchemaIsCurrent } from '../db/migrate';
 import { readSettings, settingsSchema } from '../lib/config';
 import { createLogger } from '../lib/logger';
 
-/** Runs a command that needs no setting but DATABASE_URL. */
-export async function runWithDatabase(
-  work: (db: Database, databaseUrl: string) => Promise<void>,
-): Promise<void> {
+type DatabaseWork = (db: Database, databaseUrl: string) => Promise<void>;
+
+/** Runs `work` on any schema, with no statement timeout and no setting but DATABASE_URL. */
+export async function runWithConnection(work: DatabaseWork): Promise<void> {
   const { DATABASE_URL } = readSettings(settingsSchema.pick({ DATABASE_URL: true }));
   const db = createDatabase(DATABASE_URL, createLogger('warn'));
   try {
@@ -15,4 +16,12 @@ export async function runWithDatabase(
   } finally {
     await db.destroy();
   }
+}
+
+/** Like `runWithConnection`, but refuses a schema other than that of this release. */
+export function runWithDatabase(work: DatabaseWork): Promise<void> {
+  return runWithConnection(async (db, databaseUrl) => {
+    await checkSchemaIsCurrent(db);
+    await work(db, databaseUrl);
+  });
 }

@@ -2,7 +2,11 @@ import { MAX_RULE_POINTS, XP_RULE_KEYS, type XpRules } from '@onhand/core/cv/xp'
 import { type Command, InvalidArgumentError } from 'commander';
 import { systemClock } from '../adapters/system-clock';
 import { recordAuditEntry } from '../features/staff/audit/audit-log';
-import { recalculateAllCandidates, retuneXpRules } from '../features/xp/recalculate-all';
+import {
+  queueRecalculation,
+  recalculateAllCandidates,
+  retuneXpRules,
+} from '../features/xp/recalculate-all';
 import { loadXpRules } from '../features/xp/rules';
 import { runWithDatabase } from './run-with-database';
 
@@ -47,6 +51,8 @@ export function addXpCommands(program: Command): void {
             { db: transaction, now: systemClock.now() },
             { action: 'xp.rules_changed', details },
           );
+          // The servers share the batches, and finish them if this process is killed.
+          await queueRecalculation(transaction, systemClock.now());
         });
         await recalculateAllCandidates({ db, clock: systemClock }, printProgress);
         console.log('Every CV is recalculated.');

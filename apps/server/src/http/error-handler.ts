@@ -1,5 +1,6 @@
 import { type ErrorBody, type ErrorCode, ERRORS } from '@onhand/core/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseUnavailableError } from '../db/unavailable-error';
 import { ApiError } from '../lib/api-error';
 
 type HttpError = Error & { statusCode?: number };
@@ -33,6 +34,9 @@ export function prepareErrorReply(error: HttpError, reply: FastifyReply): ApiErr
 function toApiError(error: HttpError): ApiError {
   const status = error.statusCode ?? 500;
   if (error instanceof ApiError) return error;
+  if (status >= 500 && isDatabaseUnavailableError(error)) {
+    return new ApiError('service_unavailable', { cause: error });
+  }
   if (status >= 500) return new ApiError('internal_error', { cause: error });
   return new ApiError(CODES_BY_FRAMEWORK_STATUS[status] ?? 'malformed_request');
 }

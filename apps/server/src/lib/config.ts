@@ -89,7 +89,7 @@ export function readSettings<Output>(schema: z.ZodType<Output>): Output {
   throw new OperatorError(problems.join('\n'));
 }
 
-export function toConfig(settings: Settings): Config {
+export function toConfig(settings: Omit<Settings, 'PHOTO_DIR'>): Config {
   return {
     databaseUrl: settings.DATABASE_URL,
     publicUrl: settings.PUBLIC_URL,

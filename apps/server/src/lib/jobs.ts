@@ -1,3 +1,4 @@
+import { addMilliseconds, MINUTE_MS } from '@onhand/core/durations';
 import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
@@ -5,8 +6,9 @@ import type { Services } from './services';
 
 const JOB_CONCURRENCY = 4;
 const DEFAULT_MAX_ATTEMPTS = 10;
+const JOB_LOCK_TIMEOUT_MS = 5 * MINUTE_MS;
 
-/** Background work. A job can run twice after a crash, so `run` must be idempotent. */
+/** Background work. A job that has not finished after five minutes runs again, so it must be idempotent. */
 export interface Job<Payload = unknown> {
   name: string;
   /** A crontab pattern in UTC. Each occurrence runs on one process only. */
@@ -58,6 +60,36 @@ export function createRunnerOptions(services: Services, jobs: Job[]): RunnerOpti
   };
 }
 
+/** The queue by itself keeps the jobs of a killed process locked for four hours. */
+export const unlockAbandonedJobsJob: Job = {
+  name: 'unlock_abandoned_jobs',
+  schedule: '* * * * *',
+  async run({ db, clock }) {
+    // A process that took a job recently is alive, and keeps all of its locks.
+    await sql`
+      select graphile_worker.force_unlock_workers(array(
+        select locked_by from graphile_worker.jobs
+        group by locked_by
+        having max(locked_at) < ${addMilliseconds(clock.now(), -JOB_LOCK_TIMEOUT_MS)}
+      ))`.execute(db);
+  },
+};
+
 export function startJobRunner(services: Services, jobs: Job[]): Promise<Runner> {
-  return run(createRunnerOptions(services, jobs));
+  return run({
+    ...createRunnerOptions(services, [...jobs, unlockAbandonedJobsJob]),
+    // Only batched results are retried. Otherwise a lost connection is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
+}
+
+/** `failed` counts the jobs that have used all their attempts. */
+export async function countJobsByState(db: Database): Promise<Record<string, number>> {
+  const { rows } = await sql<Record<string, number>>`
+    select
+      count(*) filter (where locked_at is not null) as running,
+      count(*) filter (where locked_at is null and attempts < max_attempts and run_at <= now()) as due,
+      count(*) filter (where locked_at is null and attempts >= max_attempts) as failed
+    from graphile_worker.jobs`.execute(db);
+  return rows[0] ?? {};
 }

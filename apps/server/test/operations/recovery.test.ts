@@ -1,0 +1,75 @@
+import { MINUTE_MS } from '@onhand/core/durations';
+import { runOnce } from 'graphile-worker';
+import { sql } from 'kysely';
+import { describe, expect, test } from 'vitest';
+import { checkDerivedTables } from '../../src/cli/derived-tables';
+import {
+  countJobsByState,
+  createRunnerOptions,
+  enqueueJob,
+  unlockAbandonedJobsJob,
+} from '../../src/lib/jobs';
+import { createVisibleSeeker } from '../support/accounts';
+import { runAdminCommand } from '../support/admin-command';
+import { setUpTestServer } from '../support/test-server';
+
+const NO_MISMATCHES = { candidateIds: [], countRowCount: 0 };
+
+const server = await setUpTestServer();
+
+function runCheck({ shouldRebuild = false } = {}) {
+  return checkDerivedTables(server.db, { now: server.clock.now(), shouldRebuild });
+}
+
+describe.each([
+  'update candidates set xp = 999',
+  'delete from xp_events',
+  'delete from stack_entries',
+  `update stack_entries set card_json = '{}'`,
+  'update candidates set is_available = false',
+  'update stack_counts set entry_count = 7',
+])('after "%s"', (statement) => {
+  async function corruptTables() {
+    await createVisibleSeeker(server);
+    await sql.raw(statement).execute(server.db);
+  }
+
+  test('repeated checks find a mismatch', async () => {
+    await corruptTables();
+    await runCheck();
+    expect(await runCheck()).not.toEqual(NO_MISMATCHES);
+  });
+
+  test('a rebuild leaves no mismatch', async () => {
+    await corruptTables();
+    await runCheck({ shouldRebuild: true });
+    expect(await runCheck()).toEqual(NO_MISMATCHES);
+  });
+});
+
+test('the derived-tables command fails and names the CV that differs', async () => {
+  const seeker = await createVisibleSeeker(server);
+  await server.db.deleteFrom('xp_events').execute();
+  await expect(runAdminCommand(server, 'derived-tables')).rejects.toMatchObject({
+    code: 1,
+    stdout: expect.stringContaining(seeker.id),
+  });
+});
+
+test.each([
+  [4, 'running'],
+  [6, 'due'],
+])('a job locked for %i minutes is %s', async (lockedMinutes, expectedState) => {
+  let counts;
+  const job = {
+    name: 'unfinished',
+    async run() {
+      server.clock.setTime(new Date(Date.now() + lockedMinutes * MINUTE_MS).toISOString());
+      await unlockAbandonedJobsJob.run(server.services, {});
+      counts = await countJobsByState(server.db);
+    },
+  };
+  await enqueueJob(server.db, job, {}, { runAt: new Date(0) });
+  await runOnce({ ...createRunnerOptions(server.services, [job]), concurrency: 1 });
+  expect(counts).toHaveProperty(expectedState, 1);
+});
