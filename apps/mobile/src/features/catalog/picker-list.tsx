@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,6 +27,37 @@ interface PickerListProps extends PickerProps {
   searchRows: (query: string) => PickerRow[];
 }
 
+interface PickerSearchFieldProps {
+  label: string;
+  onSearch: (text: string) => void;
+  onSubmit: (text: string) => void;
+}
+
+/** Below FlashList's default, because each keystroke also replaces the off-screen rows. */
+const DRAW_DISTANCE = 120;
+
+/** Holds the text itself, so that a keystroke is painted before any row renders. */
+function PickerSearchField({ label, onSearch, onSubmit }: PickerSearchFieldProps): ReactNode {
+  const isWide = useIsWide();
+  const [text, setText] = useState('');
+
+  function changeText(newText: string): void {
+    setText(newText);
+    startTransition(() => onSearch(newText));
+  }
+
+  return (
+    <SearchField
+      // On a phone the keyboard would cover the suggestions.
+      autoFocus={isWide}
+      label={label}
+      value={text}
+      onChangeText={changeText}
+      onSubmitEditing={() => onSubmit(text)}
+    />
+  );
+}
+
 /** The search field and virtualised rows of a picker. */
 export function PickerList({
   searchLabel,
@@ -39,18 +70,15 @@ export function PickerList({
   onClose,
 }: PickerListProps): ReactNode {
   const { t } = useTranslation('catalog');
-  const isWide = useIsWide();
   const listRef = useRef<FlashListRef<PickerRow>>(null);
   const [query, setQuery] = useState('');
-  // A keystroke is painted before the rows are searched and rendered.
-  const deferredQuery = useDeferredValue(query);
-  const rows = useMemo(() => searchRows(deferredQuery), [searchRows, deferredQuery]);
+  const rows = useMemo(() => searchRows(query), [searchRows, query]);
   const isMultiple = maxCount !== undefined;
   const isFull = isMultiple && selectedIds.length >= maxCount;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [deferredQuery]);
+  }, [query]);
 
   function selectOption(id: number): void {
     if (!isMultiple) {
@@ -63,8 +91,8 @@ export function PickerList({
     }
   }
 
-  function selectBestMatch(): void {
-    const [bestMatch] = query.trim() === '' ? [] : searchRows(query);
+  function selectBestMatch(text: string): void {
+    const [bestMatch] = text.trim() === '' ? [] : searchRows(text);
     if (bestMatch?.type === 'option') selectOption(bestMatch.id);
   }
 
@@ -95,14 +123,7 @@ export function PickerList({
   return (
     <>
       <View className="px-4 pb-2">
-        <SearchField
-          // On a phone the keyboard would cover the suggestions.
-          autoFocus={isWide}
-          label={searchLabel}
-          value={query}
-          onChangeText={setQuery}
-          onSubmitEditing={selectBestMatch}
-        />
+        <PickerSearchField label={searchLabel} onSearch={setQuery} onSubmit={selectBestMatch} />
       </View>
       <FlashList
         ref={listRef}
@@ -110,10 +131,11 @@ export function PickerList({
         keyExtractor={({ type, id }) => `${type}:${id}`}
         getItemType={({ type }) => type}
         renderItem={({ item }) => <View className="px-4">{renderRow(item)}</View>}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          suggestions && deferredQuery === '' ? <View className="px-4">{suggestions}</View> : null
+          suggestions && query === '' ? <View className="px-4">{suggestions}</View> : null
         }
         ListEmptyComponent={
           <EmptyState icon={SearchX} title={t('noMatch')} message={emptyMessage} />
