@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { BlockedUsersScreen } from '@/features/chat/blocks/blocked-users-screen';
+import { BlockedUsersScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function BlockedUsersRoute(): ReactNode {

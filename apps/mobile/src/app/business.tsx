@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { BusinessScreen } from '@/features/contact/business-screen';
+import { BusinessScreen } from '@/deferred-screens/screens';
 import { navigateBack } from '@/lib/navigation/navigate-back';
 import { RequireUser } from '@/lib/navigation/require-user';
 

@@ -1,1 +1,1 @@
-export { FiltersScreen as default } from '@/features/stack/filters-screen';
+export { FiltersScreen as default } from '@/deferred-screens/screens';

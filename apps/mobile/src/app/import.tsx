@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ImportScreen } from '@/features/cv-import/import-screen';
+import { ImportScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function ImportRoute(): ReactNode {

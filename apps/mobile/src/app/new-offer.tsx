@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RequireBusiness } from '@/features/contact/business-screen';
-import { NewOfferScreen } from '@/features/offers/form/new-offer-screen';
+import { NewOfferScreen, RequireBusiness } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function NewOfferRoute(): ReactNode {

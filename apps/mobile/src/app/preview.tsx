@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CvPreviewScreen } from '@/features/insights/cv-preview-screen';
+import { CvPreviewScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function CvPreviewRoute(): ReactNode {

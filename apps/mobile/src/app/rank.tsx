@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RankScreen } from '@/features/home/rank-screen';
+import { RankScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function RankRoute(): ReactNode {

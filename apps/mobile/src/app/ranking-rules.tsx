@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RankingRulesScreen } from '@/features/insights/ranking-rules-screen';
+import { RankingRulesScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function RankingRulesRoute(): ReactNode {

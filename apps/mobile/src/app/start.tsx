@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { GuidedStartScreen } from '@/features/guided-start/guided-start-screen';
+import { GuidedStartScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function GuidedStartRoute(): ReactNode {

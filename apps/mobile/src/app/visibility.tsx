@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { VisibilityScreen } from '@/features/insights/visibility-screen';
+import { VisibilityScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function VisibilityRoute(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ConversationsScreen } from '@/features/chat/conversations/conversations-screen';
+import { ConversationsScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function MessagesRoute(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { MyCvScreen } from '@/features/cv-editor/editor-exports';
-import { usePreloadEditor } from '@/features/cv-editor/use-preload-editor';
+import { MyCvScreen } from '@/deferred-screens/screens';
+import { usePreloadEditor } from '@/deferred-screens/use-preload-editor';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function MyCvRoute(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { SavedScreen } from '@/features/saved/saved-screen';
+import { SavedScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function SavedRoute(): ReactNode {

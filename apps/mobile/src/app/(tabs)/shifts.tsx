@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ShiftsScreen } from '@/features/shifts/shifts-screen';
+import { ShiftsScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function ShiftsRoute(): ReactNode {

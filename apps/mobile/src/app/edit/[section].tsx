@@ -2,7 +2,7 @@ import { CV_SECTIONS } from '@onhand/core/cv/content';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { EditSectionScreen } from '@/features/cv-editor/editor-exports';
+import { EditSectionScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function EditSectionRoute(): ReactNode {

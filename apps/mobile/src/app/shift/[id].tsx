@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ShiftScreen } from '@/features/shifts/shift-screen';
+import { ShiftScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function ShiftRoute(): ReactNode {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ThreadScreen } from '@/features/chat/thread/thread-screen';
+import { ThreadScreen } from '@/deferred-screens/screens';
 import { navigateBack } from '@/lib/navigation/navigate-back';
 import { RequireUser } from '@/lib/navigation/require-user';
 

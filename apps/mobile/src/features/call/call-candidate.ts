@@ -1,7 +1,6 @@
 import { callEndpoints } from '@onhand/core/contract/call';
 import { Linking, Platform } from 'react-native';
 
-import { loadEditorChunk } from '@/features/cv-editor/editor-exports';
 import { callApi } from '@/lib/api/call-api';
 
 export interface RevealedPhone {
@@ -24,6 +23,6 @@ export async function callCandidate(candidateId: string): Promise<RevealedPhone 
   // A browser does not report whether any program handled the link.
   if (isDialerOpen && Platform.OS !== 'web') return null;
 
-  const { formatPhone } = await loadEditorChunk();
+  const { formatPhone } = await import('@onhand/core/validation/phone');
   return { e164: phone, formatted: formatPhone(phone) };
 }

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 
 import { ExceptionControls } from '@/features/availability/exception-controls';
-import { usePreloadEditor } from '@/features/cv-editor/use-preload-editor';
 import { uploadPendingPhoto } from '@/features/cv-photo/upload-photo';
 import { LoadingState } from '@/features/own-cv/loading-state';
 import { openSection } from '@/features/own-cv/open-section';
@@ -45,7 +44,6 @@ export function HomeScreen(): ReactNode {
   const { cv, entries, error } = useOwnCv();
   const refresh = useMutation({ mutationFn: refreshOwnCv });
   useRefreshOnFocus();
-  usePreloadEditor();
   // Home is the first screen after Android has ended the app during a photo pick.
   useEffect(() => void uploadPendingPhoto(), []);
 
