@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ChangeEmailScreen } from '@/features/auth/change-email-screen';
+import { ChangeEmailScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function ChangeEmailRoute(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DevicesScreen } from '@/features/account/devices-screen';
+import { DevicesScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function DevicesRoute(): ReactNode {

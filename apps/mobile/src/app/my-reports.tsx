@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ReportsScreen } from '@/features/report/reports-screen';
+import { ReportsScreen } from '@/deferred-screens/screens';
 import { RequireUser } from '@/lib/navigation/require-user';
 
 export default function ReportsRoute(): ReactNode {

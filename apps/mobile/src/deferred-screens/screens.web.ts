@@ -20,17 +20,21 @@ function deferScreen<Props extends object>(
 
 export const BlockedUsersScreen = deferScreen((screens) => screens.BlockedUsersScreen);
 export const BusinessScreen = deferScreen((screens) => screens.BusinessScreen);
+export const ChangeEmailScreen = deferScreen((screens) => screens.ChangeEmailScreen);
 export const ConversationsScreen = deferScreen((screens) => screens.ConversationsScreen);
 export const CvPreviewScreen = deferScreen((screens) => screens.CvPreviewScreen);
+export const DevicesScreen = deferScreen((screens) => screens.DevicesScreen);
 export const EditSectionScreen = deferScreen((screens) => screens.EditSectionScreen);
 export const FiltersScreen = deferScreen((screens) => screens.FiltersScreen);
 export const GuidedStartScreen = deferScreen((screens) => screens.GuidedStartScreen);
 export const HomeScreen = deferScreen((screens) => screens.HomeScreen);
 export const ImportScreen = deferScreen((screens) => screens.ImportScreen);
+export const LegalScreen = deferScreen((screens) => screens.LegalScreen);
 export const MyCvScreen = deferScreen((screens) => screens.MyCvScreen);
 export const NewOfferScreen = deferScreen((screens) => screens.NewOfferScreen);
 export const RankScreen = deferScreen((screens) => screens.RankScreen);
 export const RankingRulesScreen = deferScreen((screens) => screens.RankingRulesScreen);
+export const ReportsScreen = deferScreen((screens) => screens.ReportsScreen);
 export const RequireBusiness = deferScreen((screens) => screens.RequireBusiness);
 export const SavedScreen = deferScreen((screens) => screens.SavedScreen);
 export const SettingsScreen = deferScreen((screens) => screens.SettingsScreen);

@@ -2,7 +2,7 @@ import { LEGAL_DOCUMENT_NAMES } from '@onhand/core/contract/legal';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { LegalScreen } from '@/features/legal/legal-screen';
+import { LegalScreen } from '@/deferred-screens/screens';
 
 export default function LegalRoute(): ReactNode {
   const params = useLocalSearchParams();
