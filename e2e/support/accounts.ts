@@ -16,6 +16,8 @@ const MINIMAL_CV = {
   locations: { city_ids: [LYON] },
 };
 
+export type SignInServer = Pick<ProductionServer, 'url' | 'listMails'>;
+
 export interface Account extends ApiClient {
   id: string;
   email: string;
@@ -24,7 +26,7 @@ export interface Account extends ApiClient {
 }
 
 /** The mail has arrived by the time `/auth/request-code` answers. */
-export function readLatestCode(server: ProductionServer, email: string): string {
+export function readLatestCode(server: SignInServer, email: string): string {
   const codes = server.listMails(email).flatMap(({ subject }) => subject?.match(/^\d{6}/) ?? []);
   const code = codes.at(-1);
   if (!code) throw new Error(`No sign-in code was sent to ${email}.`);
@@ -33,7 +35,7 @@ export function readLatestCode(server: ProductionServer, email: string): string 
 
 /** Signs in through the API, creating an empty account if `email` is new. */
 export async function signIn(
-  server: ProductionServer,
+  server: SignInServer,
   role: Role,
   email = `${randomUUID()}@example.com`,
 ): Promise<Account> {
@@ -49,7 +51,7 @@ export async function signIn(
 
 /** Creates Inès, in the Waiter · Lyon stack. `sections` adds or replaces section bodies. */
 export async function createVisibleSeeker(
-  server: ProductionServer,
+  server: SignInServer,
   sections: Partial<Record<CvSection, object>> = {},
 ): Promise<Account> {
   const seeker = await signIn(server, 'seeker');
@@ -61,7 +63,7 @@ export async function createVisibleSeeker(
 
 /** Creates a recruiter for Le Comptoir Vert. `profile` replaces fields of that profile. */
 export async function createRecruiter(
-  server: ProductionServer,
+  server: SignInServer,
   profile: object = {},
 ): Promise<Account> {
   const recruiter = await signIn(server, 'recruiter');

@@ -3,6 +3,15 @@ type SendRequest = <Response = unknown>(path: string, body?: object) => Promise<
 
 export type ApiClient = Record<'get' | 'post' | 'put' | 'delete', SendRequest>;
 
+export class ResponseError extends Error {
+  constructor(
+    message: string,
+    readonly status: number,
+  ) {
+    super(message);
+  }
+}
+
 function encodeBody(body: object): Blob {
   return body instanceof Blob
     ? body
@@ -20,7 +29,8 @@ export function createApiClient(origin: string, token?: string): ApiClient {
         body: body && encodeBody(body),
       });
       const text = await response.text();
-      if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
+      const { ok, status } = response;
+      if (!ok) throw new ResponseError(`${method} ${path} answered ${status}: ${text}`, status);
       return JSON.parse(text || 'null') as Response;
     };
   }

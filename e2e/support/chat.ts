@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Conversation } from '@onhand/core/contract/chat';
 import type { Locator, Page } from '@playwright/test';
-import { type Account, createRecruiter, createVisibleSeeker } from './accounts';
-import type { ProductionServer } from './production-server';
+import { type Account, createRecruiter, createVisibleSeeker, type SignInServer } from './accounts';
 
 interface StartedConversation {
   id: string;
@@ -20,7 +19,7 @@ export async function sendMessageThroughApi(
 
 /** Creates a recruiter and a seeker, and sends `texts` from the recruiter. */
 export async function startConversation(
-  server: ProductionServer,
+  server: SignInServer,
   texts = ['Are you free tonight?'],
 ): Promise<StartedConversation> {
   const seeker = await createVisibleSeeker(server);

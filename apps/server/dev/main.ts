@@ -43,7 +43,7 @@ async function startDevelopment(): Promise<void> {
   const app = await buildApp(services);
   const jobRunner = await startJobRunner(services, ALL_JOBS);
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    // A job that is interrupted stays locked for hours, so running jobs finish first.
+    // A job that is interrupted stays locked for five minutes, so running jobs finish first.
     process.once(signal, () => void jobRunner.stop().finally(() => process.exit()));
   }
 

@@ -16,7 +16,6 @@ import { startFaultProxy } from '../support/fault-proxy';
 import { setUpTestServer } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 
-const POSTGRES_PORT = 5432;
 const UNAVAILABLE_RESPONSE = { status: 503, body: { code: 'service_unavailable' } };
 
 const server = await setUpTestServer();
@@ -25,7 +24,7 @@ describe('a request gets 503 when', () => {
   /** Builds an application whose pool has one connection, made through a proxy. */
   async function buildProxiedApp({ connectionMs = MINUTE_MS, statementMs = MINUTE_MS } = {}) {
     const { config, logger } = server.services;
-    const proxy = await startFaultProxy(config.databaseUrl, POSTGRES_PORT);
+    const proxy = await startFaultProxy(config.databaseUrl);
     const poolOptions = { ...toPoolOptions({ connectionMs, statementMs }), max: 1 };
     const db = createDatabase(proxy.url, logger, poolOptions);
     const app = await buildApp({ ...server.services, db });

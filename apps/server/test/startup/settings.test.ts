@@ -59,3 +59,11 @@ test.each([
     errorLines: [expect.stringContaining(name)],
   });
 });
+
+test('S3_URL requires its keys instead of PHOTO_DIR', async () => {
+  const settings = { ...REQUIRED_SETTINGS, PHOTO_DIR: '', S3_URL: 'https://s3.onhand.test/photos' };
+  expect((await runEntryPoint('src/main.ts', settings)).errorLines).toEqual([
+    'S3_ACCESS_KEY_ID is not set.',
+    'S3_SECRET_ACCESS_KEY is not set.',
+  ]);
+});

@@ -1,13 +1,16 @@
 import { connect, createServer, type Socket } from 'node:net';
 import { listenOnPort, LOOPBACK_ADDRESS } from '../../dev/local-servers';
 
+/** Of the URLs that tests proxy, only DATABASE_URL can omit its port. */
+const POSTGRES_DEFAULT_PORT = 5432;
+
 /** `fail` drops every connection. `hang` keeps connections open and forwards nothing. */
 type ProxyMode = 'forward' | 'fail' | 'hang';
 
 export type FaultProxy = Awaited<ReturnType<typeof startFaultProxy>>;
 
 /** Starts a TCP proxy to `targetUrl`. Its `url` differs from that only in host and port. */
-export async function startFaultProxy(targetUrl: string, defaultPort?: number) {
+export async function startFaultProxy(targetUrl: string) {
   const { hostname, port } = new URL(targetUrl);
   const sockets = new Set<Socket>();
   let mode: ProxyMode = 'forward';
@@ -29,7 +32,7 @@ export async function startFaultProxy(targetUrl: string, defaultPort?: number) {
 
   const server = createServer((clientSocket) => {
     if (mode === 'fail') return void clientSocket.destroy();
-    const targetSocket = connect(Number(port || defaultPort), hostname);
+    const targetSocket = connect(Number(port || POSTGRES_DEFAULT_PORT), hostname);
     forwardData(clientSocket, targetSocket);
     forwardData(targetSocket, clientSocket);
   });
