@@ -130,6 +130,17 @@ describe('sending an offer', () => {
     expect(app.getPathname()).toBe(`/shift/${latestOffer.id}`);
   });
 
+  test('someone who already has the offer cannot be invited again', async () => {
+    const invitee = { ...createInvitation('declined'), candidate: toCandidateSummary(malik) };
+    const offer = createOffer({ invitees: [invitee] });
+    serveOffers([offer]);
+    await renderApp({ url: `/shift/${offer.id}`, user: recruiter });
+    await pressControl('Invite more people');
+    await pressControl(/Malik/, 'checkbox');
+    expect(await screen.findByText('Malik already has this offer.')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: /Malik/ })).not.toBeChecked();
+  });
+
   test.each([
     { controls: ['Book Inès again'], places: 1 },
     { controls: ['Repeat this offer', 'Send offer to 1'], places: 4 },

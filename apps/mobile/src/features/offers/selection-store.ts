@@ -2,6 +2,7 @@ import { OFFER_LIMITS, type Offer } from '@onhand/core/contract/offer';
 import { create } from 'zustand';
 
 import { getFieldErrorMessage } from '@/lib/i18n/error-messages';
+import { i18n } from '@/lib/i18n/i18n';
 import { useSessionStore } from '@/lib/session/session-store';
 import { showToast } from '@/ui/toast';
 
@@ -27,10 +28,19 @@ export function endSelection(): void {
   useSelectionStore.setState({ purpose: null, recipients: [] });
 }
 
+/** The server skips such a person, so selecting them would send nothing. */
+function isAlreadyInvited({ invitees }: Offer, candidateId: string): boolean {
+  return invitees.some(
+    ({ candidate, status }) => candidate.id === candidateId && status !== 'cancelled',
+  );
+}
+
 export function toggleRecipient({ id, first_name }: Recipient): void {
-  const { recipients } = useSelectionStore.getState();
+  const { purpose, recipients } = useSelectionStore.getState();
   if (recipients.some((recipient) => recipient.id === id)) {
     useSelectionStore.setState({ recipients: recipients.filter((other) => other.id !== id) });
+  } else if (purpose?.type === 'invite' && isAlreadyInvited(purpose.offer, id)) {
+    showToast(i18n.t('selection.alreadyInvited', { ns: 'offers', name: first_name }), 'error');
   } else if (recipients.length < OFFER_LIMITS.inviteeCount) {
     useSelectionStore.setState({ recipients: [...recipients, { id, first_name }] });
   } else {

@@ -22,7 +22,7 @@ export function StackSummary({ search, stack }: StackSummaryProps): ReactNode {
   const { changes } = stack;
 
   return (
-    <View className="min-h-9 flex-row items-center gap-2">
+    <View className="mb-1 min-h-11 flex-row items-center gap-2">
       <Text role="status" variant="small" color="muted" className="flex-1">
         {changes && (
           <>

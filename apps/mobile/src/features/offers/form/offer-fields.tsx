@@ -57,7 +57,7 @@ export function CatalogSelectField({ kind }: { kind: keyof typeof PICKERS }): Re
   }
 
   return (
-    <View className="flex-1">
+    <View className="min-w-40 flex-1">
       <SelectField
         label={t(`${kind}.title`)}
         placeholder={t(`${kind}.title`)}

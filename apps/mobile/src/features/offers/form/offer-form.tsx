@@ -82,7 +82,7 @@ export function OfferForm({ params, template }: OfferFormProps): ReactNode {
       <form.AppField name="candidate_ids">
         {() => <RecipientsField recipients={recipients} />}
       </form.AppField>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <form.AppField name="activity_id">
           {() => <CatalogSelectField kind="activity" />}
         </form.AppField>

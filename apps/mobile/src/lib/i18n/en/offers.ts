@@ -17,6 +17,7 @@ export const offers = {
   selection: {
     hint: 'Pick the people who will get your offer.',
     inviteHint: '{{title}}: pick more people to invite.',
+    alreadyInvited: '{{name}} already has this offer.',
     send: 'Send offer',
     sendTo: 'Send offer to {{count}}',
     invite_one: 'Invite {{count}} person',

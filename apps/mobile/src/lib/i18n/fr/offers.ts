@@ -19,6 +19,7 @@ export const offers: Translation<'offers'> = {
   selection: {
     hint: 'Choisissez qui recevra votre offre.',
     inviteHint: '{{title}}\u00a0: choisissez qui inviter en plus.',
+    alreadyInvited: '{{name}} a déjà reçu cette offre.',
     send: 'Envoyer l’offre',
     sendTo: 'Envoyer l’offre à {{count}}',
     invite_one: 'Inviter {{count}} personne',
@@ -86,8 +87,8 @@ export const offers: Translation<'offers'> = {
       cancelled: 'Annulée',
       filled: 'Déjà pourvue',
       expired: 'Sans réponse',
-      ended: 'Mission terminée',
-      worked: 'Mission effectuée',
+      ended: 'Terminée',
+      worked: 'Effectuée',
     },
   },
   staffing: {
