@@ -1,11 +1,13 @@
 import { ACTIVITIES } from '@onhand/core/catalog/activities';
+import { listCities } from '@onhand/core/catalog/cities';
 import { SKILL_LABELS } from '@onhand/core/catalog/skill-labels';
-import { getSkillKey } from '@onhand/core/catalog/skills';
+import { getSkillKey, translateSkill } from '@onhand/core/catalog/skills';
 import type { CvDraft } from '@onhand/core/contract/cv-document';
-import type { CvContent } from '@onhand/core/cv/content';
+import { CONTRACT_TYPES, type CvContent } from '@onhand/core/cv/content';
 import { CV_LIMITS } from '@onhand/core/cv/limits';
 import { type Locale, LOCALES } from '@onhand/core/locale';
 import { formatMonth } from '@onhand/core/validation/month';
+import { createTextSchema } from '@onhand/core/validation/text';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { toJsonResume } from '../../src/features/cv-export/json-resume';
@@ -43,6 +45,7 @@ const experienceArbitrary = fc
       'Café de Paris',
       'H&M',
       'Phở Nguyễn',
+      'Chez Trịnh Ngọc',
       'Acme, Inc.',
       'le zinc',
       'Sport 2000',
@@ -105,6 +108,8 @@ const cvArbitrary = fc
         'Jean-Baptiste',
         'Anne Sophie',
         'N’Golo',
+        'Thị Lan',
+        'María del Carmen',
         'Nancy',
         'Олена',
         'léa',
@@ -170,4 +175,52 @@ describe.each([
   test('of the longest CV imports back to the same content', async () => {
     await expectRoundTrip(LONGEST_CV, 'fr');
   });
+});
+
+function createTextArbitrary(maxLength: number, isMultiline = false) {
+  const schema = createTextSchema({ minLength: 1, maxLength, isMultiline });
+  return fc
+    .oneof(
+      fc.string({ unit: 'grapheme' }),
+      fc.constantFrom('Le Zinc, Lyon', 'Word, Excel', 'Anglais', 'MARIE Lou', 'M. J.', '%PDF-1.4'),
+      fc.constant('Menus\n// Bar\u2028// Salle'),
+    )
+    .map((text) => schema.safeParse(text).data)
+    .filter((text) => text !== undefined);
+}
+
+function createIdsArbitrary(items: readonly { id: number }[]) {
+  const idArbitrary = fc.nat(items.length - 1).map((index) => items[index].id);
+  return fc.uniqueArray(idArbitrary, { maxLength: 5 });
+}
+
+test('the JSON Resume export imports back to exactly the same value in every field', async () => {
+  const title = createTextArbitrary(CV_LIMITS.titleLength);
+  const year = fc.integer({ min: CV_LIMITS.minYear, max: CV_LIMITS.maxYear });
+  const description = createTextArbitrary(CV_LIMITS.descriptionLength, true);
+  const experience = fc
+    .tuple(experienceArbitrary, fc.record({ title, employer: title, description }))
+    .map(([{ start_month, end_month }, texts]) => ({ ...texts, start_month, end_month }));
+  const fieldsArbitrary = fc.record({
+    first_name: createTextArbitrary(CV_LIMITS.firstNameLength),
+    phone: fc.constantFrom(null, '+33612345678', '+262692123456', '+212612345678'),
+    activity_ids: createIdsArbitrary(ACTIVITIES),
+    city_ids: createIdsArbitrary(listCities()),
+    contract_types: fc.subarray([...CONTRACT_TYPES]),
+    skills: fc.uniqueArray(createTextArbitrary(CV_LIMITS.skillLength), { selector: getSkillKey }),
+    motivation: description,
+    experiences: fc.array(experience),
+    education: fc.array(fc.record({ title, school: title, year })),
+  });
+  await fc.assert(
+    fc.asyncProperty(fieldsArbitrary, fc.constantFrom(...LOCALES), async (fields, locale) => {
+      const cv = { ...EMPTY_CV, ...fields } as CvContent;
+      const file = Buffer.from(JSON.stringify(toJsonResume({ cv, cvUrl, locale }), null, 2));
+      expect(await parseDocument(file)).toMatchObject({
+        ...fields,
+        skills: fields.skills.map((label) => translateSkill(label, locale)),
+      });
+    }),
+    { seed: 7, numRuns: 200 },
+  );
 });

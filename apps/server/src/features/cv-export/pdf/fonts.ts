@@ -29,3 +29,12 @@ export function getFontPath(text: string, weight: TextStyle['weight']): string {
       : `@expo-google-fonts/figtree/${weight}/Figtree_${weight}.ttf`,
   );
 }
+
+/**
+ * Noto Sans's ccmp feature draws "ị" as "i" and a dot, after which every "i" is extracted as "ị".
+ * pdfkit passes `features` to fontkit, which also takes an object, to disable a feature.
+ */
+export function getFontFeatures(text: string): PDFKit.Mixins.TextOptions['features'] {
+  const features: object | undefined = /[\u1e00-\u1eff]/.test(text) ? { ccmp: false } : undefined;
+  return features as PDFKit.Mixins.TextOptions['features'];
+}

@@ -1,4 +1,4 @@
-import { getFontPath, toPrintableText } from './fonts';
+import { getFontFeatures, getFontPath, toPrintableText } from './fonts';
 import type { TextStyle } from './theme';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -34,7 +34,11 @@ export function drawLine(pdf: Pdf, text: string, style: TextStyle, box: LineBox)
   const textWidth = pdf.widthOfString(printableText);
   if (textWidth > box.width) pdf.fontSize((style.size * box.width) / textWidth);
   const x = box.x + Math.max(0, box.width - textWidth) * ALIGNMENT_RATIOS[box.align ?? 'left'];
-  pdf.text(printableText, x, box.baseline, { lineBreak: false, baseline: 'alphabetic' });
+  pdf.text(printableText, x, box.baseline, {
+    lineBreak: false,
+    baseline: 'alphabetic',
+    features: getFontFeatures(text),
+  });
   pdf.y = y;
 }
 
@@ -54,7 +58,11 @@ export function drawParagraph(
   style: TextStyle,
   { x, width }: TextBox,
 ): void {
-  pdf.text(applyStyle(pdf, text, style), x, pdf.y, { width, lineGap: LINE_GAP });
+  pdf.text(applyStyle(pdf, text, style), x, pdf.y, {
+    width,
+    lineGap: LINE_GAP,
+    features: getFontFeatures(text),
+  });
 }
 
 /** Starts a page unless `height` fits on this one. A very tall block flows across pages instead. */

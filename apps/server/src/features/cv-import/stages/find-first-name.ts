@@ -6,9 +6,9 @@ import { findHeadingKind } from '../vocabulary/headings';
 import { isCertainPlace } from '../vocabulary/places';
 import { splitItems } from '../vocabulary/words';
 
-/** The value follows its label on the same line or on the next. */
 const FIRST_NAME_FIELD =
-  /(?:^|\t)(?:pr[ée]nom|first name|given name)(?:\(s\)|s)? ?[:\t\n][ \t]*([\p{L}'’ -]+)/imu;
+  /(?:^|\t)(?:pr[ée]nom|first name|given name)(?:\(s\)|s)? ?[:\t]\s*([\p{L}'’ -]+)/iu;
+const FIRST_NAME_LABEL = /^(?:pr[ée]nom|first name|given name)s? ?:?$/iu;
 const NAME_PREFIX =
   /^(?:(?:nom|name|full name)\b[^:\t]{0,20}[:\t]|(?:curriculum vit(?:ae|æ)|cv|r[ée]sum[ée]|europass)(?: de| of)?(?!\p{L})|(?:m|mr|mrs|ms|mme|mlle|monsieur|madame)\.? |.*(?:je m['’]appelle|my name is))/iu;
 const NAME = /^\p{L}[\p{L}\p{M}'’.-]*(?: \p{L}[\p{L}\p{M}'’.-]*){0,4}$/u;
@@ -28,19 +28,22 @@ export function pickFirstName(fullName: string): string {
   const firstName = words.every(isGivenName)
     ? words.join(' ')
     : (words.find(isGivenName) ?? words[0] ?? '');
-  return normalizeCase(firstName);
-}
-
-function normalizeCase(name: string): string {
-  return isUpperCase(name) ? capitalizeWords(name) : name;
+  return isUpperCase(firstName) ? capitalizeWords(firstName) : firstName;
 }
 
 /** The name is the largest name-like text of `headerLines`, or the largest text of all `lines`. */
 export function findFirstName(lines: Line[], headerLines: Line[]): string {
-  const labelledName = FIRST_NAME_FIELD.exec(headerLines.map(({ text }) => text).join('\n'))?.[1];
-  if (labelledName) return normalizeCase(labelledName);
+  const labelledName = headerLines
+    .map(({ text }) => FIRST_NAME_FIELD.exec(text)?.[1])
+    .find(Boolean);
+  if (labelledName) return capitalizeWords(labelledName);
 
   const maxFontSize = Math.max(...lines.map((line) => line.fontSize));
+  const labelledTitle = lines.find(
+    (line, index) => line.fontSize === maxFontSize && isNameLabelOf(lines[index - 1], line),
+  );
+  if (labelledTitle) return readName(labelledTitle);
+
   const largestLines = lines.filter((line) => line.fontSize === maxFontSize);
   const titleLines =
     largestLines.length <= 2 && lines.length > 2
@@ -54,6 +57,11 @@ export function findFirstName(lines: Line[], headerLines: Line[]): string {
   const nameLines = headerLines.filter((line) => !line.isBullet && isName(readName(line), false));
   const nameLine = findMaximum(nameLines, (line) => line.fontSize);
   return nameLine ? pickFirstName(readName(nameLine)) : '';
+}
+
+function isNameLabelOf(labelLine: Line | undefined, valueLine: Line): boolean {
+  if (!labelLine) return false;
+  return labelLine.fontSize < valueLine.fontSize && FIRST_NAME_LABEL.test(labelLine.text);
 }
 
 /** A given name and a surname can have a line each, in two large sizes. */

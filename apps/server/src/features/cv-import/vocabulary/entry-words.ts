@@ -21,8 +21,8 @@ export const JOB_VOCABULARY: EntryVocabulary = {
     ...splitWords(`adjoint adjointe agent aide apprenti apprentie assistant assistante bénévole chargé
       chargée conseiller conseillère directeur directrice employé employée équipier équipière extra
       garde gérant gérante gestionnaire ingénieur intérimaire job manœuvre opérateur opératrice
-      ouvrier ouvrière professeur responsable saisonnier saisonnière stage stagiaire technicien
-      technicienne sitting advisor analyst apprentice associate attendant clerk consultant
+      ouvrier ouvrière plonge professeur responsable saisonnier saisonnière stage stagiaire technicien
+      technicienne vendanges sitting advisor analyst apprentice associate attendant clerk consultant
       coordinator designer developer director engineer executive hostess intern lead leader manager
       member officer operative operator porter representative server specialist staff supervisor
       teacher technician trainee volunteer waitress worker`),
