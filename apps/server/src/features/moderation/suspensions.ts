@@ -6,6 +6,7 @@ import { ApiError } from '../../lib/api-error';
 import type { Feature } from '../../lib/feature';
 import { enqueueJob, type Job } from '../../lib/jobs';
 import { hashEmail } from '../../lib/keyed-hash';
+import { sendMailUnlessRejected } from '../../lib/send-mail';
 import { isAnyUserSuspended } from '../auth/suspensions';
 import { loadUserForUpdate } from '../auth/users';
 import { lockCandidates } from '../candidates/load-candidates';
@@ -19,14 +20,16 @@ const RETENTION_AFTER_DELETION_MS = 3 * 365 * DAY_MS;
 /** Unlike a notification, this mail is sent whatever the user's settings. */
 export const sendSuspensionMailJob: Job<{ suspensionId: number }> = {
   name: 'send_suspension_mail',
-  async run({ db, mailer }, { suspensionId }) {
-    const row = await db
+  async run(services, { suspensionId }) {
+    const row = await services.db
       .selectFrom('suspensions')
       .innerJoin('users', 'users.id', 'suspensions.user_id')
       .select(['email', 'locale', 'reason'])
       .where('suspensions.id', '=', suspensionId)
       .executeTakeFirst();
-    if (row) await mailer.sendMail({ to: row.email, ...SUSPENSION_MAILS[row.locale](row.reason) });
+    if (!row) return;
+    const content = SUSPENSION_MAILS[row.locale](row.reason);
+    await sendMailUnlessRejected(services, { to: row.email, ...content });
   },
 };
 

@@ -1,7 +1,8 @@
 import type { Locale } from '@onhand/core/locale';
 import { PRODUCT_NAME } from '@onhand/core/product';
 import type { Config } from '../../lib/config';
-import { type Mail, RecipientRejectedError } from '../../lib/ports';
+import type { Mail } from '../../lib/ports';
+import { sendMailUnlessRejected } from '../../lib/send-mail';
 import { defineDeliveryJob, type PendingNotification } from './pending-notifications';
 import { createUnsubscribeUrl } from './unsubscribe-token';
 
@@ -29,11 +30,6 @@ function createNotificationMail(config: Config, notification: PendingNotificatio
   };
 }
 
-export const sendMailJob = defineDeliveryJob('send_mail', async (services, notification) => {
-  try {
-    await services.mailer.sendMail(createNotificationMail(services.config, notification));
-  } catch (err) {
-    if (!(err instanceof RecipientRejectedError)) throw err;
-    services.logger.warn({ err }, 'notification mail dropped');
-  }
-});
+export const sendMailJob = defineDeliveryJob('send_mail', (services, notification) =>
+  sendMailUnlessRejected(services, createNotificationMail(services.config, notification)),
+);

@@ -1,0 +1,142 @@
+import { ROLES } from '@onhand/core/contract/endpoint';
+import { DAY_MS } from '@onhand/core/durations';
+import { sql } from 'kysely';
+import { describe, expect, test } from 'vitest';
+import { ALL_JOBS } from '../../src/all-features';
+import { hashEmail } from '../../src/lib/keyed-hash';
+import { readLatestCode, signIn } from '../support/accounts';
+import { runScheduledJob } from '../support/jobs';
+import { listPhotoFiles } from '../support/photos';
+import { setUpTestServer } from '../support/test-server';
+import { fillAccounts } from './fill-accounts';
+
+const server = await setUpTestServer();
+
+const MODERATION_TABLES = ['audit_entries', 'reports'];
+const THREAD_TABLES = ['conversation_members', 'conversations', 'messages'];
+/** A recruiter's offers are the cards of the closed thread. */
+const CLOSED_THREAD_TABLES = {
+  seeker: THREAD_TABLES,
+  recruiter: [...THREAD_TABLES, 'offer_invitations', 'offers'],
+};
+/** `suspensions` has tests of its own below. The others hold nothing about a user. */
+const UNFILLED_TABLES = ['daily_metrics', 'empty_searches', 'suspensions', 'xp_recalculation'];
+
+/** Reads every row of every schema as lower-case text, the job queue's included. */
+async function readAllTables() {
+  const { rows: tables } = await sql<{ schema: string; name: string }>`
+    select schemaname as schema, tablename as name from pg_tables
+    where schemaname not in ('pg_catalog', 'information_schema')`.execute(server.db);
+  return Promise.all(
+    tables.map(async ({ schema, name }) => {
+      const { rows } = await sql<{ text: string }>`
+        select lower(source::text) as text from ${sql.id(schema, name)} as source`.execute(
+        server.db,
+      );
+      return { schema, name, rows: rows.map(({ text }) => text) };
+    }),
+  );
+}
+
+async function searchTables(terms: string[]) {
+  const isMatch = (row: string) => terms.some((term) => row.includes(term.toLowerCase()));
+  return (await readAllTables())
+    .map(({ name, rows }) => ({ name, rows: rows.filter(isMatch) }))
+    .filter(({ rows }) => rows.length > 0);
+}
+
+async function listMatchingTables(terms: string[]) {
+  return (await searchTables(terms)).map(({ name }) => name).sort();
+}
+
+async function runScheduledJobsAfter(dayCount: number) {
+  server.clock.advanceTime(dayCount * DAY_MS);
+  for (const { name } of ALL_JOBS.filter((job) => job.schedule)) {
+    await runScheduledJob(server, name);
+  }
+}
+
+test('the accounts under test fill every table, so that a new table cannot escape', async () => {
+  await fillAccounts(server);
+  const emptyTables = (await readAllTables()).filter(
+    ({ schema, rows }) => schema === 'public' && rows.length === 0,
+  );
+  expect(emptyTables.map(({ name }) => name).sort()).toEqual(UNFILLED_TABLES);
+});
+
+test('deleting a seeker empties the photo store at once', async () => {
+  const { seeker } = await fillAccounts(server);
+  expect(await listPhotoFiles(server)).not.toEqual([]);
+  await seeker.delete('/me');
+  expect(await listPhotoFiles(server)).toEqual([]);
+});
+
+test('a mail job that used up its attempts keeps no address after a week', async () => {
+  const seeker = await signIn(server, 'seeker');
+  const email = 'new@example.com';
+  await seeker.post('/me/email/request-code', { email });
+  await seeker.put('/me/email', { email, code: readLatestCode(server, email) });
+  await sql`select from graphile_worker.permanently_fail_jobs(
+    array(select id from graphile_worker.jobs))`.execute(server.db);
+  expect(await listMatchingTables([seeker.email])).toEqual(['_private_jobs']);
+  await runScheduledJobsAfter(7);
+  expect(await listMatchingTables([seeker.email])).toEqual([]);
+});
+
+describe.each(ROLES)('a deleted %s', (role) => {
+  async function deleteFullAccount() {
+    const accounts = await fillAccounts(server);
+    expect((await accounts[role].delete('/me')).status).toBe(204);
+    return { ...accounts[role], conversationId: accounts.conversationId };
+  }
+
+  async function deleteSuspendedAccount() {
+    const { admin, [role]: account } = await fillAccounts(server);
+    await admin.submitForm(`/staff/users/${account.id}/suspend`, { reason: account.email });
+    await admin.submitForm(`/staff/users/${account.id}/delete`);
+    return account;
+  }
+
+  test.each([
+    ['by themselves', deleteFullAccount],
+    ['by staff, while suspended', deleteSuspendedAccount],
+  ])('%s remains only in the closed thread, reports and the audit log', async (_name, erase) => {
+    const { searchTerms } = await erase();
+    expect(await listMatchingTables(searchTerms)).toEqual(
+      [...MODERATION_TABLES, ...CLOSED_THREAD_TABLES[role]].sort(),
+    );
+  });
+
+  test('leaves no support chat and no empty conversation', async () => {
+    const { id, conversationId } = await deleteFullAccount();
+    expect(await searchTables([id])).toContainEqual({
+      name: 'conversations',
+      rows: [expect.stringContaining(conversationId)],
+    });
+  });
+
+  test('remains only in reports and the audit log after 30 days', async () => {
+    const { searchTerms } = await deleteFullAccount();
+    await runScheduledJobsAfter(30);
+    expect(await listMatchingTables(searchTerms)).toEqual(MODERATION_TABLES);
+  });
+
+  test('leaves the hash of their email only in blocks, reports and a suspension', async () => {
+    const { email } = await deleteSuspendedAccount();
+    const emailHash = hashEmail(server.services.config, email);
+    expect(await listMatchingTables([emailHash])).toEqual(['blocks', 'reports', 'suspensions']);
+  });
+
+  test('leaves nothing after the longest retention period', async () => {
+    const { email, searchTerms } = await deleteSuspendedAccount();
+    await runScheduledJobsAfter(3 * 365);
+    const emailHash = hashEmail(server.services.config, email);
+    expect(await listMatchingTables([...searchTerms, emailHash])).toEqual([]);
+  });
+
+  test('was never named in the log', async () => {
+    const { searchTerms } = await deleteFullAccount();
+    const log = server.logLines.join('');
+    expect(searchTerms.filter((term) => log.includes(term))).toEqual([]);
+  });
+});
