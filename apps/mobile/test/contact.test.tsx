@@ -41,7 +41,7 @@ beforeEach(() => {
   openUrl.mockReset().mockResolvedValue(true);
   api.setHandler(callEndpoints.revealPhone, () => ({ phone: PHONE }));
   api.setHandler(recruiterEndpoints.getProfile, () => recruiterProfile);
-  api.setHandler(recruiterEndpoints.saveProfile, ({ body }) => body);
+  api.setHandler(recruiterEndpoints.saveProfile, ({ body }) => ({ ...body, is_verified: false }));
 });
 
 describe('resuming', () => {

@@ -37,6 +37,7 @@ export function createCv(fields: Partial<PublicCv> = {}): PublicCv {
     is_available: true,
     last_active_at: new Date().toISOString(),
     can_call: false,
+    verified_shift_count: 0,
     ...fields,
   };
 }

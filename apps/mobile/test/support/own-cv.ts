@@ -35,6 +35,7 @@ const INITIAL_CV: OwnCv = {
   is_visible: true,
   xp: 0,
   completion_pct: 0,
+  is_off_for_idleness: false,
   last_active_at: '2027-01-08T12:00:00.000Z',
   streak: { day_count: 5, days_to_reward: 2 },
   revisions: Object.fromEntries(CV_SECTIONS.map((section) => [section, 0])) as OwnCv['revisions'],

@@ -21,4 +21,5 @@ export const recruiterProfile: RecruiterProfile = {
   company_name: 'Le Comptoir Vert',
   business_type: 'restaurant',
   contact_name: 'Camille',
+  is_verified: false,
 };

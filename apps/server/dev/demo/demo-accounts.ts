@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@onhand/core/contract/endpoint';
-import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
+import type { RecruiterProfileInput } from '@onhand/core/contract/recruiter';
 import { CITY_IDS } from './content/areas';
 import { getActivityByName } from './content/trade';
 import type { DemoCandidate } from './demo-candidate';
@@ -15,7 +15,7 @@ export const DEMO_STAFF = {
   agent: { email: 'agent@example.com', name: 'Samir', role: 'agent' },
 } as const;
 
-export const DEMO_RECRUITER_PROFILE: RecruiterProfile = {
+export const DEMO_RECRUITER_PROFILE: RecruiterProfileInput = {
   company_name: 'Le Comptoir Vert',
   business_type: 'restaurant',
   contact_name: 'Camille',

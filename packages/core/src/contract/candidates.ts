@@ -12,10 +12,7 @@ const publicCvSchema = cvContentSchema
     is_available: z.boolean(),
     last_active_at: z.iso.datetime(),
     can_call: z.boolean(),
-    verified_shift_count: z
-      .int()
-      .optional()
-      .describe('Shifts that verified businesses confirmed as worked'),
+    verified_shift_count: z.int().describe('Shifts that verified businesses confirmed as worked'),
   })
   .meta({ id: 'PublicCv' });
 export type PublicCv = z.infer<typeof publicCvSchema>;

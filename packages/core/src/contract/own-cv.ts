@@ -12,7 +12,6 @@ export const ownCvSchema = cvContentSchema
     is_available: z.boolean(),
     is_off_for_idleness: z
       .boolean()
-      .optional()
       .describe('The server switched availability off. Moving the switch clears it.'),
     is_visible: z.boolean(),
     xp: z.int(),

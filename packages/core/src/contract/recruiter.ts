@@ -16,10 +16,11 @@ export const recruiterProfileSchema = z
     company_name: z.string(),
     business_type: z.enum(BUSINESS_TYPES),
     contact_name: z.string(),
-    is_verified: z.boolean().optional().describe('Set by staff. Present in every response.'),
+    is_verified: z.boolean().describe('Set by staff'),
   })
   .meta({ id: 'RecruiterProfile' });
 export type RecruiterProfile = z.infer<typeof recruiterProfileSchema>;
+export type RecruiterProfileInput = Omit<RecruiterProfile, 'is_verified'>;
 
 export const recruiterEndpoints = {
   getProfile: {

@@ -1,4 +1,8 @@
-import { recruiterEndpoints, type RecruiterProfile } from '@onhand/core/contract/recruiter';
+import {
+  recruiterEndpoints,
+  type RecruiterProfile,
+  type RecruiterProfileInput,
+} from '@onhand/core/contract/recruiter';
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
@@ -29,7 +33,7 @@ export async function hasRecruiterProfile(): Promise<boolean> {
   return profile !== null;
 }
 
-export async function saveRecruiterProfile(body: RecruiterProfile): Promise<void> {
+export async function saveRecruiterProfile(body: RecruiterProfileInput): Promise<void> {
   const profile = await callApi(recruiterEndpoints.saveProfile, { body });
   queryClient.setQueryData(recruiterProfileQuery.queryKey, profile);
 }

@@ -1,11 +1,11 @@
 import type { Role } from '@onhand/core/contract/endpoint';
-import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
+import type { RecruiterProfileInput } from '@onhand/core/contract/recruiter';
 import { DEMO_EMAILS, DEMO_RECRUITER_PROFILE } from '../demo-accounts';
 
 const CAFE_EMAIL = 'recruiter2@example.com';
 export const AGENCY_EMAIL = 'recruiter3@example.com';
 
-export const DEMO_PROFILES_BY_EMAIL: Record<string, RecruiterProfile> = {
+export const DEMO_PROFILES_BY_EMAIL: Record<string, RecruiterProfileInput> = {
   [DEMO_EMAILS.recruiter]: DEMO_RECRUITER_PROFILE,
   [CAFE_EMAIL]: { company_name: 'Café des Pentes', business_type: 'shop', contact_name: 'Nadia' },
   [AGENCY_EMAIL]: { company_name: 'Saône Extras', business_type: 'agency', contact_name: 'Bruno' },

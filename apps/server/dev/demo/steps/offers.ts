@@ -94,7 +94,7 @@ export async function seedSavedLists(seedContext: SeedContext): Promise<void> {
   const regulars = await listRegulars(seedContext);
   await runUnlessRefused(seedContext.services, async (context) => {
     const recruiter = await findUserByEmail(context.db, DEMO_EMAILS.recruiter);
-    if (!recruiter || (await listShortlist(context.db, recruiter.id)).length > 0) return;
+    if (!recruiter || (await listShortlist(context, recruiter.id)).length > 0) return;
     for (const [index, { id }] of regulars.entries()) {
       await saveShortlistEntry(context, recruiter, id, DEMO_SHORTLIST_NOTES[index]);
     }

@@ -1,9 +1,9 @@
 import type { Conversation, MemberRole, Message } from '@onhand/core/contract/chat';
-import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
+import type { RecruiterProfileInput } from '@onhand/core/contract/recruiter';
 import type { Generated } from 'kysely';
 
 export interface ChatTables {
-  recruiter_profiles: RecruiterProfile & { user_id: string };
+  recruiter_profiles: RecruiterProfileInput & { user_id: string };
   blocks: {
     blocker_id: string;
     /** Deleting the blocked account makes this random, and sets the hash and the expiry. */

@@ -5,7 +5,7 @@ import type { Report } from '@onhand/core/contract/report';
 import type { VerificationRequest } from '@onhand/core/contract/verification';
 import type { CvContent } from '@onhand/core/cv/content';
 import type { Locale } from '@onhand/core/locale';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 /** What the reporter could see when they reported it. */
 export type ReportedContent =
@@ -15,7 +15,7 @@ export type ReportedContent =
   | { kind: 'offer'; summaries: Record<Locale, string>; address: string; note: string };
 
 export interface ModerationTables {
-  recruiter_profiles: { verified_at: Date | null };
+  recruiter_profiles: { verified_at: Date | null; is_verified: GeneratedAlways<boolean> };
   verification_requests: Omit<VerificationRequest, 'created_at'> & {
     /** Changes with every new request, so a decision names exactly what was reviewed. */
     id: Generated<string>;

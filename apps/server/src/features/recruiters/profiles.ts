@@ -1,4 +1,4 @@
-import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
+import type { RecruiterProfile, RecruiterProfileInput } from '@onhand/core/contract/recruiter';
 import { isAnyOf } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import type { Transaction, TransactionContext } from '../../db/transaction';
@@ -42,7 +42,7 @@ export function lockRecruiterProfile(
 export async function saveRecruiterProfile(
   { db }: TransactionContext,
   userId: string,
-  profile: Omit<RecruiterProfile, 'is_verified'>,
+  profile: RecruiterProfileInput,
 ): Promise<RecruiterProfile> {
   await lockUsers(db, userId);
   const storedProfile = await lockRecruiterProfile(db, userId);
