@@ -1,5 +1,6 @@
-import fastify, { type FastifyReply } from 'fastify';
-import { LOOPBACK_ADDRESS } from '../../apps/server/dev/local-servers';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { LOOPBACK_ADDRESS, probeFreePort } from '../../apps/server/dev/local-servers';
 
 export const NEXT_RELEASE_SCRIPT_SUFFIX = '.next.js';
 
@@ -11,10 +12,16 @@ export interface ReleaseSite {
   deployNextRelease(): void;
   /** Answers every URL with `html`, as Metro does for unknown files. */
   deploySinglePage(html: string): void;
-  stop(): Promise<void>;
+  stop(): void;
 }
 
-type RequestHandler = (url: string, reply: FastifyReply) => FastifyReply | Promise<unknown>;
+interface SiteResponse {
+  status: number;
+  headers?: Record<string, string>;
+  body?: string | Buffer;
+}
+
+type RequestHandler = (url: string) => SiteResponse | Promise<SiteResponse>;
 
 function rewriteForNextRelease(text: string): string {
   // Workbox downloads index.html again only if its revision changes.
@@ -25,42 +32,39 @@ function rewriteForNextRelease(text: string): string {
 
 /** Proxies GET requests to `serverUrl`, so that a test can change the release on one origin. */
 export async function startReleaseSite(serverUrl: string): Promise<ReleaseSite> {
-  async function proxyRequest(
-    url: string,
-    reply: FastifyReply,
-    rewriteText = (text: string) => text,
-  ) {
+  async function proxyRequest(url: string, rewriteText = (text: string) => text) {
     const response = await fetch(serverUrl + url);
-    const contentType = response.headers.get('content-type') ?? '';
-    const body = /html|javascript/.test(contentType)
+    const headers = {
+      'content-type': response.headers.get('content-type') ?? '',
+      'cache-control': response.headers.get('cache-control') ?? 'no-store',
+    };
+    const body = /html|javascript/.test(headers['content-type'])
       ? rewriteText(await response.text())
       : Buffer.from(await response.arrayBuffer());
-    return reply
-      .code(response.status)
-      .type(contentType)
-      .header('cache-control', response.headers.get('cache-control') ?? 'no-store')
-      .send(body);
+    return { status: response.status, headers, body };
   }
 
   let handleRequest: RequestHandler = proxyRequest;
-  const app = fastify({ forceCloseConnections: true });
-  app.get('/*', (request, reply) => handleRequest(request.url, reply));
+  const proxy = createServer(({ url = '/' }, response) => {
+    Promise.resolve(handleRequest(url)).then(
+      ({ status, headers, body }) => response.writeHead(status, headers).end(body),
+      () => response.destroy(),
+    );
+  });
+  const port = await probeFreePort();
+  await once(proxy.listen(port, LOOPBACK_ADDRESS), 'listening');
 
   return {
-    url: await app.listen({ host: LOOPBACK_ADDRESS, port: 0 }),
+    url: `http://${LOOPBACK_ADDRESS}:${port}`,
     deployNextRelease() {
-      handleRequest = (url, reply) =>
+      handleRequest = (url) =>
         url.match(HASHED_SCRIPT_SUFFIX)
-          ? reply.code(404).send()
-          : proxyRequest(
-              url.replace(NEXT_RELEASE_SCRIPT_SUFFIX, '.js'),
-              reply,
-              rewriteForNextRelease,
-            );
+          ? { status: 404 }
+          : proxyRequest(url.replace(NEXT_RELEASE_SCRIPT_SUFFIX, '.js'), rewriteForNextRelease);
     },
     deploySinglePage(html) {
-      handleRequest = (_url, reply) => reply.type('text/html').send(html);
+      handleRequest = () => ({ status: 200, headers: { 'content-type': 'text/html' }, body: html });
     },
-    stop: () => app.close(),
+    stop: () => proxy.close().closeAllConnections(),
   };
 }

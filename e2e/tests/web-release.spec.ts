@@ -12,7 +12,7 @@ const test = baseTest.extend<{ site: ReleaseSite }>({
   async site({ server }, use) {
     const site = await startReleaseSite(server.url);
     await use(site);
-    await site.stop();
+    site.stop();
   },
   baseURL: ({ site }, use) => use(site.url),
 });
