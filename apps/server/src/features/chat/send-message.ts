@@ -2,6 +2,7 @@ import type { User } from '@onhand/core/contract/account';
 import { CHAT_LIMITS, type Message } from '@onhand/core/contract/chat';
 import { MINUTE_MS } from '@onhand/core/durations';
 import { sql } from 'kysely';
+import type { CompleteRow } from '../../db/bulk';
 import type { TransactionContext } from '../../db/transaction';
 import { ApiError } from '../../lib/api-error';
 import { consumeRateLimits, type RateLimit } from '../rate-limits/rate-limits';
@@ -59,41 +60,49 @@ export async function appendMessage(
   sender: Membership,
   content: MessageContent,
 ): Promise<Message> {
-  const { db, now } = context;
-  const { conversation_id, counterpart_id } = sender;
+  const { counterpart_id } = sender;
   if (sender.is_closed) throw new ApiError('conversation_closed');
   if (sender.kind === 'hire' && sender.last_seq === 0 && counterpart_id) {
-    await checkCandidatesVisible(db, [counterpart_id]);
+    await checkCandidatesVisible(context.db, [counterpart_id]);
   }
 
-  const { last_seq: seq } = await db
-    .updateTable('conversations')
-    .set({ last_seq: sql`last_seq + 1` })
-    .where('id', '=', conversation_id)
-    .returning('last_seq')
-    .executeTakeFirstOrThrow();
-  const row = await db
-    .insertInto('messages')
-    .values({ ...content, conversation_id, seq, sender_role: sender.role, created_at: now })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await updateMembers(context, sender);
-  publishMessage(context, sender, seq);
+  const row = await insertMessage(context, sender, content);
+  publishMessage(context, sender, row.seq);
   return toMessage(row);
 }
 
-async function updateMembers({ db, now }: TransactionContext, sender: Membership): Promise<void> {
+/** Also advances the conversation and both members, in the same statement. */
+function insertMessage(
+  { db, now }: TransactionContext,
+  sender: Membership,
+  content: MessageContent,
+): Promise<CompleteRow<'messages'>> {
+  const { conversation_id } = sender;
+  const conversationUpdate = db
+    .updateTable('conversations')
+    .set({ last_seq: sql`last_seq + 1` })
+    .where('id', '=', conversation_id)
+    .returning('last_seq');
   const members = db
     .updateTable('conversation_members')
     .set({ listed_at: now })
-    .where('conversation_id', '=', sender.conversation_id);
-  await members.set({ has_written: true }).where('role', '=', sender.role).execute();
-  await members
+    .where('conversation_id', '=', conversation_id);
+  const senderUpdate = members.set({ has_written: true }).where('role', '=', sender.role);
+  const counterpartUpdate = members
     .set({
       unread_count: sql`unread_count + 1`,
       // Only the first of consecutive unread messages schedules a mail.
       mail_due_at: sql`case when unread_count = 0 then ${getMailDueAt(now)} else mail_due_at end`,
     })
-    .where('role', '=', sender.counterpart_role)
-    .execute();
+    .where('role', '=', sender.counterpart_role);
+
+  const seq = sql<number>`(select last_seq from conversation)`;
+  return db
+    .with('conversation', () => conversationUpdate)
+    .with('sender', () => senderUpdate)
+    .with('counterpart', () => counterpartUpdate)
+    .insertInto('messages')
+    .values({ ...content, conversation_id, seq, sender_role: sender.role, created_at: now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }

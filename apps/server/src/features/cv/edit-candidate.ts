@@ -3,37 +3,48 @@ import type { Services } from '../../lib/services';
 import { type Candidate, isLastActiveStale } from '../candidates/candidate';
 import { loadCandidate, lockCandidates } from '../candidates/load-candidates';
 import { updateCandidateRow } from '../candidates/update-candidate';
-import { recalculateCandidates } from '../xp/recalculate';
+import { recalculateLoadedCandidates } from '../xp/recalculate';
 import { getNextStreak, recordStreakDay } from '../xp/streak';
 
 /** Runs a seeker's own change under their row lock, counts it as use, then recalculates. */
 export function editCandidate(
   services: Services,
   candidateId: string,
-  applyEdit?: (context: TransactionContext, candidate: Candidate) => Promise<void>,
+  applyEdit: (context: TransactionContext, candidate: Candidate) => Promise<void>,
 ): Promise<Candidate> {
   return runTransaction(services, async (context) => {
-    const { db, now } = context;
-    await lockCandidates(db, [candidateId]);
-    const candidate = await loadCandidate(db, candidateId);
-
-    await applyEdit?.(context, candidate);
-    await recordStreakDay(context, candidate);
-    if (isLastActiveStale(candidate, now)) {
-      await updateCandidateRow(db, candidateId, { last_active_at: now });
-    }
-
-    const [editedCandidate] = await recalculateCandidates(db, [candidateId], now);
-    if (!editedCandidate) throw new Error(`Locked candidate ${candidateId} was not reloaded.`);
-    return editedCandidate;
+    await lockCandidates(context.db, [candidateId]);
+    await applyEdit(context, await loadCandidate(context.db, candidateId));
+    return recordUseAndRecalculate(context, candidateId);
   });
+}
+
+/** The candidate must be locked. */
+async function recordUseAndRecalculate(
+  context: TransactionContext,
+  candidateId: string,
+): Promise<Candidate> {
+  const { db, now } = context;
+  let candidate = await recordStreakDay(context, await loadCandidate(db, candidateId));
+  if (isLastActiveStale(candidate, now)) {
+    await updateCandidateRow(db, candidateId, { last_active_at: now });
+    candidate = { ...candidate, lastActiveAt: now };
+  }
+
+  const [editedCandidate] = await recalculateLoadedCandidates(db, [candidate], now);
+  if (!editedCandidate) throw new Error(`Candidate ${candidateId} was not recalculated.`);
+  return editedCandidate;
 }
 
 export async function recordAppUse(services: Services, candidateId: string): Promise<Candidate> {
   const candidate = await loadCandidate(services.db, candidateId);
   const now = services.clock.now();
   const needsWrite = isLastActiveStale(candidate, now) || getNextStreak(candidate, now) !== null;
-  return needsWrite ? editCandidate(services, candidateId) : candidate;
+  if (!needsWrite) return candidate;
+  return runTransaction(services, async (context) => {
+    await lockCandidates(context.db, [candidateId]);
+    return recordUseAndRecalculate(context, candidateId);
+  });
 }
 
 export function setAvailability(
@@ -41,9 +52,11 @@ export function setAvailability(
   candidateId: string,
   isAvailable: boolean,
 ): Promise<Candidate> {
-  return editCandidate(services, candidateId, (context) =>
-    writeAvailability(context, candidateId, isAvailable),
-  );
+  return runTransaction(services, async (context) => {
+    // Its update takes the same row lock as `lockCandidates`.
+    await writeAvailability(context, candidateId, isAvailable);
+    return recordUseAndRecalculate(context, candidateId);
+  });
 }
 
 /** Moves the switch of a locked candidate. Switching on also cancels their away exception. */

@@ -39,18 +39,20 @@ export async function readRows(
 
 async function readCityRows(
   db: Database,
-  { activityId, center, conditions }: Search,
+  search: Search,
   { cursor, offset }: PageRequest,
   matchCount: RawBuilder<number>,
 ): Promise<PageRow[]> {
-  const { rows } = await sql<PageRow>`
-    select ${SORT_KEY}, card_json, ${matchCount} as match_count
+  const selectPage = (column: 'city_id' | 'card_json'): RawBuilder<PageRow> => sql`
+    select ${SORT_KEY}, ${sql.ref(column)}, ${matchCount} as match_count
     from stack_entries
-    where activity_id = ${activityId} and city_id = ${center.id}
-      and ${sql.join([compareToCursor('>', cursor), ...conditions], sql` and `)}
+    where activity_id = ${search.activityId} and city_id = ${search.center.id}
+      and ${sql.join([compareToCursor('>', cursor), ...search.conditions], sql` and `)}
     order by ${SORT_KEY}
-    ${limitToPage(offset)}`.execute(db);
-  return rows;
+    ${limitToPage(offset)}`;
+  // A scan that selects the card is not index-only, and fetches even the entries that it rejects.
+  if (search.conditions.length > 0) return readWithCards(db, search, selectPage('city_id'));
+  return (await selectPage('card_json').execute(db)).rows;
 }
 
 function readSortedSample(

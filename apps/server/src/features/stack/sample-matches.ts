@@ -9,10 +9,12 @@ const SCOPED_SKILL_KEYS = sql`scope_skill_keys(activity_id, city_id, skill_keys)
 export function sampleMatches(search: Search, limit: number): RawBuilder<unknown> {
   const { activityId, skillKeys, conditions } = search;
   const cityId = search.hasRadius ? sql`city.id` : search.center.id;
+  // A subquery hides the values from the planner, so that it reuses one plan.
+  const requiredKeys = sql`(select scope_skill_keys(${activityId}, ${cityId}, ${skillKeys}))`;
   // The scoped keys imply the stack. Naming it too would let the planner scan the whole stack.
   const isInStack =
     skillKeys.length > 0
-      ? sql`${SCOPED_SKILL_KEYS} @> scope_skill_keys(${activityId}, ${cityId}, ${skillKeys})`
+      ? sql`${SCOPED_SKILL_KEYS} @> ${requiredKeys}`
       : sql`activity_id = ${activityId} and city_id = ${cityId}`;
   const cityMatches = sql`(
     select ${SORT_KEY}, city_id from stack_entries

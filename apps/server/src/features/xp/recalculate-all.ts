@@ -8,8 +8,10 @@ import { lockCandidates } from '../candidates/load-candidates';
 import { recalculateCandidates } from './recalculate';
 import { loadXpRules, updateXpRules } from './rules';
 
-/** Small enough that a save never waits long for a batch's locks. */
-const BATCH_SIZE = 200;
+/** Small enough that a save never waits long for a chunk's locks. */
+const CHUNK_SIZE = 200;
+/** A job takes one chunk at a time, because its process also answers requests. */
+const COMMAND_BATCH_SIZE = 3 * CHUNK_SIZE;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 export type Recalculation = CompleteRow<'xp_recalculation'>;
@@ -50,11 +52,33 @@ export function findRecalculation(db: Database): Promise<Recalculation | undefin
   return db.selectFrom('xp_recalculation').selectAll().executeTakeFirst();
 }
 
+/** Each chunk commits on its own connection of `pool`. Repeating one changes nothing. */
+async function recalculateInChunks(
+  pool: Database,
+  candidateIds: string[],
+  now: Date,
+): Promise<void> {
+  const chunks = Array.from({ length: Math.ceil(candidateIds.length / CHUNK_SIZE) }, (_, index) =>
+    candidateIds.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
+  );
+  await Promise.all(
+    chunks.map((chunk) =>
+      pool.transaction().execute(async (db) => {
+        await lockCandidates(db, chunk);
+        await recalculateCandidates(db, chunk, now);
+      }),
+    ),
+  );
+}
+
 /**
- * Commits one batch together with the new position, so the stack stays up and any process can
+ * Commits one batch, then the new position, so the stack stays up and any process can
  * resume. Resolves to the count of CVs done so far, or to null if no recalculation was in progress.
  */
-function recalculateNextBatch(services: Pick<Services, 'db' | 'clock'>): Promise<number | null> {
+function recalculateNextBatch(
+  services: Pick<Services, 'db' | 'clock'>,
+  batchSize: number,
+): Promise<number | null> {
   return services.db.transaction().execute(async (db) => {
     const position = await db
       .selectFrom('xp_recalculation')
@@ -69,12 +93,11 @@ function recalculateNextBatch(services: Pick<Services, 'db' | 'clock'>): Promise
       .select('user_id')
       .where('user_id', '>', position.last_candidate_id)
       .orderBy('user_id')
-      .limit(BATCH_SIZE)
+      .limit(batchSize)
       .execute();
     const candidateIds = rows.map((row) => row.user_id);
     const now = services.clock.now();
-    await lockCandidates(db, candidateIds);
-    await recalculateCandidates(db, candidateIds, now);
+    await recalculateInChunks(services.db, candidateIds, now);
 
     const processedCount = position.processed_count + rows.length;
     await db
@@ -82,7 +105,7 @@ function recalculateNextBatch(services: Pick<Services, 'db' | 'clock'>): Promise
       .set({
         last_candidate_id: candidateIds.at(-1),
         processed_count: processedCount,
-        finished_at: rows.length < BATCH_SIZE ? now : null,
+        finished_at: rows.length < batchSize ? now : null,
       })
       .execute();
     return processedCount;
@@ -94,7 +117,7 @@ export const recalculateXpJob: Job = {
   name: 'recalculate_xp',
   schedule: '*/5 * * * *',
   async run(services) {
-    const processedCount = await recalculateNextBatch(services);
+    const processedCount = await recalculateNextBatch(services, CHUNK_SIZE);
     if (processedCount !== null) await queueRecalculation(services.db, services.clock.now());
   },
 };
@@ -110,7 +133,7 @@ export async function recalculateAllCandidates(
 ): Promise<void> {
   await restartRecalculation(services.db);
   for (;;) {
-    const processedCount = await recalculateNextBatch(services);
+    const processedCount = await recalculateNextBatch(services, COMMAND_BATCH_SIZE);
     if (processedCount === null) return;
     reportProgress?.(processedCount);
   }

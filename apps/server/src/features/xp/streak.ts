@@ -6,6 +6,7 @@ import {
   type Streak,
   STREAK_RUN_DAYS,
 } from '@onhand/core/cv/streak';
+import type { XpEvent } from '../../db/tables/ranking';
 import type { TransactionContext } from '../../db/transaction';
 import { type Candidate, getHomeTimeZone } from '../candidates/candidate';
 import { updateCandidateRow } from '../candidates/update-candidate';
@@ -27,31 +28,33 @@ export function getNextStreak(candidate: Candidate, now: Date): Streak | null {
   return advanceStreak(candidate.streak, getLocalDate(candidate, now));
 }
 
-/** Counts today for the locked candidate, and grants the reward that completes a run. */
+/**
+ * Counts today for the locked candidate, and grants the reward that completes a run. Returns the
+ * candidate with both.
+ */
 export async function recordStreakDay(
   { db, now }: TransactionContext,
   candidate: Candidate,
-): Promise<void> {
+): Promise<Candidate> {
   const streak = getNextStreak(candidate, now);
-  if (!streak) return;
+  if (!streak) return candidate;
   await updateCandidateRow(db, candidate.id, {
     streak_day_count: streak.dayCount,
     streak_last_date: streak.lastDate,
   });
 
   const rewardCount = countStreakRewards(candidate);
-  if (streak.dayCount % STREAK_RUN_DAYS !== 0 || rewardCount >= MAX_STREAK_REWARD_COUNT) return;
+  if (streak.dayCount % STREAK_RUN_DAYS !== 0 || rewardCount >= MAX_STREAK_REWARD_COUNT) {
+    return { ...candidate, streak };
+  }
   const rules = await loadXpRules(db);
+  const key = `${REWARD_KEY_PREFIX}${rewardCount + 1}`;
+  const reward: XpEvent = { reason: 'reward', key, points: rules.streak };
   await db
     .insertInto('xp_events')
-    .values({
-      candidate_id: candidate.id,
-      reason: 'reward',
-      key: `${REWARD_KEY_PREFIX}${rewardCount + 1}`,
-      points: rules.streak,
-      created_at: now,
-    })
+    .values({ ...reward, candidate_id: candidate.id, created_at: now })
     .execute();
+  return { ...candidate, streak, xpEvents: [...candidate.xpEvents, reward] };
 }
 
 export function describeStreak(candidate: Candidate, now: Date): OwnCv['streak'] {
