@@ -59,7 +59,7 @@ export function SourceScreen({ cv, onDraft }: SourceScreenProps): ReactNode {
   );
 
   return (
-    <Screen title={t('title')} backFallback="/my-cv" footer={footer}>
+    <Screen width="narrow" title={t('title')} backFallback="/my-cv" footer={footer}>
       <OfflineBanner />
       <Card className="gap-2">
         <Text variant="subtitle" headingLevel={2}>

@@ -87,6 +87,7 @@ export function FirstRankScreen({ cv }: { cv: OwnCv }): ReactNode {
   const { t } = useTranslation(['onboarding', 'common']);
   return (
     <Screen
+      width="narrow"
       title={t('rank.title', { name: cv.first_name })}
       footer={<Button label={t('common:done')} onPress={() => navigateBack('/home')} />}
     >

@@ -77,6 +77,7 @@ export function StepScreen({ cv, section, onSectionChange }: StepScreenProps): R
 
   return (
     <Screen
+      width="narrow"
       title={question}
       headerActions={
         <IconButton
