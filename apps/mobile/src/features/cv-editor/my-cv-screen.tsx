@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportRow } from '@/features/cv-export/export-row';
-import { PreviewRow } from '@/features/insights/preview-row';
 import { LoadingState } from '@/features/own-cv/loading-state';
+import { PreviewRow } from '@/features/own-cv/preview-row';
 import { REQUIRED_SECTIONS } from '@/features/own-cv/required-sections';
 import { useOwnCv } from '@/features/own-cv/use-own-cv';
 import { useRefreshOnFocus } from '@/features/own-cv/use-refresh-on-focus';

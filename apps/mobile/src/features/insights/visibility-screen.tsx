@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '@/features/own-cv/loading-state';
 import { openSection } from '@/features/own-cv/open-section';
+import { PreviewRow } from '@/features/own-cv/preview-row';
 import { formatTimeAgo, joinDetails } from '@/lib/i18n/format';
 import { useLocale } from '@/lib/i18n/locale';
 import { Button } from '@/ui/button';
@@ -17,7 +18,6 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 
-import { PreviewRow } from './preview-row';
 import { cvViewsQuery, phoneRevealsQuery } from './queries';
 import { ViewsChart } from './views-chart';
 
