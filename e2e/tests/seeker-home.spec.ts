@@ -29,7 +29,7 @@ test('a name, Waiter and Lyon earn 40 XP and show a card to a signed-out visitor
   await expect(page.getByText('Anyone will be able to read it')).toBeVisible();
   await page.getByRole('button', { name: 'Publish my CV' }).click();
 
-  await expect(page.getByText('40 XP', { exact: true })).toBeVisible();
+  await expect(page.getByRole('main').getByText('40 XP', { exact: true })).toBeVisible();
   const visitorPage = await openPage(`/search?${STACK_QUERY}`);
   await expect(visitorPage.getByText('Théo')).toBeVisible();
 });
