@@ -41,7 +41,7 @@ async function startDevelopment(): Promise<void> {
   await seedDemoData(services, { reportProgress: printProgress });
 
   const app = await buildApp(services);
-  const jobRunner = await startJobRunner(services, ALL_JOBS);
+  const jobRunner = startJobRunner(services, ALL_JOBS);
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     // A job that is interrupted stays locked for five minutes, so running jobs finish first.
     process.once(signal, () => void jobRunner.stop().finally(() => process.exit()));

@@ -63,12 +63,9 @@ async function runServer(): Promise<void> {
   await startListening(app, { host: HOST, port: PORT }, 'HOST and PORT');
   // Jobs get longer timeouts, and cannot take the connections that requests need.
   const jobDb = createDatabase(DATABASE_URL, services.logger, JOB_POOL_OPTIONS);
-  const jobRunner = await startJobRunner({ ...services, db: jobDb }, ALL_JOBS);
+  const jobRunner = startJobRunner({ ...services, db: jobDb }, ALL_JOBS);
 
-  await Promise.race([
-    shutdownSignal,
-    jobRunner.promise.then(() => Promise.reject(new Error('The job runner stopped by itself.'))),
-  ]);
+  await shutdownSignal;
   services.logger.info('shutting down');
   await Promise.all([stopListening(app), metricsApp.close(), jobRunner.stop()]);
   await Promise.all([services.db.destroy(), jobDb.destroy()]);

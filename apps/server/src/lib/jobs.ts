@@ -1,5 +1,7 @@
-import { addMilliseconds, MINUTE_MS } from '@onhand/core/durations';
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
+import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@onhand/core/durations';
+import { Logger, parseCronItems, run, type RunnerOptions } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Services } from './services';
@@ -7,6 +9,7 @@ import type { Services } from './services';
 const JOB_CONCURRENCY = 4;
 const DEFAULT_MAX_ATTEMPTS = 10;
 const JOB_LOCK_TIMEOUT_MS = 5 * MINUTE_MS;
+const RESTART_DELAY_MS = SECOND_MS;
 
 /** Background work. A job that has not finished after five minutes runs again, so it must be idempotent. */
 export interface Job<Payload = unknown> {
@@ -75,12 +78,42 @@ export const unlockAbandonedJobsJob: Job = {
   },
 };
 
-export function startJobRunner(services: Services, jobs: Job[]): Promise<Runner> {
-  return run({
+/** Also resolves when the runner stops by itself, as it does if it cannot record a job's result. */
+async function runJobsUntil(
+  stopRequest: Promise<true>,
+  services: Services,
+  jobs: Job[],
+): Promise<void> {
+  const runner = await run({
     ...createRunnerOptions(services, [...jobs, unlockAbandonedJobsJob]),
-    // Only batched results are retried. Otherwise a lost connection is an unhandled rejection.
+    // Without batching, a result that cannot be recorded is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+  const isStopRequested = await Promise.race([stopRequest, runner.promise]);
+  if (isStopRequested) await runner.stop();
+}
+
+/** Runs jobs, through any outage of PostgreSQL. `stop` waits for those in progress. */
+export function startJobRunner(services: Services, jobs: Job[]): { stop(): Promise<void> } {
+  const controller = new AbortController();
+  const stopRequest = once(controller.signal, 'abort').then(() => true as const);
+
+  async function maintainRunner(): Promise<void> {
+    while (!controller.signal.aborted) {
+      await runJobsUntil(stopRequest, services, jobs).catch((err: unknown) =>
+        services.logger.warn({ err }, 'job runner failed'),
+      );
+      if (!controller.signal.aborted) await delay(RESTART_DELAY_MS);
+    }
+  }
+
+  const completion = maintainRunner();
+  return {
+    stop() {
+      controller.abort();
+      return completion;
+    },
+  };
 }
 
 /** `failed` counts the jobs that have used all their attempts. */

@@ -1,17 +1,20 @@
 import { MINUTE_MS } from '@onhand/core/durations';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { checkDerivedTables } from '../../src/cli/derived-tables';
 import {
   countJobsByState,
   createRunnerOptions,
   enqueueJob,
+  startJobRunner,
   unlockAbandonedJobsJob,
 } from '../../src/lib/jobs';
 import { createVisibleSeeker } from '../support/accounts';
 import { runAdminCommand } from '../support/admin-command';
+import { startFaultProxy } from '../support/fault-proxy';
 import { setUpTestServer } from '../support/test-server';
+import { waitUntil } from '../support/wait-until';
 
 const NO_MISMATCHES = { candidateIds: [], countRowCount: 0 };
 
@@ -72,4 +75,19 @@ test.each([
   await enqueueJob(server.db, job, {}, { runAt: new Date(0) });
   await runOnce({ ...createRunnerOptions(server.services, [job]), concurrency: 1 });
   expect(counts).toHaveProperty(expectedState, 1);
+});
+
+test('jobs resume after PostgreSQL was lost in the middle of one', async () => {
+  const proxy = await startFaultProxy(server.services.config.databaseUrl);
+  const config = { ...server.services.config, databaseUrl: proxy.url };
+  const interruptedJob = { name: 'interrupted', run: async () => proxy.setMode('fail') };
+  const laterJob = { name: 'later', run: vi.fn() };
+  const runner = startJobRunner({ ...server.services, config }, [interruptedJob, laterJob]);
+  onTestFinished(() => runner.stop().finally(proxy.close));
+
+  await enqueueJob(server.db, interruptedJob, {}, { runAt: new Date(0) });
+  await waitUntil(() => expect(server.logLines.join()).toContain('job runner failed'));
+  proxy.setMode('forward');
+  await enqueueJob(server.db, laterJob, {}, { runAt: new Date(0) });
+  await waitUntil(() => expect(laterJob.run).toHaveBeenCalledOnce());
 });

@@ -7,8 +7,6 @@ const POSTGRES_DEFAULT_PORT = 5432;
 /** `fail` drops every connection. `hang` keeps connections open and forwards nothing. */
 type ProxyMode = 'forward' | 'fail' | 'hang';
 
-export type FaultProxy = Awaited<ReturnType<typeof startFaultProxy>>;
-
 /** Starts a TCP proxy to `targetUrl`. Its `url` differs from that only in host and port. */
 export async function startFaultProxy(targetUrl: string) {
   const { hostname, port } = new URL(targetUrl);
