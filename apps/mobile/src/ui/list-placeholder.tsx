@@ -1,20 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { ErrorState } from './error-state';
-import { Skeleton, SkeletonGroup } from './skeleton';
+import { QueryPlaceholder } from './query-placeholder';
 
-interface ListPlaceholderProps {
-  error: Error | null;
-  onRetry: () => void;
-}
-
-/** Stands in for a list of cards that has no data yet: skeletons, or else `error`. */
-export function ListPlaceholder({ error, onRetry }: ListPlaceholderProps): ReactNode {
-  if (error) return <ErrorState error={error} onRetry={onRetry} />;
+/** A `QueryPlaceholder` for a screen that leaves the padding to its list. */
+export function ListPlaceholder(props: ComponentProps<typeof QueryPlaceholder>): ReactNode {
   return (
-    <SkeletonGroup className="gap-3 px-4">
-      <Skeleton className="h-40" />
-      <Skeleton className="h-40" />
-    </SkeletonGroup>
+    <View className="flex-1 px-4">
+      <QueryPlaceholder {...props} />
+    </View>
   );
 }

@@ -16,11 +16,12 @@ import { Shortlist } from './shortlist';
 export function SavedScreen(): ReactNode {
   const { t } = useTranslation(['saved', 'common']);
   const [segment, setSegment] = useState<'shortlist' | 'searches'>('shortlist');
-  const {
-    data: searches,
-    error,
-    refetch,
-  } = useQuery({ ...savedSearchesQuery, subscribed: useIsFocused(), staleTime: 0 });
+  const searchesQuery = useQuery({
+    ...savedSearchesQuery,
+    subscribed: useIsFocused(),
+    staleTime: 0,
+  });
+  const searches = searchesQuery.data;
   const count = new Set(searches?.flatMap((search) => search.new_matches.map(({ id }) => id))).size;
   const title = t('common:tabs.saved');
   const options = [
@@ -34,7 +35,7 @@ export function SavedScreen(): ReactNode {
   function renderList(): ReactNode {
     if (segment === 'shortlist') return <Shortlist />;
     if (searches) return <SavedSearchList searches={searches} />;
-    return <ListPlaceholder error={error} onRetry={() => void refetch()} />;
+    return <ListPlaceholder query={searchesQuery} />;
   }
 
   return (

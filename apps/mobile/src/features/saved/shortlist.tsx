@@ -22,20 +22,17 @@ const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 export function Shortlist(): ReactNode {
   const { t } = useTranslation('saved');
-  const {
-    data: entries,
-    error,
-    refetch,
-  } = useQuery({
+  const entriesQuery = useQuery({
     ...shortlistQuery,
     subscribed: useIsFocused(),
     staleTime: 0,
     refetchInterval: POLL_INTERVAL_MS,
   });
+  const entries = entriesQuery.data;
   const [editedEntry, setEditedEntry] = useState<ShortlistEntry>();
   const firstSelectedId = useSelectionStore(({ recipients }) => recipients[0]?.id);
 
-  if (!entries) return <ListPlaceholder error={error} onRetry={() => void refetch()} />;
+  if (!entries) return <ListPlaceholder query={entriesQuery} />;
   if (entries.length === 0) {
     return (
       <EmptyState

@@ -22,7 +22,8 @@ interface ShiftScreenProps {
 export function ShiftScreen({ renderActions }: ShiftScreenProps): ReactNode {
   const { t } = useTranslation('offers');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: offer, error, refetch } = useOffer(id);
+  const offerQuery = useOffer(id);
+  const { data: offer, error } = offerQuery;
   const isMissing = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed');
 
   if (!offer || isMissing) {
@@ -35,7 +36,7 @@ export function ShiftScreen({ renderActions }: ShiftScreenProps): ReactNode {
             message={t('shift.missingMessage')}
           />
         ) : (
-          <ListPlaceholder error={error} onRetry={() => void refetch()} />
+          <ListPlaceholder query={offerQuery} />
         )}
       </Screen>
     );

@@ -44,13 +44,14 @@ function ShiftRow({ offer }: { offer: Offer }): ReactNode {
 function ShiftList({ period }: { period: OfferPeriod }): ReactNode {
   const { t } = useTranslation('offers');
   const role = useUser()?.role ?? 'recruiter';
-  const { data: offers, error, refetch, ...pagination } = useOffers(period);
+  const offersQuery = useOffers(period);
+  const { data: offers, error } = offersQuery;
 
   function loadNextPage(): void {
-    if (pagination.hasNextPage) void pagination.fetchNextPage({ cancelRefetch: false });
+    if (offersQuery.hasNextPage) void offersQuery.fetchNextPage({ cancelRefetch: false });
   }
 
-  if (!offers) return <ListPlaceholder error={error} onRetry={() => void refetch()} />;
+  if (!offers) return <ListPlaceholder query={offersQuery} />;
   if (offers.length === 0) {
     return (
       <EmptyState
@@ -74,7 +75,7 @@ function ShiftList({ period }: { period: OfferPeriod }): ReactNode {
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
       ListFooterComponent={
-        pagination.isFetchNextPageError ? (
+        offersQuery.isFetchNextPageError ? (
           <ErrorBanner error={error} onRetry={loadNextPage} />
         ) : null
       }

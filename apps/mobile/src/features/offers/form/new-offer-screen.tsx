@@ -4,8 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueryPlaceholder } from '@/ui/query-placeholder';
 import { Screen } from '@/ui/screen';
-import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
 
 import { latestOfferQuery, useOffer } from '../offer-queries';
 import { OfferForm } from './offer-form';
@@ -23,11 +23,7 @@ function PrefilledForm({ params, templateQuery }: PrefilledFormProps): ReactNode
     return <OfferForm params={params} template={templateQuery.data ?? null} />;
   return (
     <Screen title={t('offerShift')} backFallback="/search">
-      <SkeletonGroup className="gap-6">
-        <Skeleton className="h-10 w-2/3" />
-        <Skeleton className="h-32" />
-        <Skeleton className="h-32" />
-      </SkeletonGroup>
+      <QueryPlaceholder query={templateQuery} />
     </Screen>
   );
 }
