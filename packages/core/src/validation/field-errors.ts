@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const FIELD_ERROR_CODES = [
+const FIELD_ERROR_CODES = [
   'required',
   'invalid',
   'invalid_characters',

@@ -23,7 +23,7 @@ const YEAR_FIRST = /^(\d{4})[-/. ]+(\d{1,2})(?:-\d{2})?$/;
 const MONTH_FIRST = /^(\d{1,2}|[a-z]+)[-/., ]*(\d{4})$/;
 
 /** Converts "06/2025", "2025-6", "juin 2025" or "Sept. 2025" to YYYY-MM. */
-export function parseMonth(input: string): string | null {
+function parseMonth(input: string): string | null {
   const text = foldText(input).replace(YEAR_FIRST, '$2/$1');
   const [, monthText = '', yearText = ''] = MONTH_FIRST.exec(text) ?? [];
   const year = parseYear(yearText);

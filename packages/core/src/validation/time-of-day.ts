@@ -3,7 +3,7 @@ import { createParsedTextSchema } from './primitives';
 const TIME_PATTERN = /^(\d{1,2})[:h.]?(\d{2})?(?::00)?(am|pm)?$/;
 
 /** Converts "19h", "19 h 30", "1930" or "7:30 pm" to HH:mm. */
-export function parseTimeOfDay(text: string): string | null {
+function parseTimeOfDay(text: string): string | null {
   const match = TIME_PATTERN.exec(text.toLowerCase().replace(/\s/g, ''));
   if (!match) return null;
   const [, hourText, minuteText = '00', meridiem] = match;

@@ -2,7 +2,7 @@ import { DEMO_EMAILS } from '../demo-accounts';
 import { AGENCY_EMAIL } from './conversations';
 
 /** `worked` is an acceptance that the recruiter confirmed after the shift. */
-export type DemoAnswer = 'pending' | 'accepted' | 'declined' | 'worked';
+type DemoAnswer = 'pending' | 'accepted' | 'declined' | 'worked';
 
 export interface DemoOffer {
   /** Identifies the offer across starts. */

@@ -1,17 +1,13 @@
 import { type DailyViews, VIEW_DAY_COUNT } from '@onhand/core/contract/insight';
 import { DateTime } from 'luxon';
-import PQueue from 'p-queue';
+import { executeInBackground } from '../../db/background-writes';
 import type { Job } from '../../lib/jobs';
 import { computeKeyedHash } from '../../lib/keyed-hash';
 import type { Services } from '../../lib/services';
 import { type Candidate, getHomeTimeZone } from '../candidates/candidate';
 
-const MAX_QUEUED_VIEW_COUNT = 1000;
 /** 18 bits: enough to tell one day's viewers of a CV apart, too few to recover an address. */
 const VIEWER_HASH_LENGTH = 3;
-
-/** Views hold one database connection at most. */
-const viewQueue = new PQueue({ concurrency: 1 });
 
 interface Viewer {
   network: string;
@@ -25,7 +21,7 @@ function getEarlierDate(now: Date, timeZone: string, dayCount: number): string {
 
 /** Returns at once: the insert runs in the background, and is dropped when the queue is full. */
 export function recordCvView(services: Services, candidate: Candidate, viewer: Viewer): void {
-  if (viewer.userId === candidate.id || viewQueue.size >= MAX_QUEUED_VIEW_COUNT) return;
+  if (viewer.userId === candidate.id) return;
   const { db, config, clock, logger } = services;
   const date = getEarlierDate(clock.now(), getHomeTimeZone(candidate), 0);
   // With the candidate and the date as input, one viewer's rows cannot be linked to each other.
@@ -44,9 +40,7 @@ export function recordCvView(services: Services, candidate: Candidate, viewer: V
       account_hash: viewer.userId ? hashViewer(viewer.userId) : null,
     })
     .onConflict((conflict) => conflict.doNothing());
-  viewQueue
-    .add(() => insert.execute())
-    .catch((err: unknown) => logger.warn({ err }, 'CV view not recorded'));
+  executeInBackground(logger, insert);
 }
 
 export async function listDailyViews(

@@ -1,15 +1,11 @@
 import { sql } from 'kysely';
-import PQueue from 'p-queue';
+import { executeInBackground } from '../../db/background-writes';
 import type { CompleteRow } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import type { Services } from '../../lib/services';
 import { getPastDate, OVERVIEW_DAY_COUNT } from './dates';
 
-const MAX_QUEUED_WRITE_COUNT = 100;
 const LISTED_SEARCH_COUNT = 15;
-
-/** These writes hold one connection at most, and a flood of them is dropped. */
-const writeQueue = new PQueue({ concurrency: 1 });
 
 export type EmptySearch = Omit<CompleteRow<'empty_searches'>, 'date'>;
 
@@ -18,7 +14,6 @@ export function recordEmptySearch(
   { db, clock, logger }: Services,
   { activity_id, city_id }: Omit<EmptySearch, 'search_count'>,
 ): void {
-  if (writeQueue.size >= MAX_QUEUED_WRITE_COUNT) return;
   const upsert = db
     .insertInto('empty_searches')
     .values({ date: getPastDate(clock.now(), 0), activity_id, city_id, search_count: 1 })
@@ -27,9 +22,7 @@ export function recordEmptySearch(
         .columns(['date', 'activity_id', 'city_id'])
         .doUpdateSet({ search_count: sql`empty_searches.search_count + 1` }),
     );
-  writeQueue
-    .add(() => upsert.execute())
-    .catch((err: unknown) => logger.warn({ err }, 'empty search not recorded'));
+  executeInBackground(logger, upsert);
 }
 
 export function listFrequentEmptySearches(db: Database, now: Date): Promise<EmptySearch[]> {
