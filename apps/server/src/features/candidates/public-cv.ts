@@ -6,9 +6,14 @@ import { maskContactDetails } from './mask-contact-details';
 export function toPublicCv(
   candidate: Candidate,
 ): Omit<PublicCv, 'can_call' | 'verified_shift_count'> {
-  const { phone: _phone, allow_phone: _allowPhone, ...content } = candidate.content;
+  const { content } = candidate;
   return {
-    ...content,
+    activity_ids: content.activity_ids,
+    city_ids: content.city_ids,
+    contract_types: content.contract_types,
+    salary_amount: content.salary_amount,
+    salary_period: content.salary_period,
+    slots: content.slots,
     id: candidate.id,
     photo_url: getPhotoUrl(candidate.photoId, 'full'),
     xp: candidate.xp,
