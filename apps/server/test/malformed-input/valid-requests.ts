@@ -119,6 +119,10 @@ export const REQUEST_BUILDERS: Record<string, RequestBuilder> = {
   'POST /me/candidate-marks': ({ seeker }) => toBodies({ candidate_ids: [seeker.id] }),
 
   'PUT /me/recruiter-profile': () => toBodies(RECRUITER_PROFILE),
+  async 'GET /me/verification'({ server, recruiter }) {
+    await requestVerification(server, recruiter);
+    return [{}];
+  },
   'PUT /me/verification': () =>
     toBodies({ company_number: '123 456 782', website: 'https://example.com/menu?day=1' }),
   'GET /conversations': ({ conversationId }) =>
