@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { blockEndpoints } from '@onhand/core/contract/block';
 import { legalEndpoints } from '@onhand/core/contract/legal';
 import { recruiterEndpoints } from '@onhand/core/contract/recruiter';
+import { reportEndpoints } from '@onhand/core/contract/report';
 import { securityEndpoints } from '@onhand/core/contract/security';
 import {
   verificationEndpoints,
@@ -12,7 +14,9 @@ import { screen } from '@testing-library/react-native';
 import { ApiError } from '@/lib/api/errors';
 import { createStoredValue, getAccountStorageKey } from '@/lib/storage';
 
+import { sendMessagesAs, THREAD_PATH } from './support/chat';
 import { api } from './support/in-memory-api';
+import { createInvitation, createOffer, serveOffers } from './support/offers';
 import { fillField, pressControl, renderApp, terminateApp } from './support/render-app';
 import { completeSignIn, submitEmail, VALID_CODE } from './support/sign-in';
 import { recruiter, recruiterProfile, seeker } from './support/users';
@@ -150,5 +154,61 @@ describe('changing email', () => {
     });
     await fillField('Six-digit code', VALID_CODE);
     expect(await screen.findByText(/Another account already uses/)).toBeOnTheScreen();
+  });
+});
+
+describe('reporting', () => {
+  beforeEach(() => {
+    api.setHandler(blockEndpoints.blockUser, () => undefined);
+    api.setHandler(reportEndpoints.createReport, ({ body }) => ({
+      ...body,
+      id: randomUUID(),
+      outcome: null,
+      created_at: new Date().toISOString(),
+    }));
+  });
+
+  async function startReportFromThread(actionName: string) {
+    await sendMessagesAs(recruiter, 'Pay 50 € to apply.');
+    await renderApp({ url: THREAD_PATH, user: seeker });
+    await pressControl('Conversation options');
+    await pressControl(actionName);
+    await pressControl(/Scam/, 'radio');
+  }
+
+  function listReports() {
+    return api.getRequests(reportEndpoints.createReport).map(({ body }) => body);
+  }
+
+  test('a business can be reported without a block', async () => {
+    await startReportFromThread('Report this business');
+    await pressControl(/Block them too/, 'switch');
+    await pressControl('Send report');
+    expect(listReports()).toMatchObject([{ kind: 'business', target_id: recruiter.id }]);
+    expect(api.getRequests(blockEndpoints.blockUser)).toEqual([]);
+  });
+
+  test('retrying a failed block files no second report', async () => {
+    api.setHandler(
+      blockEndpoints.blockUser,
+      jest.fn().mockRejectedValueOnce(new ApiError('internal_error')),
+    );
+    await startReportFromThread('Report this conversation');
+    await pressControl('Report and block');
+    await pressControl('Retry');
+    expect(api.getRequests(blockEndpoints.blockUser)).toHaveLength(2);
+    expect(listReports()).toHaveLength(1);
+  });
+
+  test('an offer is reported from its screen', async () => {
+    const offer = createOffer({ invitation: createInvitation('pending') });
+    serveOffers([offer]);
+    await renderApp({ url: `/shift/${offer.id}`, user: seeker });
+    await pressControl('Report this offer');
+    await pressControl('Discrimination', 'radio');
+    await pressControl('Send report');
+    expect(listReports()).toMatchObject([
+      { kind: 'offer', target_id: offer.id, reason: 'discrimination' },
+    ]);
   });
 });

@@ -1,1 +1,8 @@
-export { CvDetailScreen as default } from '@/features/cv-detail/cv-detail-screen';
+import type { ReactNode } from 'react';
+
+import { CvDetailScreen } from '@/features/cv-detail/cv-detail-screen';
+import { renderCvReportButton } from '@/features/report/report-button';
+
+export default function CvDetailRoute(): ReactNode {
+  return <CvDetailScreen renderCvActions={renderCvReportButton} />;
+}

@@ -1,26 +1,24 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Store from 'lucide-react-native/icons/store';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/ui/list';
 
-import { ReportSheet, type ReportSheetProps } from './report-sheet';
+import type { ReportTarget } from './report-sheet';
 
-/** For a menu. The sheet is its child, because iOS presents a modal only from the topmost one. */
-export function ReportRow({ target, blockAuthor }: Omit<ReportSheetProps, 'onClose'>): ReactNode {
+interface ReportRowProps {
+  target: ReportTarget;
+  onSelect: (target: ReportTarget) => void;
+}
+
+export function ReportRow({ target, onSelect }: ReportRowProps): ReactNode {
   const { t } = useTranslation('trust');
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <ListRow
-        icon={target.kind === 'business' ? Store : Flag}
-        title={t(`report.titles.${target.kind}`)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ReportSheet target={target} blockAuthor={blockAuthor} onClose={() => setIsOpen(false)} />
-      )}
-    </>
+    <ListRow
+      icon={target.kind === 'business' ? Store : Flag}
+      title={t(`report.titles.${target.kind}`)}
+      onPress={() => onSelect(target)}
+    />
   );
 }

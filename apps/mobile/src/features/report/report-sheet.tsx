@@ -21,14 +21,15 @@ const formSchema = z.object({
 
 export type ReportTarget = Pick<NewReport, 'kind' | 'target_id'>;
 
-export interface ReportSheetProps {
-  target: ReportTarget;
+interface ReportSheetProps {
+  target: ReportTarget | undefined;
   /** Offers to block the author too. It must also leave the screen, which the block hides. */
   blockAuthor?: () => Promise<void>;
   onClose: () => void;
 }
 
-export function ReportSheet({ target, blockAuthor, onClose }: ReportSheetProps): ReactNode {
+/** Returns a `Sheet`, or null without a target. A menu renders it in place of its own `Sheet`. */
+export function useReportSheet({ target, blockAuthor, onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation('trust', { keyPrefix: 'report' });
   const isReportSent = useRef(false);
   const defaultValues: Partial<z.input<typeof formSchema>> = {
@@ -41,7 +42,7 @@ export function ReportSheet({ target, blockAuthor, onClose }: ReportSheetProps):
     defaultValues,
     async onSubmit({ shouldBlock, ...complaint }) {
       // A retry after a failed block must not file a second report.
-      if (!isReportSent.current) {
+      if (target && !isReportSent.current) {
         await callApi(reportEndpoints.createReport, { body: { ...target, ...complaint } });
         isReportSent.current = true;
       }
@@ -65,6 +66,8 @@ export function ReportSheet({ target, blockAuthor, onClose }: ReportSheetProps):
   async function requestClose(): Promise<void> {
     if (!form.state.values.details || (await confirmDiscard())) onClose();
   }
+
+  if (!target) return null;
 
   const footer = (
     <>
@@ -104,4 +107,8 @@ export function ReportSheet({ target, blockAuthor, onClose }: ReportSheetProps):
       </form.AppField>
     </Sheet>
   );
+}
+
+export function ReportSheet(props: ReportSheetProps): ReactNode {
+  return useReportSheet(props);
 }

@@ -1,12 +1,15 @@
 import { offerEndpoints, type Invitation, type Offer } from '@onhand/core/contract/offer';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { navigateToThread } from '@/features/chat/open-thread';
 import { getInvitationState } from '@/features/offers/offer-rules';
 import { OfferSummary } from '@/features/offers/offer-summary';
 import { SeekerAnswer } from '@/features/offers/seeker-answer';
+import { ReportRow } from '@/features/report/report-row';
+import { ReportSheet, type ReportTarget } from '@/features/report/report-sheet';
+import { VerifiedMark } from '@/features/verification/verified-mark';
 import { callApi } from '@/lib/api/call-api';
 import { joinDetails } from '@/lib/i18n/format';
 import { Card } from '@/ui/card';
@@ -22,6 +25,7 @@ interface SeekerShiftProps {
 
 export function SeekerShift({ offer, invitation }: SeekerShiftProps): ReactNode {
   const { t } = useTranslation(['offers', 'chat']);
+  const [reportTarget, setReportTarget] = useState<ReportTarget>();
   const { id, recruiter } = offer;
   const isBooked = getInvitationState(offer, invitation) === 'accepted';
 
@@ -32,6 +36,7 @@ export function SeekerShift({ offer, invitation }: SeekerShiftProps): ReactNode 
           offer={offer}
           overline={recruiter?.company_name ?? t('chat:names.deletedAccount')}
         />
+        <VerifiedMark business={recruiter} />
         <SeekerAnswer offer={offer} invitation={invitation} />
       </Card>
       {recruiter && (
@@ -51,6 +56,12 @@ export function SeekerShift({ offer, invitation }: SeekerShiftProps): ReactNode 
             />
           )}
         </ListGroup>
+      )}
+      <ListGroup>
+        <ReportRow target={{ kind: 'offer', target_id: id }} onSelect={setReportTarget} />
+      </ListGroup>
+      {reportTarget && (
+        <ReportSheet target={reportTarget} onClose={() => setReportTarget(undefined)} />
       )}
     </>
   );

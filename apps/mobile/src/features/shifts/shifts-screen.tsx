@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import type { OfferPeriod } from '@/features/offers/offer-cache';
 import { OfferCard } from '@/features/offers/offer-card';
 import { useOffers } from '@/features/offers/offer-queries';
+import { VerifiedMark } from '@/features/verification/verified-mark';
 import { LANDING_PATHS } from '@/lib/navigation/landing-paths';
 import { useUser } from '@/lib/session/session-store';
 import { Button } from '@/ui/button';
@@ -31,7 +32,9 @@ function ShiftRow({ offer }: { offer: Offer }): ReactNode {
         <OfferCard
           offer={offer}
           overline={offer.recruiter?.company_name ?? t('names.deletedAccount')}
-        />
+        >
+          <VerifiedMark business={offer.recruiter} />
+        </OfferCard>
       ) : (
         <OfferCard offer={offer}>
           <StaffingStatus offer={offer} />

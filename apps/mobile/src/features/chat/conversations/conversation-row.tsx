@@ -1,13 +1,16 @@
 import type { Conversation } from '@onhand/core/contract/chat';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useVerifiedLabel } from '@/features/verification/verified-mark';
 import { useLocale } from '@/lib/i18n/locale';
 import { useUser } from '@/lib/session/session-store';
 import { Card } from '@/ui/card';
 import { CountBadge } from '@/ui/count-badge';
+import { Icon } from '@/ui/icon';
 import { Text, type TextColor } from '@/ui/text';
 
 import { CounterpartAvatar, useCounterpartName } from '../counterpart';
@@ -49,13 +52,14 @@ export function ConversationRow({
   const { t } = useTranslation();
   const { counterpart, last_message, unread_count: count } = conversation;
   const name = useCounterpartName(counterpart);
+  const verifiedLabel = useVerifiedLabel(counterpart?.role === 'recruiter' ? counterpart : null);
   const preview = usePreview(conversation);
   const time = formatTimeOrDay((last_message ?? conversation).created_at, useLocale());
   const nameWithCount = count > 0 ? t('tabs.withUnread', { label: name, count }) : name;
 
   return (
     <Card
-      aria-label={`${nameWithCount}, ${time}, ${preview.text}`}
+      aria-label={[nameWithCount, verifiedLabel, time, preview.text].filter(Boolean).join(', ')}
       isHighlighted={isSelected}
       onPress={onPress}
       className="mx-4 my-1 flex-row items-center gap-3"
@@ -63,9 +67,12 @@ export function ConversationRow({
       <CounterpartAvatar counterpart={counterpart} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
-            {name}
-          </Text>
+          <View className="flex-1 flex-row items-center gap-1">
+            <Text variant="bodyStrong" numberOfLines={1} className="shrink">
+              {name}
+            </Text>
+            {verifiedLabel !== undefined && <Icon icon={BadgeCheck} size={16} color="brand" />}
+          </View>
           <Text variant="caption" color={count > 0 ? 'brand' : 'muted'} maxFontSizeMultiplier={1.3}>
             {time}
           </Text>

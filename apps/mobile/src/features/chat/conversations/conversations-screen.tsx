@@ -11,14 +11,14 @@ import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/use-is-wide';
 
 import { navigateToThread } from '../open-thread';
-import { ThreadScreen, type ThreadMenuSlot } from '../thread/thread-screen';
+import { ThreadScreen } from '../thread/thread-screen';
 import { ConversationList } from './conversation-list';
 
 function selectThread(conversationId: string | undefined): void {
   router.setParams({ thread: conversationId });
 }
 
-export function ConversationsScreen({ renderMenuRows }: ThreadMenuSlot): ReactNode {
+export function ConversationsScreen(): ReactNode {
   const { t } = useTranslation('chat');
   const isWide = useIsWide();
   const { thread } = useLocalSearchParams<{ thread?: string }>();
@@ -43,11 +43,7 @@ export function ConversationsScreen({ renderMenuRows }: ThreadMenuSlot): ReactNo
       <View className="w-2/5 max-w-[420px] border-r border-line">{listScreen}</View>
       <View className="flex-1">
         {selectedId ? (
-          <ThreadScreen
-            renderMenuRows={renderMenuRows}
-            conversationId={selectedId}
-            onClose={() => selectThread(undefined)}
-          />
+          <ThreadScreen conversationId={selectedId} onClose={() => selectThread(undefined)} />
         ) : (
           <EmptyState icon={MessagesSquare} title={t('chooseConversation')} />
         )}

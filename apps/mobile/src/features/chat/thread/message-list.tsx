@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
 
@@ -26,6 +26,8 @@ interface MessageListProps {
   store: ThreadStore;
   rows: ThreadRow[];
   hasOlderMessages: boolean;
+  /** Shown above the conversation's first message. */
+  introduction: ReactElement | null;
   unreadCount: number;
   isAtEnd: boolean;
   onIsAtEndChange: (isAtEnd: boolean) => void;
@@ -40,6 +42,7 @@ export function MessageList({
   store,
   rows,
   hasOlderMessages,
+  introduction,
   unreadCount,
   isAtEnd,
   onIsAtEndChange,
@@ -78,7 +81,7 @@ export function MessageList({
         keyExtractor={(row) => row.key}
         getItemType={({ message }) => (isOfferMessage(message) ? 'offer' : 'text')}
         renderItem={({ item }) => <MessageRow row={item} store={store} />}
-        ListHeaderComponent={hasOlderMessages ? olderPageButton : null}
+        ListHeaderComponent={hasOlderMessages ? olderPageButton : introduction}
         maintainVisibleContentPosition={SCROLL_BEHAVIOR}
         keyboardShouldPersistTaps="handled"
         onStartReached={requestOlderPage}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SafetyNote } from '@/features/verification/safety-note';
 import { ErrorState } from '@/ui/error-state';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
@@ -39,7 +40,7 @@ interface ThreadBodyProps {
 
 export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyProps): ReactNode {
   const { t } = useTranslation('chat');
-  const { kind, is_closed, read_seq, counterpart_read_seq } = conversation;
+  const { kind, counterpart, is_closed, read_seq, counterpart_read_seq } = conversation;
   const history = useThreadHistory(store);
   const messages = useStore(store, (state) => state.messages);
   const pendingMessages = useStore(store, (state) => state.pendingMessages);
@@ -62,6 +63,7 @@ export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyP
     return <ErrorState error={history.error} onRetry={() => void history.refetch()} />;
   }
 
+  const isUnverifiedBusiness = counterpart?.role === 'recruiter' && !counterpart.is_verified;
   const lastRow = rows.at(-1);
   // Under an offer, a quick "Yes" could be mistaken for accepting it.
   const isReplyDue =
@@ -75,6 +77,7 @@ export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyP
         store={store}
         rows={rows}
         hasOlderMessages={(messages[0]?.seq ?? 1) > 1}
+        introduction={isUnverifiedBusiness ? <SafetyNote /> : null}
         unreadCount={conversation.unread_count}
         isAtEnd={isAtEnd}
         onIsAtEndChange={setIsAtEnd}

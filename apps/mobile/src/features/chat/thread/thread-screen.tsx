@@ -8,6 +8,7 @@ import { Platform, View } from 'react-native';
 
 import { CallButton } from '@/features/call/call-button';
 import { requestPushPermissionOnce } from '@/features/notifications/push-permission';
+import { ReportButton } from '@/features/report/report-button';
 import { hasErrorCode } from '@/lib/api/errors';
 import { useUser } from '@/lib/session/session-store';
 import { EmptyState } from '@/ui/empty-state';
@@ -25,12 +26,7 @@ import { ThreadMenu } from './thread-menu';
 import { getThreadStore } from './thread-store';
 import { ThreadTitle } from './thread-title';
 
-export interface ThreadMenuSlot {
-  /** Adds rows to a thread's menu. Route files pass it. */
-  renderMenuRows?: (conversation: Conversation) => ReactNode;
-}
-
-interface ThreadProps extends ThreadMenuSlot {
+interface ThreadProps {
   /** Omitted beside the list of conversations, where the thread has no back button. */
   backFallback?: Href;
   /** Leaves the thread after a block has hidden it. */
@@ -42,7 +38,6 @@ function LoadedThread({
   ownRole,
   backFallback,
   onClose,
-  renderMenuRows,
 }: ThreadProps & { conversation: Conversation; ownRole: Role }): ReactNode {
   const { t } = useTranslation('chat');
   const { counterpart } = conversation;
@@ -57,12 +52,15 @@ function LoadedThread({
     void requestPushPermissionOnce();
   }
 
-  const headerActions = counterpart && counterpart.role !== 'support' && (
+  const counterpartActions = counterpart && counterpart.role !== 'support' && (
     <>
       {conversation.can_call && <CallButton candidateId={counterpart.id} />}
-      <ThreadMenu counterpartId={counterpart.id} name={name} onBlocked={onClose}>
-        {renderMenuRows?.(conversation)}
-      </ThreadMenu>
+      <ThreadMenu
+        conversation={conversation}
+        counterpartId={counterpart.id}
+        name={name}
+        onBlocked={onClose}
+      />
     </>
   );
   const closedNotice = (
@@ -76,7 +74,13 @@ function LoadedThread({
       title={name}
       titleContent={<ThreadTitle counterpart={counterpart} />}
       backFallback={backFallback}
-      headerActions={headerActions}
+      headerActions={
+        counterpart ? (
+          counterpartActions
+        ) : (
+          <ReportButton target={{ kind: 'thread', target_id: conversation.id }} />
+        )
+      }
       isScrollable={false}
       footer={conversation.is_closed ? closedNotice : <Composer store={store} onSend={sendText} />}
     >

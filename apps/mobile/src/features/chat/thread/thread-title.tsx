@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { VerifiedMark } from '@/features/verification/verified-mark';
 import { joinDetails } from '@/lib/i18n/format';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
@@ -18,6 +19,7 @@ export function ThreadTitle({ counterpart }: Pick<Conversation, 'counterpart'>):
   function getSubtitle(): string | undefined {
     switch (counterpart?.role) {
       case 'recruiter': {
+        if (counterpart.is_verified) return undefined;
         const { business_type: type, contact_name } = counterpart;
         const typeLabel = type === 'other' ? undefined : t(`contact:businessTypes.${type}`);
         return joinDetails([typeLabel, contact_name]);
@@ -37,8 +39,16 @@ export function ThreadTitle({ counterpart }: Pick<Conversation, 'counterpart'>):
       <Text variant="lead" headingLevel={1} numberOfLines={1} maxFontSizeMultiplier={1.5}>
         {name}
       </Text>
+      {counterpart?.role === 'recruiter' && (
+        <VerifiedMark business={counterpart} detail={counterpart.contact_name} />
+      )}
       {subtitle ? (
-        <Text variant="smallStrong" color="brand" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text
+          variant="smallStrong"
+          color={counterpart?.role === 'recruiter' ? 'muted' : 'brand'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+        >
           {subtitle}
         </Text>
       ) : null}
