@@ -55,7 +55,7 @@ test('a filled offer is not announced as expired', async () => {
 });
 
 test('a restarted job runner announces an expiry that fell in its downtime', async () => {
-  const firstRunner = await startJobRunner(server.services, [expireOffersJob]);
+  const firstRunner = startJobRunner(server.services, [expireOffersJob]);
   const { recruiter, seeker, id } = await createOffer(server);
   await firstRunner.stop();
 
@@ -64,7 +64,7 @@ test('a restarted job runner announces an expiry that fell in its downtime', asy
   const client = await openAuthenticatedSocket(origin, seeker);
   // The occurrence that the schedule would enqueue within a minute.
   await enqueueJob(server.db, expireOffersJob, {}, { runAt: new Date(0) });
-  const secondRunner = await startJobRunner(server.services, [expireOffersJob]);
+  const secondRunner = startJobRunner(server.services, [expireOffersJob]);
   onTestFinished(() => secondRunner.stop());
 
   await client.expectFrame({ type: 'offer.changed', offer_id: id });
