@@ -118,15 +118,14 @@ describe('under traffic', () => {
 
   test('the servers finish a retune that is killed half-way', async () => {
     const { db, settings } = deployment;
+    const retunedEvents = db.selectFrom('xp_events').selectAll().where('points', '=', 35).limit(1);
     await runWithLastCandidateLocked(db, async () => {
       const retune = spawn(process.execPath, ['admin.js', 'retune', 'activities=35'], {
         cwd: BUILD_DIRECTORY,
         env: settings,
       });
       const exit = once(retune, 'exit');
-      await expect
-        .poll(async () => (await findRecalculation(db))?.processed_count)
-        .toBeGreaterThan(0);
+      await expect.poll(() => retunedEvents.executeTakeFirst()).toBeDefined();
       retune.kill('SIGKILL');
       await exit;
       expect(await findRecalculation(db)).toMatchObject({ finished_at: null });

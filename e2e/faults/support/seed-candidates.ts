@@ -5,7 +5,7 @@ import { createDevelopmentServices } from '../../../apps/server/dev/development-
 import { settingsSchema, toConfig } from '../../../apps/server/src/lib/config';
 import type { Deployment } from './deployment';
 
-/** Enough for a recalculation of three batches. */
+/** Enough for a recalculation of three chunks. */
 const CANDIDATE_COUNT = 450;
 
 export async function seedInactiveCandidates(deployment: Deployment): Promise<void> {

@@ -29,7 +29,7 @@ export function runDuringWrites(db: Database, injectFault: () => Promise<unknown
   });
 }
 
-/** Runs `work` while a recalculation cannot get past its last batch. */
+/** Runs `work` while a recalculation cannot get past its last chunk. */
 export function runWithLastCandidateLocked(db: Database, work: () => Promise<unknown>) {
   return runWithLocks(db, 'select from candidates order by user_id desc limit 1 for update', work);
 }
