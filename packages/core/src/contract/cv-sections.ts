@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import type { CvSection, SectionContents } from '../cv/content';
 import { sectionSchemas } from '../cv/section-schemas';
-import type { Endpoint } from './endpoint';
-import { ownCvSchema } from './own-cv';
+import { getSaveSectionRoute, type SaveSectionRoute } from './own-cv';
 
 const revisionSchema = z.object({
   base_revision: z
@@ -13,28 +12,18 @@ const revisionSchema = z.object({
 });
 type Revision = z.infer<typeof revisionSchema>;
 
-export interface SaveSectionEndpoint<Section extends CvSection> extends Endpoint {
-  access: 'seeker';
+export interface SaveSectionEndpoint<Section extends CvSection> extends SaveSectionRoute {
   body: z.ZodType<
     SectionContents[Section] & Revision,
     z.input<(typeof sectionSchemas)[Section]> & Revision
   >;
-  response: typeof ownCvSchema;
 }
 
 function defineSaveEndpoint<Section extends CvSection>(
   section: Section,
 ): SaveSectionEndpoint<Section> {
   const body: z.ZodType = z.intersection(sectionSchemas[section], revisionSchema);
-  return {
-    method: 'PUT',
-    path: `/me/cv/${section}`,
-    summary: `Replace the ${section} section`,
-    access: 'seeker',
-    body: body as SaveSectionEndpoint<Section>['body'],
-    response: ownCvSchema,
-    errors: ['revision_conflict'],
-  };
+  return { ...getSaveSectionRoute(section), body: body as SaveSectionEndpoint<Section>['body'] };
 }
 
 /** Apart from `own-cv.ts`, so that only the editor loads the phone and skill data. */

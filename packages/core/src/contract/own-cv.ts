@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { CV_SECTIONS, cvContentSchema } from '../cv/content';
+import { CV_SECTIONS, cvContentSchema, type CvSection } from '../cv/content';
 import { CV_LIMITS } from '../cv/limits';
 import type { Endpoint } from './endpoint';
 
@@ -25,6 +25,23 @@ export const ownCvSchema = cvContentSchema
   })
   .meta({ id: 'OwnCv' });
 export type OwnCv = z.infer<typeof ownCvSchema>;
+
+export interface SaveSectionRoute extends Omit<Endpoint, 'params' | 'query' | 'body'> {
+  access: 'seeker';
+  response: typeof ownCvSchema;
+}
+
+/** A section's save endpoint without its body schema, which loads the phone and skill data. */
+export function getSaveSectionRoute(section: CvSection): SaveSectionRoute {
+  return {
+    method: 'PUT',
+    path: `/me/cv/${section}`,
+    summary: `Replace the ${section} section`,
+    access: 'seeker',
+    response: ownCvSchema,
+    errors: ['revision_conflict'],
+  };
+}
 
 export const ownCvEndpoints = {
   getOwnCv: {

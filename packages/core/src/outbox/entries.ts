@@ -63,7 +63,8 @@ export function createEntry(
     section,
     content,
     editedAtMs: Math.max(nowMs, (previousEntry?.editedAtMs ?? 0) + 1),
-    baseRevision: baseCv.revisions[section],
+    // A 409 may have moved `previousEntry` to a newer revision since the form opened.
+    baseRevision: Math.max(baseCv.revisions[section], previousEntry?.baseRevision ?? 0),
     replacedContents: replacedContents.slice(-MAX_REPLACED_CONTENT_COUNT),
     state: { status: 'pending' },
   };

@@ -104,6 +104,15 @@ test('a conflicting entry is not resent', async () => {
   expect(sender.saveSection).toHaveBeenCalledTimes(1);
 });
 
+test('a form that stayed open saves with the revision that its previous save reached', async () => {
+  await saveMotivation('A');
+  sender.saveSection.mockResolvedValueOnce(CONFLICT);
+  sender.fetchCv.mockResolvedValue({ cv: createCv('A', 2) });
+  await saveMotivation('B');
+  await saveMotivation('C');
+  expect(getLastSentBody()).toEqual({ motivation: 'C', base_revision: 2 });
+});
+
 test('a stopped outbox sends nothing', async () => {
   await saveMotivation('A');
   outbox.stopSending();

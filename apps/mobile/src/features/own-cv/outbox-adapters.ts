@@ -1,4 +1,4 @@
-import { ownCvEndpoints, type OwnCv } from '@onhand/core/contract/own-cv';
+import { getSaveSectionRoute, ownCvEndpoints, type OwnCv } from '@onhand/core/contract/own-cv';
 import type { CvSection } from '@onhand/core/cv/content';
 import type { OutboxEntry } from '@onhand/core/outbox/entries';
 import type {
@@ -15,14 +15,8 @@ import { ApiError } from '@/lib/api/errors';
 import { getUser } from '@/lib/session/session-store';
 import { createStoredValue, getAccountStorageKey, type StoredValue } from '@/lib/storage';
 
-/** `saveSectionEndpoints` without their schemas, which would add phone and skill data to start-up. */
-const saveSectionEndpoint = {
-  ...ownCvEndpoints.getOwnCv,
-  method: 'PUT',
-  path: `${ownCvEndpoints.getOwnCv.path}/:section`,
-  params: z.custom<{ section: CvSection }>(),
-  body: z.custom<SaveBody>(),
-} as const;
+/** Types the body only: an entry's content has already passed its section's schema. */
+const saveBodySchema = z.custom<SaveBody>();
 
 export function getOutboxKeyPrefix(userId: string): string {
   return getAccountStorageKey(userId, 'outbox:');
@@ -52,7 +46,7 @@ export function createOutboxSender(userId: string): OutboxSender {
 
   return {
     saveSection: (section, body) =>
-      requestCv(() => callApi(saveSectionEndpoint, { params: { section }, body })),
+      requestCv(() => callApi({ ...getSaveSectionRoute(section), body: saveBodySchema }, { body })),
     fetchCv: () => requestCv(() => callApi(ownCvEndpoints.getOwnCv)),
   };
 }
