@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
 import { Button } from './button';
 import { ModalFrame } from './modal-frame';
@@ -37,6 +37,7 @@ interface ConfirmHostProps {
 export function ConfirmHost({ onOpenChange }: ConfirmHostProps): ReactNode {
   const { t } = useTranslation();
   const [request, setRequest] = useState<ConfirmRequest>();
+  const [answer, setAnswer] = useState<{ request: ConfirmRequest; isConfirmed: boolean }>();
 
   useEffect(() => {
     mountedHosts.add(setRequest);
@@ -62,8 +63,21 @@ export function ConfirmHost({ onOpenChange }: ConfirmHostProps): ReactNode {
     setRequest(undefined);
   };
 
+  // While a modal is closing, iOS ignores a call that opens or closes another, such as the sheet
+  // below this dialog. So the caller gets the answer only once the dialog is gone.
+  const answerRequest = (isConfirmed: boolean): void => {
+    if (Platform.OS === 'ios') setAnswer({ request, isConfirmed });
+    else settleRequest(isConfirmed);
+  };
+  const isAnswered = answer?.request === request;
+
   return (
-    <ModalFrame isOpen label={request.title} onClose={() => settleRequest(false)}>
+    <ModalFrame
+      isOpen={!isAnswered}
+      onDismiss={isAnswered ? () => settleRequest(answer.isConfirmed) : undefined}
+      label={request.title}
+      onClose={() => answerRequest(false)}
+    >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 p-6">
         <Text variant="subtitle" headingLevel={2}>
           {request.title}
@@ -73,13 +87,13 @@ export function ConfirmHost({ onOpenChange }: ConfirmHostProps): ReactNode {
           <Button
             variant="soft"
             label={request.cancelLabel ?? t('cancel')}
-            onPress={() => settleRequest(false)}
+            onPress={() => answerRequest(false)}
             className="max-w-full grow"
           />
           <Button
             variant={request.isDestructive ? 'danger' : 'primary'}
             label={request.confirmLabel}
-            onPress={() => settleRequest(true)}
+            onPress={() => answerRequest(true)}
             className="max-w-full grow"
           />
         </View>

@@ -12,6 +12,8 @@ interface ModalFrameProps {
   isOpen: boolean;
   /** Called for the backdrop, Android's back button, VoiceOver's escape gesture and Escape. */
   onClose: () => void;
+  /** Called on iOS once the closing animation has ended. */
+  onDismiss?: () => void;
   isFullHeight?: boolean;
   /** Hides the frame from screen readers while another modal is above it. */
   isCovered?: boolean;
@@ -30,6 +32,7 @@ export function ModalFrame({
   label,
   isOpen,
   onClose,
+  onDismiss,
   isFullHeight = false,
   isCovered = false,
   overlay,
@@ -51,6 +54,7 @@ export function ModalFrame({
       // Phones handle stacked modals themselves, and would also hide the nested one.
       aria-hidden={isCovered && Platform.OS === 'web'}
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <View className="flex-1 bg-scrim">
         <KeyboardAvoidingLayout>

@@ -9,6 +9,10 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./modal').Modal,
+}));
 jest.mock('expo-secure-store', () => jest.requireActual('./secure-store'));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
