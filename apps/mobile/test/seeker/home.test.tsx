@@ -40,6 +40,17 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('a listed CV brings the offer of notifications', async () => {
+  await openHome();
+  expect(await screen.findByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();
+});
+
+test('a hidden CV brings no offer of notifications', async () => {
+  await openHome({ is_available: false, is_visible: false });
+  await advanceTime();
+  expect(screen.queryByRole('button', { name: 'Allow notifications' })).toBeNull();
+});
+
 test('a step that gains no position promises none', async () => {
   await openHome();
   expect(await screen.findByText('Pick from suggestions')).toBeOnTheScreen();

@@ -7,6 +7,7 @@ import { RefreshControl, View } from 'react-native';
 
 import { ExceptionControls } from '@/features/availability/exception-controls';
 import { uploadPendingPhoto } from '@/features/cv-photo/upload-photo';
+import { PushPrompt } from '@/features/notifications/push-prompt';
 import { LoadingState } from '@/features/own-cv/loading-state';
 import { openSection } from '@/features/own-cv/open-section';
 import { refreshOwnCv } from '@/features/own-cv/queries';
@@ -63,6 +64,7 @@ export function HomeScreen(): ReactNode {
             <GetListedCard cv={cv} />
             <AvailabilitySwitch cv={cv} />
             {hasRequiredSections(cv) && <ExceptionControls isAvailable={cv.is_available} />}
+            {cv.is_visible && <PushPrompt />}
             <XpCard cv={cv}>
               <StreakLine streak={cv.streak} />
             </XpCard>
