@@ -51,7 +51,9 @@ function NotificationListener({ pathname }: { pathname: string }): null {
 export function PushSync(): ReactNode {
   const user = useUser();
   const pathname = usePathname();
-  const isSignedOut = useSessionStore((session) => session.endReason === 'signed_out');
+  const isSignedOut = useSessionStore(
+    ({ endReason }) => endReason === 'signed_out' || endReason === 'revoked',
+  );
 
   // Delivered notifications quote the account's messages.
   useEffect(() => {

@@ -12,6 +12,6 @@ export function saveFile({ name, mimeType, content }: FileToSave): Promise<void>
   return Promise.resolve();
 }
 
-export function deleteSharedFiles(): void {
+export function deleteCachedFiles(): void {
   for (const url of objectUrls.splice(0)) URL.revokeObjectURL(url);
 }

@@ -1,7 +1,7 @@
 import type { User } from '@onhand/core/contract/account';
 import { create } from 'zustand';
 
-import { deleteSharedFiles } from '../files/save-file';
+import { deleteCachedFiles } from '../files/save-file';
 import { clearAccountStorage, createStoredValue } from '../storage';
 import { credentials } from './credentials';
 import { fetchIsSessionRevoked } from './revocation';
@@ -90,5 +90,5 @@ export async function eraseSession(
 ): Promise<void> {
   await endSession(endReason);
   await clearAccountStorage(userId);
-  deleteSharedFiles();
+  deleteCachedFiles();
 }
