@@ -8,6 +8,9 @@ import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { useColors } from './use-colors';
 
+/** React Native Web ignores `submitBehavior`, and reads the prop that it replaced. */
+const KEEP_FOCUS_PROPS = { blurOnSubmit: false };
+
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className' | 'style'> {
   ref?: Ref<TextInput>;
   icon?: IconComponent;
@@ -87,6 +90,7 @@ export function TextField({
             inputProps.multiline ? 'min-h-32' : 'min-h-[46px]',
           )}
           style={isCode && { textAlign: 'center', letterSpacing: 8 }}
+          {...(inputProps.submitBehavior === 'submit' && KEEP_FOCUS_PROPS)}
           {...inputProps}
         />
         {trailing}

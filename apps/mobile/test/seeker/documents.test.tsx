@@ -1,9 +1,10 @@
 import { cvDocumentEndpoints, type CvDraft } from '@onhand/core/contract/cv-document';
 import type { OwnCv } from '@onhand/core/contract/own-cv';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { BackHandler } from 'react-native';
 
 import { ApiError } from '@/lib/api/errors';
 
@@ -89,6 +90,15 @@ describe('import', () => {
     expect(server.getCv().education).toMatchObject([{ title: 'CAP', year: 2022 }]);
   });
 
+  test('the hardware back button returns from a correction to the draft', async () => {
+    await importDraft({ education: [{ title: 'CAP', school: 'CFA', year: null }] });
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressControl('Check: Education');
+    const handleBackPress = addListener.mock.lastCall![1] as () => boolean;
+    await act(async () => handleBackPress());
+    expect(screen.getByRole('button', { name: 'Check: Education' })).toBeOnTheScreen();
+  });
+
   test('asks for a check of approximate dates', async () => {
     await importDraft({ experiences: [{ ...JOB, has_approximate_dates: true }] });
     await pressControl('Check: Experiences');
@@ -137,3 +147,14 @@ test('the PDF opens the share sheet', async () => {
     mimeType: 'application/pdf',
   });
 });
+
+test.each(['DocumentPicker/cv.pdf', 'ImagePicker/photo.jpg', 'ImageManipulator/photo.jpg'])(
+  'sign-out deletes the cached copy %s',
+  async (filePath) => {
+    const file = new File(Paths.cache, filePath);
+    file.create({ intermediates: true, overwrite: true });
+    await renderApp({ url: '/settings', user: seeker });
+    await pressControl('Sign out');
+    expect(file.exists).toBe(false);
+  },
+);

@@ -44,6 +44,7 @@ interface SectionFormOptions<Section extends CvSection> {
   /** The initial values are read from it once. */
   cv: EditableCv;
   onSubmit: (content: SectionContents[Section]) => Promise<void> | void;
+  onChange?: () => void;
 }
 
 interface SectionFormState {
@@ -58,6 +59,7 @@ export function useSectionForm<Section extends CvSection>({
   section,
   cv,
   onSubmit,
+  onChange,
 }: SectionFormOptions<Section>): SectionFormState {
   const { t } = useTranslation('errors');
   const locale = useLocale();
@@ -68,6 +70,7 @@ export function useSectionForm<Section extends CvSection>({
     schema,
     defaultValues,
     onSubmit,
+    onChange,
     // In a long form, the invalid field may be off screen.
     onInvalid: () => showToast(t('api.validation_failed'), 'error'),
   });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSectionForm } from '@/features/cv-forms/use-section-form';
 import type { EditableCv } from '@/features/own-cv/editable-cv';
 import { confirmDiscard } from '@/lib/form/use-leave-guard';
+import { useHardwareBack } from '@/lib/navigation/use-hardware-back';
 import { Button, IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 
@@ -36,6 +37,8 @@ export function CorrectionScreen({
   async function cancelCorrection(): Promise<void> {
     if (!hasChanges || (await confirmDiscard())) onClose();
   }
+
+  useHardwareBack(() => void cancelCorrection());
 
   return (
     <Screen

@@ -15,6 +15,7 @@ import {
 import { saveSections } from '@/features/own-cv/save-sections';
 import { confirmDiscard, useLeaveGuard } from '@/lib/form/use-leave-guard';
 import { navigateBack } from '@/lib/navigation/navigate-back';
+import { useHardwareBack } from '@/lib/navigation/use-hardware-back';
 import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
 import { OfflineBanner } from '@/ui/offline-banner';
@@ -44,6 +45,7 @@ export function StepScreen({ cv, section, onSectionChange }: StepScreenProps): R
   const { fields, submit, isSubmitting, hasChanges } = useSectionForm({
     section,
     cv: baseCv,
+    onChange: () => setWasSubmittedEmpty(false),
     async onSubmit(content) {
       const isEmpty = listMissingRequiredSections({ ...cv, ...content }).includes(section);
       setWasSubmittedEmpty(isEmpty);
@@ -57,6 +59,8 @@ export function StepScreen({ cv, section, onSectionChange }: StepScreenProps): R
   async function openPreviousStep(): Promise<void> {
     if (!hasChanges || (await confirmDiscard())) onSectionChange(REQUIRED_SECTIONS[stepIndex - 1]);
   }
+
+  useHardwareBack(() => void openPreviousStep(), stepIndex > 0);
 
   const footer = (
     <>

@@ -1,7 +1,7 @@
 import type { OwnCv } from '@onhand/core/contract/own-cv';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 
 import { Card } from '@/ui/card';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -16,9 +16,10 @@ export function XpCard({ cv, children }: { cv: OwnCv; children?: ReactNode }): R
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="display">
           {cv.xp}
-          <Text variant="small" color="muted" className="tracking-normal">
+          {/* Android applies a nested line height to the whole line, which would clip the figure. */}
+          <NativeText className="font-regular text-[0.875rem] tracking-normal text-muted">
             {' XP'}
-          </Text>
+          </NativeText>
         </Text>
         <Text variant="small" color="muted">
           {completion}

@@ -35,6 +35,8 @@ interface AppFormOptions<Values, Output> {
   onSubmit: (output: Output) => Promise<void> | void;
   /** Called when the schema refuses a submission. */
   onInvalid?: () => void;
+  /** Called when any field changes. */
+  onChange?: () => void;
 }
 
 interface AppForm<Values> {
@@ -55,6 +57,7 @@ export function useAppForm<Values, Output>({
   defaultValues,
   onSubmit,
   onInvalid,
+  onChange,
 }: AppFormOptions<Values, Output>): AppForm<Values> {
   const [submitError, setSubmitError] = useState<unknown>(null);
 
@@ -67,6 +70,7 @@ export function useAppForm<Values, Output>({
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: validateValues },
+    listeners: { onChange },
     onSubmitInvalid: onInvalid,
     async onSubmit({ value, formApi }) {
       try {
