@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../../db/bulk';
 import type { Services } from '../../lib/services';
 import { countMatches } from './count-matches';
-import { buildSearch, selectMatches } from './search';
+import { buildSearch, isInSearchArea } from './search';
 import { compareToCursor } from './stack-order';
 
 /** Matches after `next_cursor` are not counted as new, because paging will reach them. */
@@ -15,9 +15,20 @@ export async function getStackChanges(
   const search = buildSearch(query, clock.now());
   const isLoaded = isAnyOf('candidate_id', candidate_ids);
   const isNew = sql<boolean>`${compareToCursor('<=', next_cursor)} and not ${isLoaded}`;
+  // OFFSET keeps the stack's conditions out of the subquery, or the planner would scan the stack.
+  const loadedEntries = db
+    .selectFrom('stack_entries')
+    .selectAll()
+    .where(isLoaded)
+    .offset(sql.lit(0));
+  const loadedMatchQuery = db
+    .selectFrom(loadedEntries.as('stack_entries'))
+    .select('candidate_id')
+    .where('activity_id', '=', search.activityId)
+    .where((builder) => builder.and([isInSearchArea(search), ...search.conditions]));
 
   const [loadedMatches, newMatches, total] = await Promise.all([
-    selectMatches(db, search).where(isLoaded).select('candidate_id').execute(),
+    loadedMatchQuery.execute(),
     countMatches(db, { ...search, conditions: [...search.conditions, isNew] }),
     countMatches(db, search),
   ]);

@@ -7,7 +7,7 @@ import type { Search } from './search';
 
 export const COUNT_ABOVE_CAP = FILTERED_TOTAL_CAP + 1;
 /** DISTINCT before LIMIT would read every match. This many entries always exceed the cap. */
-const RADIUS_SAMPLE_SIZE = FILTERED_TOTAL_CAP * CV_LIMITS.cityCount + 1;
+const MAX_COUNTED_ENTRIES = FILTERED_TOTAL_CAP * CV_LIMITS.cityCount + 1;
 
 function isWholeStack(search: Search): boolean {
   return !search.hasRadius && search.conditions.length === 0;
@@ -30,7 +30,7 @@ export function selectMatchCount(search: Search): RawBuilder<number> {
     when ${centerCount} > ${sql.lit(FILTERED_TOTAL_CAP)} then ${sql.lit(COUNT_ABOVE_CAP)}
     else (
       select count(distinct candidate_id)
-      from ${sampleMatches(search, RADIUS_SAMPLE_SIZE)} as sample
+      from ${sampleMatches(search, MAX_COUNTED_ENTRIES)} as sample
     ) end`;
 }
 

@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { selectMatchCount } from './count-matches';
 import { readWithCards } from './read-with-cards';
 import { type Search, selectMatchesInAnyCity } from './search';
 import {
@@ -23,6 +22,7 @@ export function readRadiusRows(
   db: Database,
   search: Search,
   { cursor, offset }: PageRequest,
+  matchCount: RawBuilder<number>,
 ): Promise<PageRow[]> {
   const lastPosition = offset + PAGE_ROW_COUNT;
   const orderedMatches = selectMatchesInAnyCity(db, search)
@@ -45,7 +45,7 @@ export function readRadiusRows(
       cross join lateral ${cityMatches.limit(sql.lit(1))} as first_match
     )
     select distinct on (${SORT_KEY})
-      ${SORT_KEY}, city.id as city_id, ${selectMatchCount(search)} as match_count
+      ${SORT_KEY}, city.id as city_id, ${matchCount} as match_count
     from ranked_cities as city
     cross join lateral ${cityMatches.limit(lastPosition)} as matches
     where city.best_position <= ${lastPosition}

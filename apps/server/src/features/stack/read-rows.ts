@@ -14,7 +14,10 @@ import {
   SORT_KEY,
 } from './stack-order';
 
-type SampleRow = PageRow & { sample_size: number };
+/** A candidate can be in several cities. This many entries usually hold more people than the cap. */
+const RADIUS_SAMPLE_SIZE = 1500;
+
+type SampleRow = PageRow & { entry_count: number };
 
 /**
  * Skills are not in the ordered index, so reading it for a rare skill would fetch a whole stack
@@ -25,16 +28,18 @@ export async function readRows(
   search: Search,
   page: PageRequest,
 ): Promise<PageRow[]> {
+  const readOrderedRows = search.hasRadius ? readRadiusRows : readCityRows;
   if (search.skillKeys.length > 0) {
-    const rows = await readSortedSample(db, search, page);
+    const sampleSize = search.hasRadius ? RADIUS_SAMPLE_SIZE : COUNT_ABOVE_CAP;
+    const rows = await readSortedSample(db, search, page, sampleSize);
     const [firstRow] = rows;
-    const isSampleComplete = firstRow ? firstRow.sample_size < COUNT_ABOVE_CAP : isFirstPage(page);
+    const isSampleComplete = firstRow ? firstRow.entry_count < sampleSize : isFirstPage(page);
     if (isSampleComplete) return rows;
-    if (firstRow && !search.hasRadius)
-      return readCityRows(db, search, page, sql.lit(COUNT_ABOVE_CAP));
+    if (firstRow && firstRow.match_count >= COUNT_ABOVE_CAP) {
+      return readOrderedRows(db, search, page, sql.lit(COUNT_ABOVE_CAP));
+    }
   }
-  if (search.hasRadius) return readRadiusRows(db, search, page);
-  return readCityRows(db, search, page, selectMatchCount(search));
+  return readOrderedRows(db, search, page, selectMatchCount(search));
 }
 
 async function readCityRows(
@@ -59,11 +64,12 @@ function readSortedSample(
   db: Database,
   search: Search,
   { cursor, offset }: PageRequest,
+  sampleSize: number,
 ): Promise<SampleRow[]> {
   const pageQuery = sql<SampleRow>`
     with nearest_entries as (
-      select distinct on (${SORT_KEY}) *, count(*) over () as sample_size
-      from ${sampleMatches(search, COUNT_ABOVE_CAP)} as sample
+      select distinct on (${SORT_KEY}) *, count(*) over () as entry_count
+      from ${sampleMatches(search, sampleSize)} as sample
       order by ${SORT_KEY}, array_position(${search.cityIds}::integer[], city_id)
     )
     select * from (select *, count(*) over () as match_count from nearest_entries) as matches

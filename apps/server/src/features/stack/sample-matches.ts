@@ -5,8 +5,8 @@ import { SORT_KEY } from './stack-order';
 /** The expression of the index `stack_entries_skills`. */
 const SCOPED_SKILL_KEYS = sql`scope_skill_keys(activity_id, city_id, skill_keys) collate "C"`;
 
-/** Selects the sort key and city of up to `limit` matching entries, in no particular order. */
-export function sampleMatches(search: Search, limit: number): RawBuilder<unknown> {
+/** Selects the sort key and city of up to `limit` matching entries, nearest cities first. */
+export function sampleMatches(search: Search, limit: number): RawBuilder<{ city_id: number }> {
   const { activityId, skillKeys, conditions } = search;
   const cityId = search.hasRadius ? sql`city.id` : search.center.id;
   // A subquery hides the values from the planner, so that it reuses one plan.

@@ -62,11 +62,6 @@ export function getRequestedCity(cityId: number): City {
   return city;
 }
 
-/** Selects the matching entries: one for each of a candidate's cities in the search. */
-export function selectMatches(db: Database, search: Search): EntryQuery {
-  return selectMatchesInAnyCity(db, search).where(isInSearchArea(search));
-}
-
 export function isInSearchArea(search: Search): Expression<SqlBool> {
   // Only an equality lets PostgreSQL read the index in stack order.
   return search.hasRadius ? isAnyOf('city_id', search.cityIds) : sql`city_id = ${search.center.id}`;

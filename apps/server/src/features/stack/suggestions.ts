@@ -1,13 +1,16 @@
+import { getDistanceKm } from '@onhand/core/catalog/geography';
 import type { PeriodQuery } from '@onhand/core/contract/period';
 import {
   RADIUS_STEPS_KM,
   type SearchQuery,
   type StackSuggestion,
 } from '@onhand/core/contract/stack';
+import type { Database } from '../../db/database';
 import type { Services } from '../../lib/services';
 import { countMatches } from './count-matches';
 import { buildFilterConditions } from './filters';
-import { buildSearch } from './search';
+import { sampleMatches } from './sample-matches';
+import { buildSearch, getRequestedCity } from './search';
 
 type Change = StackSuggestion['change'];
 
@@ -40,13 +43,12 @@ export async function listSuggestions(
 
   /** Adds `change` with the first of `radiiKm` that has a match, if any has. */
   async function addSuggestion(change: Change, radiiKm: number[]): Promise<void> {
-    for (const radius_km of radiiKm) {
-      const search = buildSearch({ ...applyChange(query, change), radius_km }, now);
-      const count = await countMatches(db, search);
-      if (count.total === 0) continue;
-      suggestions.push({ change, radius_km, ...count });
-      return;
-    }
+    const changedQuery = applyChange(query, change);
+    const radius_km =
+      radiiKm.length > 1 ? await findSmallestRadiusKm(db, changedQuery, radiiKm, now) : radiiKm[0];
+    if (radius_km === undefined) return;
+    const count = await countMatches(db, buildSearch({ ...changedQuery, radius_km }, now));
+    if (count.total > 0) suggestions.push({ change, radius_km, ...count });
   }
 
   // The counts run in sequence, so that one request never holds several pool connections.
@@ -57,6 +59,20 @@ export async function listSuggestions(
     await addSuggestion('all', [radiusKm, ...widerRadiiKm]);
   }
   return suggestions;
+}
+
+/** Looks for the nearest match, so that no city is read again for each radius. */
+async function findSmallestRadiusKm(
+  db: Database,
+  query: SearchQuery,
+  radiiKm: number[],
+  now: Date,
+): Promise<number | undefined> {
+  const search = buildSearch({ ...query, radius_km: Math.max(...radiiKm) }, now);
+  const [nearestMatch] = (await sampleMatches(search, 1).execute(db)).rows;
+  if (!nearestMatch) return undefined;
+  const distanceKm = getDistanceKm(search.center, getRequestedCity(nearestMatch.city_id));
+  return radiiKm.find((radiusKm) => radiusKm >= distanceKm);
 }
 
 function listCriteriaInUse(query: SearchQuery, now: Date): Change[] {
