@@ -10,7 +10,7 @@ import { signIn } from '../support/accounts';
 import { listenOnLoopback, openAuthenticatedSocket, openSocket } from '../support/sockets';
 import { signInStaff } from '../support/staff';
 import { setUpTestServer } from '../support/test-server';
-import { mutateBytes, mutateOneField } from './mutations';
+import { listBoundaryMutations, mutateBytes, mutateOneField } from './mutations';
 import {
   createFixture,
   type Fixture,
@@ -20,7 +20,7 @@ import {
 } from './valid-requests';
 
 const SEED = 6;
-const RUNS_PER_FIELD = 10;
+const RUNS_PER_FIELD = 6;
 const ENCODING_RUN_COUNT = 6;
 /** Each import starts a process. */
 const IMPORT_RUN_COUNT = 2;
@@ -49,6 +49,11 @@ const headerArbitrary = fc.dictionary(
   { maxKeys: 1 },
 );
 const urlSuffixArbitrary = fc.constantFrom('', '', '', '%', '%00', '%ED%A0%80', '?%ff=%&a[b]=');
+
+/** Varies by route, so that the few runs of each add up to many different cases. */
+function getSeed({ path }: Route) {
+  return SEED + path.length;
+}
 
 function encodeUrlValue(value: unknown) {
   const text = typeof value === 'string' ? value : JSON.stringify(value ?? null);
@@ -115,11 +120,15 @@ async function checkMutatedFields(target: Target, request: RequestParts) {
     const isFile = part instanceof Buffer;
     const fieldCount = isFile ? 1 : JSON.stringify(part).split(',').length;
     const partArbitrary = isFile ? mutateBytes(part) : mutateOneField(part, fixture.existingIds);
+    const examples = listBoundaryMutations(part).flatMap((mutated) =>
+      callers.map((caller): [Credentials, object] => [caller, mutated as object]),
+    );
+    const randomRunCount = Math.min(fieldCount * RUNS_PER_FIELD, maxRunCount);
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(...callers), partArbitrary, (caller, mutatedPart) =>
         expectNoServerError(caller, encodeRequest(route, { ...request, [partName]: mutatedPart })),
       ),
-      { seed: SEED, numRuns: Math.min(fieldCount * RUNS_PER_FIELD, maxRunCount) },
+      { seed: getSeed(route), examples, numRuns: examples.length + randomRunCount },
     );
   }
 }
@@ -134,8 +143,7 @@ async function checkBrokenEncodings(target: Target, request: RequestParts) {
   });
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...target.callers), requestArbitrary, expectNoServerError),
-    // The seed varies by route, so that the few runs of each add up to many different cases.
-    { seed: SEED + url.length, numRuns: target.maxRunCount ?? ENCODING_RUN_COUNT },
+    { seed: getSeed(target.route), numRuns: target.maxRunCount ?? ENCODING_RUN_COUNT },
   );
 }
 

@@ -100,3 +100,22 @@ export function mutateBytes(bytes: Buffer): fc.Arbitrary<Buffer> {
       ]),
     );
 }
+
+/** Puts the values that PostgreSQL cannot store in every leaf in turn, which sampling could miss. */
+export function listBoundaryMutations(value: unknown): unknown[] {
+  if (typeof value === 'number') return [-1, 2 ** 31, Number.MAX_SAFE_INTEGER];
+  if (typeof value === 'string') {
+    const years = /^\d{4}-\d\d/.test(value) ? ['0000', '9999'] : [];
+    return [`${value}\0`, `${value}\ud800`, ...years.map((year) => year + value.slice(4))];
+  }
+  if (value instanceof Buffer || !(value instanceof Object)) return [];
+  if (value instanceof Cursor) return listBoundaryMutations(value.sortKey).map(encodeCursor);
+  if (Array.isArray(value)) {
+    return value.flatMap((item, index) =>
+      listBoundaryMutations(item).map((mutated) => value.with(index, mutated)),
+    );
+  }
+  return Object.entries(value).flatMap(([name, field]) =>
+    listBoundaryMutations(field).map((mutated) => ({ ...value, [name]: mutated })),
+  );
+}
