@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { CLOSE_CODES } from '@onhand/core/contract/events';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { runTransaction } from '../../src/db/transaction';
 import { removeStaffMember } from '../../src/features/staff/accounts/members';
@@ -11,6 +11,8 @@ import { setUpTestServer } from '../support/test-server';
 
 // Stops the periodic refresh, so that every frame here comes from an event.
 vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+afterAll(() => void vi.useRealTimers());
+
 const server = await setUpTestServer();
 const serverOrigin = await listenOnLoopback(server);
 
