@@ -70,6 +70,11 @@ test('words in a script that no font covers leave a mark in the PDF', async () =
   expect(await readPdfText(seeker)).toContain('Mei […]\n');
 });
 
+test('the PDF prints an Arabic first name', async () => {
+  const seeker = await createVisibleSeeker(server, { identity: { first_name: 'محمد علي' } });
+  expect(await readPdfText(seeker)).toContain('محمد');
+});
+
 test('the file name is plain ASCII, whatever the first name holds', async () => {
   const seeker = await createVisibleSeeker(server, { identity: { first_name: 'Łukasz"; é' } });
   expect((await seeker.get('/me/cv/pdf')).headers).toMatchObject({

@@ -7,6 +7,7 @@ const MISSING_IN_FIGTREE =
 const MISSING_IN_NOTO_SANS =
   /[^\n -~\u00a0-\u0377\u0384-\u038a\u038c\u038e-\u03a1\u03a3-\u03e1\u03f0-\u052f\u0900-\u097f\u1e00-\u1eff\u2010-\u205e\u20a0-\u20c0\u2100-\u215f−]/gu;
 
+const ARABIC_RUN = /([\u0600-\u06ff]+(?:[ \u200c]+[\u0600-\u06ff]+)*)/;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 const require = createRequire(import.meta.url);
@@ -21,8 +22,25 @@ export function toPrintableText(text: string): string {
     .replace(/^ | $| (?=[.,](?:\s|$))/gm, '');
 }
 
+function isArabic(text: string): boolean {
+  return ARABIC_RUN.test(text);
+}
+
+/** Splits a line into printable runs of one script and direction each. */
+export function splitIntoRuns(line: string): string[] {
+  return line
+    .split(ARABIC_RUN)
+    .map((run) => (isArabic(run) ? run : toPrintableText(run)))
+    .filter(Boolean);
+}
+
 /** One font sets the whole of `text`, so that "Nguyễn" does not change typeface mid-word. */
 export function getFontPath(text: string, weight: TextStyle['weight']): string {
+  if (isArabic(text)) {
+    return require.resolve(
+      `@expo-google-fonts/noto-sans-arabic/${weight}/NotoSansArabic_${weight}.ttf`,
+    );
+  }
   return require.resolve(
     MISSING_IN_FIGTREE.test(text)
       ? `@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`
@@ -35,6 +53,8 @@ export function getFontPath(text: string, weight: TextStyle['weight']): string {
  * pdfkit passes `features` to fontkit, which also takes an object, to disable a feature.
  */
 export function getFontFeatures(text: string): PDFKit.Mixins.TextOptions['features'] {
+  // With any list, pdfkit lays out the whole run instead of each word, which keeps the word order.
+  if (isArabic(text)) return [];
   const features: object | undefined = /[\u1e00-\u1eff]/.test(text) ? { ccmp: false } : undefined;
   return features as PDFKit.Mixins.TextOptions['features'];
 }

@@ -1,6 +1,6 @@
 import { translateSkill } from '@onhand/core/catalog/skills';
 import type { ExportedCv } from '../exported-cv';
-import { toPrintableText } from './fonts';
+import { splitIntoRuns } from './fonts';
 import { drawHeading } from './heading';
 import { LABELS } from './labels';
 import { COLORS, CONTENT_RIGHT, PAGE, TEXT_STYLES } from './theme';
@@ -12,8 +12,8 @@ const CHIP_GAP = 4;
 
 export function drawSkills(pdf: Pdf, { cv, locale }: ExportedCv): void {
   const labels = cv.skills
-    .map((label) => toPrintableText(translateSkill(label, locale)))
-    .filter(Boolean);
+    .map((label) => translateSkill(label, locale))
+    .filter((label) => splitIntoRuns(label).length > 0);
   if (labels.length === 0) return;
   drawHeading(pdf, LABELS[locale].skills, CHIP_HEIGHT);
 
