@@ -48,6 +48,17 @@ test('a motivation of 120 characters takes 40 XP to 90 XP and 19%', async ({
   await expect(page.getByText('CV 19% complete')).toBeVisible();
 });
 
+test('the switch is out of reach of the keyboard while another tab is open', async ({
+  server,
+  openPage,
+}) => {
+  const page = await openPage('/home', await createVisibleSeeker(server));
+  await page.getByRole('switch').waitFor();
+  await page.getByRole('tab', { name: 'My CV' }).click();
+
+  await expect(page.getByRole('switch', { includeHidden: true })).toBeHidden();
+});
+
 test('switching off removes the seeker from the stack', async ({ server, openPage }) => {
   const seeker = await createVisibleSeeker(server);
   const page = await openPage('/home', seeker);
