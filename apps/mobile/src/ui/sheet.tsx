@@ -37,7 +37,12 @@ export function Sheet({ title, footer, children, ...frameProps }: SheetProps): R
       overlay={frameProps.isOpen && hosts}
     >
       <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2 pt-3">
-        <Text variant="subtitle" headingLevel={2} className="flex-1">
+        <Text
+          variant="subtitle"
+          headingLevel={2}
+          maxFontSizeMultiplier={1.5}
+          className="min-w-0 flex-1"
+        >
           {title}
         </Text>
         <IconButton icon={X} label={t('close')} onPress={frameProps.onClose} />

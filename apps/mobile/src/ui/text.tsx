@@ -7,7 +7,7 @@ const VARIANT_CLASSES = {
   hero: 'font-extrabold text-4xl tracking-tight',
   display: 'font-extrabold text-3xl tracking-tight web:text-[length:min(2.25rem,13vw)]',
   title: 'font-extrabold text-2xl tracking-tight web:text-[length:min(1.75rem,13vw)]',
-  subtitle: 'font-extrabold text-xl',
+  subtitle: 'font-extrabold text-xl web:text-[length:min(1.375rem,11vw)]',
   heading: 'font-extrabold text-lg',
   lead: 'font-semibold text-lg',
   body: 'font-regular text-base',

@@ -1,4 +1,10 @@
-import { formatMonth, formatSalary, formatTimeAgo, formatWeekday } from '@/lib/i18n/format';
+import {
+  formatHours,
+  formatMonth,
+  formatSalary,
+  formatTimeAgo,
+  formatWeekday,
+} from '@/lib/i18n/format';
 
 test.each([
   [14.5, 'hour', 'en', '€14.50/h'],
@@ -31,4 +37,12 @@ test.each([
   [6, 'fr', 'narrow', 'Di'],
 ] as const)('formatWeekday(%d, %s, %s) is %s', (weekday, locale, width, expected) => {
   expect(formatWeekday(weekday, locale, width)).toBe(expected);
+});
+
+test.each([
+  ['18:00', '00:00', '18:00 – 00:00'],
+  ['19:00', '02:00', '19:00 – 02:00 next day'],
+  ['00:00', '00:00', '00:00 – 00:00 next day'],
+])('formatHours words %s to %s as "%s"', (start_time, end_time, expectedText) => {
+  expect(formatHours({ start_time, end_time }, 'en')).toBe(expectedText);
 });

@@ -191,3 +191,12 @@ describe('guided start', () => {
     expect(server.getCv().first_name).toBe('Léa');
   });
 });
+
+test("a guided step's error clears once the seeker types", async () => {
+  setOwnCvHandlers({ first_name: '' });
+  await renderApp({ url: '/start', user: seeker });
+  await pressControl('Continue');
+  await screen.findByText(/to continue/);
+  await fillField('First name', 'Léa');
+  expect(screen.queryByText(/to continue/)).toBeNull();
+});

@@ -66,7 +66,6 @@ export function SectionFormScreen({
     <Screen
       title={t(`sections.${section}`)}
       backFallback="/my-cv"
-      headerActions={<SectionWorth cv={cv} section={section} />}
       footer={<Button label={t('common:save')} isLoading={isSubmitting} onPress={submit} />}
     >
       <OfflineBanner />
@@ -80,7 +79,12 @@ export function SectionFormScreen({
         <Text variant="subtitle" headingLevel={2}>
           {t(`${section}.question`)}
         </Text>
-        <Text color="muted">{t(`requirements.${section}`)}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text color="muted" className="shrink">
+            {t(`requirements.${section}`)}
+          </Text>
+          <SectionWorth cv={cv} section={section} />
+        </View>
       </View>
       {section === 'identity' && <PhotoCard cv={cv} />}
       {fields}

@@ -51,9 +51,9 @@ export function PhotoCard({ cv }: { cv: OwnCv }): ReactNode {
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <Avatar name={cv.first_name || '?'} photoUrl={cv.photo_url} size={80} />
-        <View className="flex-1 gap-1">
+        <View className="shrink grow basis-[8rem] gap-1">
           <Text variant="bodyStrong">{t('title')}</Text>
           <Text role="status" variant="small" color="muted">
             {t(stage ?? 'hint')}
@@ -65,7 +65,7 @@ export function PhotoCard({ cv }: { cv: OwnCv }): ReactNode {
             label={t('remove')}
             isDisabled={isBusy}
             onPress={() => void confirmRemoval()}
-            className="-mr-2 -mt-2 self-start"
+            className="absolute -right-2 -top-3"
           />
         )}
       </View>

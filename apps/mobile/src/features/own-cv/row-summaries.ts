@@ -1,7 +1,7 @@
 import { WEEKDAYS } from '@onhand/core/cv/slots';
 import type { Locale } from '@onhand/core/locale';
 
-import { formatHours, formatMonth, formatWeekday, joinDetails } from '@/lib/i18n/format';
+import { formatHours, formatMonth, formatWeekdays, joinDetails } from '@/lib/i18n/format';
 import { i18n } from '@/lib/i18n/i18n';
 
 import type { EditableEducation, EditableExperience } from './editable-cv';
@@ -29,6 +29,6 @@ export function summarizeHours(hours: WeeklyHours, locale: Locale): RowSummary {
   const title =
     weekdays.length === WEEKDAYS.length
       ? i18n.getFixedT(locale, 'editor')('slots.everyDay')
-      : weekdays.map((weekday) => formatWeekday(weekday, locale, 'short')).join(', ');
+      : formatWeekdays(weekdays, locale, 'short');
   return { title, subtitle: formatHours(hours, locale) };
 }

@@ -83,10 +83,11 @@ export function formatDate(date: string, locale: Locale): string {
   return dayjs(date).locale(locale).format('ddd D MMM');
 }
 
-/** "19:00 – 23:00" or "19:00 – 02:00 next day". An end at or before the start is on the next day. */
+/** "19:00 – 23:00" or "19:00 – 02:00 next day". Midnight reads as the end of the same day. */
 export function formatHours(hours: Pick<Slot, 'start_time' | 'end_time'>, locale: Locale): string {
   const { start_time: start, end_time: end } = hours;
-  return i18n.getFixedT(locale, 'cv')(end > start ? 'hours' : 'hoursOvernight', { start, end });
+  const isSameDay = end > start || (end === '00:00' && start !== end);
+  return i18n.getFixedT(locale, 'cv')(isSameDay ? 'hours' : 'hoursOvernight', { start, end });
 }
 
 /** "Waiter · Lyon". Missing parts are left out. */

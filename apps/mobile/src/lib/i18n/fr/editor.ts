@@ -37,7 +37,7 @@ export const editor: Translation<'editor'> = {
   },
   sync: {
     status: {
-      pending: 'non synchronisé',
+      pending: 'Non synchronisé',
       conflict: 'Version à choisir',
       refused: 'Non enregistré',
     },
