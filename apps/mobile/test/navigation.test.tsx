@@ -31,8 +31,8 @@ describe('Welcome', () => {
 describe('tab bar', () => {
   test.each([
     { user: undefined, expectedTabs: ['Stack', 'Settings'] },
-    { user: recruiter, expectedTabs: ['Stack', 'Messages', 'Settings'] },
-    { user: seeker, expectedTabs: ['Home', 'My CV', 'Messages', 'Settings'] },
+    { user: recruiter, expectedTabs: ['Stack', 'Saved', 'Shifts', 'Messages', 'Settings'] },
+    { user: seeker, expectedTabs: ['Home', 'My CV', 'Shifts', 'Messages', 'Settings'] },
   ])('shows $expectedTabs', async ({ user, expectedTabs }) => {
     await renderApp({ url: '/settings', user });
     const labels = screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);

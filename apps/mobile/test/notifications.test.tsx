@@ -1,12 +1,19 @@
 import { accountEndpoints } from '@onhand/core/contract/account';
 import { deviceEndpoints, PUSH_CHANNEL_ID } from '@onhand/core/contract/device';
+import { securityEndpoints } from '@onhand/core/contract/security';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { sendMessagesAs, THREAD_PATH } from './support/chat';
 import { PUSH_TOKEN, pushService, tapNotification } from './support/expo-notifications';
 import { api } from './support/in-memory-api';
-import { advanceTime, pressControl, renderApp, setAppState } from './support/render-app';
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+  setAppState,
+  terminateApp,
+} from './support/render-app';
 import { recruiter, seeker } from './support/users';
 
 async function sendReply() {
@@ -118,4 +125,14 @@ test('sign-out dismisses delivered notifications', async () => {
   await renderApp({ url: '/settings', user: recruiter });
   await pressControl('Sign out');
   expect(pushService.presentedCount).toBe(0);
+});
+
+test('a revoked session dismisses delivered notifications', async () => {
+  pushService.presentedCount = 2;
+  await renderApp({ url: '/settings', user: recruiter });
+  await terminateApp();
+  api.revokeSessions();
+  api.setHandler(securityEndpoints.getRevocation, () => ({ is_revoked: true }));
+  await renderApp({ url: '/settings' });
+  await waitFor(() => expect(pushService.presentedCount).toBe(0));
 });
