@@ -28,8 +28,6 @@ export function createDatabase(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     ...poolOptions,
     types,
-    // Compiling a statement or starting workers for it takes longer than running it.
-    onConnect: (client) => client.query('set jit = off; set max_parallel_workers_per_gather = 0'),
   });
   // Without these listeners, a dropped connection would end the process.
   const logConnectionError = (err: Error): void => logger.warn({ err }, 'connection lost');

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createDatabase } from '../../src/db/database';
 import { setUpTestServer } from '../support/test-server';
 
 const server = await setUpTestServer();
@@ -23,3 +24,20 @@ test('a statement whose columns a migration has changed is prepared again', () =
     await expect(query.execute(db)).rejects.toMatchObject({ code: '0A000' });
     expect((await query.execute(db)).rows).toEqual([{ id: 1, label: null }]);
   }));
+
+test('a plan made for an empty table is replaced within seconds', async () => {
+  const db = createDatabase(server.services.config.databaseUrl, server.services.logger, { max: 1 });
+  onTestFinished(() => db.destroy());
+  await sql`
+    create temporary table samples (id integer primary key);
+    analyze samples;
+    prepare find_sample as select * from samples where id = 1;
+    execute find_sample;
+    insert into samples select generate_series(1, 5000)`.execute(db);
+
+  const laterTime = performance.now() + 5000;
+  const clock = vi.spyOn(performance, 'now').mockReturnValue(laterTime);
+  onTestFinished(() => clock.mockRestore());
+  const { rows } = await sql`explain execute find_sample`.execute(db);
+  expect(JSON.stringify(rows)).not.toContain('Seq Scan');
+});

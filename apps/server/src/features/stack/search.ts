@@ -1,6 +1,5 @@
 import { findActivity } from '@onhand/core/catalog/activities';
 import { type City, findCity } from '@onhand/core/catalog/cities';
-import { listCitiesWithin } from '@onhand/core/catalog/geography';
 import { getSkillKey } from '@onhand/core/catalog/skills';
 import type { ResolvedPeriod } from '@onhand/core/contract/period';
 import type { SearchQuery } from '@onhand/core/contract/stack';
@@ -12,6 +11,7 @@ import { createFieldError } from '../../lib/api-error';
 import { describePeriod, resolvePeriod, trimElapsedMinutes } from '../periods/resolve-period';
 import { buildFilterConditions } from './filters';
 import { buildFreeHoursCondition } from './free-hours';
+import { listNearbyCityIds } from './nearby-cities';
 
 type EntryQuery = SelectQueryBuilder<Tables, 'stack_entries', object>;
 
@@ -21,7 +21,7 @@ export interface Search {
   center: City;
   hasRadius: boolean;
   /** Nearest to `center` first. */
-  cityIds: number[];
+  cityIds: readonly number[];
   /** One for each filter in use, and one for the period. */
   conditions: Expression<SqlBool>[];
   /** Also among `conditions`. */
@@ -31,9 +31,6 @@ export interface Search {
 
 export function buildSearch(query: SearchQuery, now: Date): Search {
   const center = getStackCity(query);
-  const cities = query.radius_km
-    ? listCitiesWithin(center, query.radius_km).map(({ city }) => city)
-    : [center];
   const requestedPeriod = resolvePeriod(query, center.timeZone, now);
   const period = requestedPeriod && trimElapsedMinutes(requestedPeriod, now);
   const conditions = buildFilterConditions(query);
@@ -43,7 +40,7 @@ export function buildSearch(query: SearchQuery, now: Date): Search {
     activityId: query.activity_id,
     center,
     hasRadius: Boolean(query.radius_km),
-    cityIds: cities.map((city) => city.id),
+    cityIds: query.radius_km ? listNearbyCityIds(center, query.radius_km) : [center.id],
     conditions,
     skillKeys: query.skill.map(getSkillKey),
     period: period ? describePeriod(period, center.timeZone, now) : undefined,
