@@ -24,6 +24,7 @@ import { completeSignIn, setSignInHandlers, submitEmail, VALID_CODE } from './su
 import { recruiter, recruiterProfile, seeker } from './support/users';
 
 const PHONE = '+33639980000';
+const FORMATTED_PHONE = '06 39 98 00 00';
 const openUrl = jest.mocked(Linking.openURL);
 
 function renderContactActions(options: { user?: User; url?: string } = {}) {
@@ -39,7 +40,10 @@ function removeProfile() {
 
 beforeEach(() => {
   openUrl.mockReset().mockResolvedValue(true);
-  api.setHandler(callEndpoints.revealPhone, () => ({ phone: PHONE }));
+  api.setHandler(callEndpoints.revealPhone, () => ({
+    phone: PHONE,
+    formatted_phone: FORMATTED_PHONE,
+  }));
   api.setHandler(recruiterEndpoints.getProfile, () => recruiterProfile);
   api.setHandler(recruiterEndpoints.saveProfile, ({ body }) => ({ ...body, is_verified: false }));
 });
@@ -105,7 +109,7 @@ describe('Call', () => {
     openUrl.mockRejectedValue(new Error('No app handles tel:'));
     await renderContactActions({ user: recruiter });
     await pressControl('Call');
-    expect(await screen.findByText('06 39 98 00 00')).toBeOnTheScreen();
+    expect(await screen.findByText(FORMATTED_PHONE)).toBeOnTheScreen();
   });
 
   test('never stores the number', async () => {

@@ -27,7 +27,7 @@ function listReveals() {
 test('a recruiter gets the number, which no cache may store', async () => {
   const recruiter = await createRecruiter(server);
   expect(await revealPhone(recruiter, await createCallableSeeker(server))).toMatchObject({
-    body: { phone: '+33612345678' },
+    body: { phone: '+33612345678', formatted_phone: '06 12 34 56 78' },
     headers: { 'cache-control': 'no-store' },
   });
 });

@@ -18,11 +18,11 @@ export function openDialer(e164: string): Promise<boolean> {
 
 /** Opens the dialer, and resolves to the number if the user may have to dial it themselves. */
 export async function callCandidate(candidateId: string): Promise<RevealedPhone | null> {
-  const { phone } = await callApi(callEndpoints.revealPhone, { params: { id: candidateId } });
+  const { phone, formatted_phone } = await callApi(callEndpoints.revealPhone, {
+    params: { id: candidateId },
+  });
   const isDialerOpen = await openDialer(phone);
   // A browser does not report whether any program handled the link.
   if (isDialerOpen && Platform.OS !== 'web') return null;
-
-  const { formatPhone } = await import('@onhand/core/validation/phone');
-  return { e164: phone, formatted: formatPhone(phone) };
+  return { e164: phone, formatted: formatted_phone };
 }

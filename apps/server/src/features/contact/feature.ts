@@ -2,6 +2,7 @@ import { callEndpoints } from '@onhand/core/contract/call';
 import { candidateEndpoints, type PublicCv } from '@onhand/core/contract/candidates';
 import { insightEndpoints } from '@onhand/core/contract/insight';
 import { addMilliseconds, DAY_MS } from '@onhand/core/durations';
+import { formatPhone } from '@onhand/core/validation/phone';
 import type { Database } from '../../db/database';
 import { runTransaction } from '../../db/transaction';
 import { getClientNetwork } from '../../http/client';
@@ -43,11 +44,12 @@ export const contactFeature: Feature = {
       return loadPublicCv(services.db, candidate, isPhoneShared(candidate));
     }),
 
-    defineRoute(callEndpoints.revealPhone, ({ services, session, params }) =>
-      runTransaction(services, async (context) => ({
-        phone: await revealPhone(context, session.user, params.id),
-      })),
-    ),
+    defineRoute(callEndpoints.revealPhone, async ({ services, session, params }) => {
+      const phone = await runTransaction(services, (context) =>
+        revealPhone(context, session.user, params.id),
+      );
+      return { phone, formatted_phone: formatPhone(phone) };
+    }),
   ],
 
   jobs: [
