@@ -12,6 +12,8 @@ const WIDTH_CLASSES = { narrow: 'max-w-dialog', readable: 'max-w-readable', full
 
 interface ScreenProps extends ScreenHeaderProps, Pick<ScrollViewProps, 'refreshControl'> {
   isHeaderHidden?: boolean;
+  /** For a screen beside another, which keeps the `main` landmark and the document title. */
+  isPane?: boolean;
   /** With `false`, `children` fill the screen and provide their own padding and scrolling. */
   isScrollable?: boolean;
   /** `narrow` is for a short form: on wide screens its footer directly follows the content. */
@@ -23,6 +25,7 @@ interface ScreenProps extends ScreenHeaderProps, Pick<ScrollViewProps, 'refreshC
 
 export function Screen({
   isHeaderHidden = false,
+  isPane = false,
   isScrollable = true,
   width = 'readable',
   footer,
@@ -46,11 +49,12 @@ export function Screen({
 
   return (
     <View
-      role="main"
+      role={isPane ? 'region' : 'main'}
+      aria-label={isPane ? headerProps.title : undefined}
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <DocumentTitle title={headerProps.title} />
+      {!isPane && <DocumentTitle title={headerProps.title} />}
       {!isHeaderHidden && (
         <View className={clsx(columnClasses, isFooterInline && 'mt-20')}>
           <ScreenHeader {...headerProps} />

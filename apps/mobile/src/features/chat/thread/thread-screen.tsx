@@ -27,7 +27,7 @@ import { getThreadStore } from './thread-store';
 import { ThreadTitle } from './thread-title';
 
 interface ThreadProps {
-  /** Omitted beside the list of conversations, where the thread has no back button. */
+  /** Omitted beside the list of conversations, where the thread is a pane with no back button. */
   backFallback?: Href;
   /** Leaves the thread after a block has hidden it. */
   onClose: () => void;
@@ -71,6 +71,7 @@ function LoadedThread({
 
   return (
     <Screen
+      isPane={backFallback === undefined}
       title={name}
       titleContent={<ThreadTitle counterpart={counterpart} />}
       backFallback={backFallback}
@@ -115,7 +116,12 @@ export function ThreadScreen({
   }
 
   return (
-    <Screen title={t('thread.title')} backFallback={threadProps.backFallback} isScrollable={false}>
+    <Screen
+      isPane={threadProps.backFallback === undefined}
+      title={t('thread.title')}
+      backFallback={threadProps.backFallback}
+      isScrollable={false}
+    >
       {!error && <ThreadSkeleton />}
       {error && !isMissing && <ErrorState error={error} onRetry={() => void refetch()} />}
       {isMissing && (
