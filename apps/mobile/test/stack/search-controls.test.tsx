@@ -86,6 +86,14 @@ describe('period', () => {
     });
   });
 
+  test('a past date is refused at its field', async () => {
+    await renderApp({ url: `${WAITER_LYON_URL}&date=2020-01-15` });
+    await pressControl(/Change/);
+    await pressControl('Apply');
+
+    expect(screen.getByText(/date within the coming year/)).toBeOnTheScreen();
+  });
+
   test('pressing the selected period removes it', async () => {
     await renderApp({ url: `${WAITER_LYON_URL}&when=tonight` });
     await pressControl('Tonight', 'checkbox');

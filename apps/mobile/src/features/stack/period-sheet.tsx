@@ -1,12 +1,10 @@
 import { EVENING_HOURS, PERIOD_LIMITS, type ResolvedPeriod } from '@onhand/core/contract/period';
-import { timeOfDaySchema } from '@onhand/core/validation/time-of-day';
 import dayjs from 'dayjs';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
 
-import { useAppForm } from '@/lib/form/use-app-form';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
 import { Sheet } from '@/ui/sheet';
@@ -40,61 +38,52 @@ function PeriodForm({ period, resolvedPeriod, onClose }: PeriodFormProps): React
     start_time = EVENING_HOURS.start_time,
     end_time = EVENING_HOURS.end_time,
   } = resolvedPeriod ?? period;
+  // `useAppForm` would add TanStack Form to the first web page.
+  const [values, setValues] = useState({ date, start_time, end_time });
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isDateValid =
+    z.iso.date().safeParse(values.date).success && values.date >= today && values.date <= maxDate;
 
   function applyPeriod(newPeriod: StackPeriod): void {
     changeSearch({ ...NO_PERIOD, ...newPeriod });
     onClose();
   }
 
-  const { form, submit, errorBanner } = useAppForm({
-    schema: z.object({
-      date: z.iso.date().refine((value) => value >= today && value <= maxDate),
-      start_time: timeOfDaySchema,
-      end_time: timeOfDaySchema,
-    }),
-    defaultValues: { date, start_time, end_time },
-    onSubmit: (values) =>
-      applyPeriod(
-        values.date === tomorrow ? { ...values, date: undefined, when: 'tomorrow' } : values,
-      ),
-  });
+  function submitValues(): void {
+    setIsSubmitted(true);
+    if (!isDateValid || TIME_FIELD_NAMES.some((name) => values[name] === '')) return;
+    applyPeriod(
+      values.date === tomorrow ? { ...values, date: undefined, when: 'tomorrow' } : values,
+    );
+  }
 
   return (
     <>
-      <form.AppField name="date">
-        {({ state, handleChange }) => (
-          <DateField
-            label={t('period.date')}
-            minDate={today}
-            maxDate={maxDate}
-            value={state.value}
-            error={state.meta.isValid ? undefined : t('period.dateError')}
-            onChange={handleChange}
-          />
-        )}
-      </form.AppField>
+      <DateField
+        label={t('period.date')}
+        minDate={today}
+        maxDate={maxDate}
+        value={values.date}
+        error={isSubmitted && !isDateValid ? t('period.dateError') : undefined}
+        onChange={(newDate) => setValues({ ...values, date: newDate })}
+      />
       <View className="flex-row gap-3">
         {TIME_FIELD_NAMES.map((name) => (
           <View key={name} className="flex-1">
-            <form.AppField name={name}>
-              {({ state, handleChange }) => (
-                <TimeField
-                  label={t(`period.${name}`)}
-                  value={state.value}
-                  error={state.meta.isValid ? undefined : t('period.timeError')}
-                  onChange={handleChange}
-                />
-              )}
-            </form.AppField>
+            <TimeField
+              label={t(`period.${name}`)}
+              value={values[name]}
+              error={isSubmitted && values[name] === '' ? t('period.timeError') : undefined}
+              onChange={(time) => setValues({ ...values, [name]: time })}
+            />
           </View>
         ))}
       </View>
       <Text variant="small" color="muted">
         {t('period.hint')}
       </Text>
-      {errorBanner}
       <View className="gap-1">
-        <Button label={t('apply')} onPress={submit} />
+        <Button label={t('apply')} onPress={submitValues} />
         <Button variant="ghost" label={t('period.anyTime')} onPress={() => applyPeriod({})} />
       </View>
     </>
