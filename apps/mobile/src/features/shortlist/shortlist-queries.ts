@@ -5,7 +5,6 @@ import {
 } from '@onhand/core/contract/shortlist';
 import { MAX_POLLED_CARD_COUNT } from '@onhand/core/contract/stack';
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import { callApi } from '@/lib/api/call-api';
 import { i18n } from '@/lib/i18n/i18n';
@@ -23,13 +22,16 @@ export const shortlistQuery = queryOptions({
 });
 
 /** Which of `candidateIds` the recruiter has shortlisted or contacted. Undefined for anyone else. */
-export function useCandidateMarks(candidateIds: string[]): CandidateMarks | undefined {
+export function useCandidateMarks(
+  candidateIds: string[],
+  { isPaused }: { isPaused: boolean },
+): CandidateMarks | undefined {
   const isRecruiter = useUser()?.role === 'recruiter';
   const body = { candidate_ids: candidateIds.slice(-MAX_POLLED_CARD_COUNT) };
   const { data } = useQuery({
     queryKey: [SHORTLIST_KEY, 'marks', body],
     queryFn: ({ signal }) => callApi(shortlistEndpoints.getCandidateMarks, { body, signal }),
-    enabled: useIsFocused() && isRecruiter && candidateIds.length > 0,
+    enabled: !isPaused && isRecruiter && candidateIds.length > 0,
     placeholderData: keepPreviousData,
     staleTime: 0,
     gcTime: 0,

@@ -1,5 +1,5 @@
 import type { ResolvedPeriod } from '@onhand/core/contract/period';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PeriodSheet } from './period-sheet';
@@ -13,7 +13,10 @@ interface SearchControlsProps {
   resolvedPeriod: ResolvedPeriod | undefined;
 }
 
-export function SearchControls({ search, resolvedPeriod }: SearchControlsProps): ReactNode {
+export const SearchControls = memo(function SearchControls({
+  search,
+  resolvedPeriod,
+}: SearchControlsProps): ReactNode {
   const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
   const openPeriodSheet = (): void => setIsPeriodSheetOpen(true);
 
@@ -30,4 +33,4 @@ export function SearchControls({ search, resolvedPeriod }: SearchControlsProps):
       />
     </View>
   );
-}
+});

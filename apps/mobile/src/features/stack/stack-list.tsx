@@ -14,6 +14,7 @@ import { NewProfilesPill } from './new-profiles-pill';
 import { StackPlaceholder } from './stack-placeholder';
 import type { CompleteSearch } from './stack-search';
 import { StackSummary } from './stack-summary';
+import { useDeferredIsFocused } from './use-deferred-is-focused';
 import type { Stack } from './use-stack';
 
 interface StackListProps {
@@ -45,7 +46,8 @@ export function StackList({
   const listRef = useRef<FlashListRef<Card>>(null);
   useScrollToTop(listRef);
   const removedIds = new Set(stack.changes?.removed_ids);
-  const marks = useCandidateMarks(stack.cards.map((card) => card.id));
+  const candidateIds = stack.cards.map((card) => card.id);
+  const marks = useCandidateMarks(candidateIds, { isPaused: !useDeferredIsFocused() });
   const contactedIds = new Set(marks?.contacted_ids);
   const shortlistedIds = new Set(marks?.shortlisted_ids);
 

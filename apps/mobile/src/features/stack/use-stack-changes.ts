@@ -8,12 +8,12 @@ import {
 } from '@onhand/core/contract/stack';
 import { SECOND_MS } from '@onhand/core/durations';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import { callApi } from '@/lib/api/call-api';
 import { useIsOnline } from '@/lib/connectivity';
 
 import { isCompleteSearch, type StackSearch } from './stack-search';
+import { useDeferredIsFocused } from './use-deferred-is-focused';
 
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -40,7 +40,7 @@ export function useStackChanges(
   pages: readonly LoadedPage[],
   { isPaused }: { isPaused: boolean },
 ): StackChanges | undefined {
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredIsFocused();
   const isOnline = useIsOnline();
   const [firstPage] = pages;
 
