@@ -41,10 +41,10 @@ test('on a desktop the chosen CV stays beside the list after a reload', async ({
   openPage,
 }) => {
   await createVisibleSeeker(server, DETAILED_CV);
-  await createVisibleSeeker(server, { identity: { first_name: 'Malik' } });
+  const malik = await createVisibleSeeker(server, { identity: { first_name: 'Malik' } });
   const page = await openPage(WAITER_LYON_PATH, undefined, DESKTOP_CONTEXT);
   await getCards(page).filter({ hasText: 'Malik' }).click();
-  await page.waitForURL(/cv=/);
+  await page.waitForURL(new RegExp(`cv=${malik.id}`));
   await page.reload();
 
   await expect(page.getByRole('heading', { name: 'Malik' })).toBeVisible();

@@ -4,7 +4,7 @@ import { chatEndpoints } from '@onhand/core/contract/chat';
 import { recruiterEndpoints } from '@onhand/core/contract/recruiter';
 import { SECOND_MS } from '@onhand/core/durations';
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 
 import { ContactActions } from '@/features/contact/contact-actions';
 import { ApiError } from '@/lib/api/errors';
@@ -13,6 +13,7 @@ import { sendMessagesAs, THREAD_PATH } from './support/chat';
 import { dumpStorage } from './support/device';
 import { api } from './support/in-memory-api';
 import { chat } from './support/in-memory-chat';
+import { createCv, serveStack, WAITER_LYON_URL } from './support/in-memory-stack';
 import {
   advanceTime,
   fillField,
@@ -93,6 +94,26 @@ describe('resuming', () => {
     await screen.findByRole('button', { name: 'Call' });
     await advanceTime(SECOND_MS);
     expect(api.getRequests(callEndpoints.revealPhone)).toEqual([]);
+  });
+});
+
+describe('on a wide screen', () => {
+  const phoneWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 1280 } }));
+  afterAll(() => Dimensions.set({ window: phoneWindow }));
+
+  test('Call resumes for the first card although another has overtaken it', async () => {
+    const firstCv = createCv({ xp: 90, can_call: true });
+    const secondCv = createCv({ xp: 40, can_call: true });
+    serveStack([firstCv, secondCv]);
+    await renderApp({ url: WAITER_LYON_URL });
+    await pressControl('Call');
+    secondCv.xp = 140;
+    await completeSignIn(recruiter);
+    await waitFor(() => expect(openUrl).toHaveBeenCalled());
+    expect(api.getRequests(callEndpoints.revealPhone)).toMatchObject([
+      { params: { id: firstCv.id } },
+    ]);
   });
 });
 

@@ -1,8 +1,8 @@
 import type { Card } from '@onhand/core/contract/stack';
 import { hashKey } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import FileUser from 'lucide-react-native/icons/file-user';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -23,6 +23,7 @@ import { SearchPrompt } from './search-prompt';
 import { StackList } from './stack-list';
 import { isCompleteSearch } from './stack-search';
 import { useOfferPrefill } from './use-offer-prefill';
+import { usePaneCvId } from './use-pane-cv-id';
 import { useStack } from './use-stack';
 import { useStackSearch } from './use-stack-search';
 
@@ -36,15 +37,17 @@ export function StackScreen({ renderCvActions }: CvActionsSlot): ReactNode {
   const search = useStackSearch();
   const stack = useStack(search);
   useSaveRecentSearch(search);
-  const { cv: selectedId = stack.cards[0]?.id } = useLocalSearchParams<{ cv?: string }>();
+  const paneCvId = usePaneCvId(stack);
+  const paneRef = useRef<View>(null);
   const offerPrefill = useOfferPrefill(search, stack.changes?.period);
   const isSelecting = useSelectionStore(({ purpose }) => purpose !== null);
 
   const handleCardPress = useCallback(
     (card: Card) => {
-      if (isSelecting) toggleRecipient(card);
       if (isWide) router.setParams({ cv: card.id });
-      else if (!isSelecting) openCvScreen(card);
+      if (isSelecting) toggleRecipient(card);
+      else if (isWide) paneRef.current?.focus();
+      else openCvScreen(card);
     },
     [isSelecting, isWide],
   );
@@ -63,27 +66,34 @@ export function StackScreen({ renderCvActions }: CvActionsSlot): ReactNode {
           <View className="px-4">
             <OfflineBanner />
           </View>
-          {isCompleteSearch(search) ? (
-            <StackList
-              // Another search starts at the top.
-              key={hashKey([search])}
-              search={search}
-              stack={stack}
-              highlightedId={isWide ? selectedId : undefined}
-              onPressCard={handleCardPress}
-            />
-          ) : (
-            <SearchPrompt />
-          )}
-          <SelectionBar prefill={offerPrefill} hasCandidates={stack.cards.length > 0} />
+          {/* The bar is first in source order, because the Tab key never gets past an endless list. */}
+          <View className="flex-1 flex-col-reverse">
+            <SelectionBar prefill={offerPrefill} hasCandidates={stack.cards.length > 0} />
+            {isCompleteSearch(search) ? (
+              <StackList
+                // Another search starts at the top.
+                key={hashKey([search])}
+                search={search}
+                stack={stack}
+                highlightedId={paneCvId}
+                onPressCard={handleCardPress}
+              />
+            ) : (
+              <SearchPrompt />
+            )}
+          </View>
         </View>
         {isWide && (
-          <View className="flex-1 border-l border-line">
-            {selectedId ? (
+          <View
+            ref={paneRef}
+            tabIndex={-1}
+            className="flex-1 border-l border-line web:!-outline-offset-2"
+          >
+            {paneCvId ? (
               <CvPane
-                key={selectedId}
-                candidateId={selectedId}
-                card={stack.cards.find((card) => card.id === selectedId)}
+                key={paneCvId}
+                candidateId={paneCvId}
+                card={stack.cards.find((card) => card.id === paneCvId)}
                 renderCvActions={renderCvActions}
               />
             ) : (

@@ -20,6 +20,8 @@ export interface Stack {
   changes: StackChanges | undefined;
   error: Error | null;
   hasNextPage: boolean;
+  /** True while `cards` come from the cache and the request that replaces them is pending. */
+  isRefetching: boolean;
   isRefreshing: boolean;
   loadNextPage: () => void;
   /** Replaces every loaded page with a new first page. A failure keeps the loaded pages. */
@@ -101,6 +103,7 @@ export function useStack(search: StackSearch): Stack {
     changes,
     error,
     hasNextPage,
+    isRefetching,
     isRefreshing: refresh.isPending,
     loadNextPage() {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
