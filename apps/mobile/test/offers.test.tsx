@@ -2,6 +2,7 @@ import { availabilityEndpoints } from '@onhand/core/contract/availability';
 import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
 import { recruiterEndpoints } from '@onhand/core/contract/recruiter';
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { calculateGrossPay } from '@/features/offers/offer-rules';
 import { formatOfferTitle } from '@/features/offers/offer-summary';
@@ -116,6 +117,25 @@ describe('sending an offer', () => {
     await openFormFromStack();
     await pressControl('Send offer');
     expect(await screen.findByText(/only 1 more conversation today/)).toBeVisible();
+  });
+
+  test('someone who has switched off cannot be selected', async () => {
+    const cv = createCv();
+    serveStack([cv]);
+    await renderApp({ url: WAITER_LYON_URL, user: recruiter });
+    await pressControl('Offer a shift');
+    cv.is_available = false;
+    await screen.findByText('No longer available', {}, { timeout: 10_000, interval: 1000 });
+    await pressControl(/Inès/, 'checkbox');
+    expect(screen.getByRole('checkbox', { name: /Inès/ })).not.toBeChecked();
+  });
+
+  test('the hardware back button ends a selection, on Android only', async () => {
+    await renderApp({ url: WAITER_LYON_URL, user: recruiter });
+    await pressControl('Offer a shift');
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    const expectedRole = Platform.OS === 'android' ? 'button' : 'checkbox';
+    expect(screen.getByRole(expectedRole, { name: /Inès/ })).toBeOnTheScreen();
   });
 
   test('more people are invited from the Stack without a second form', async () => {

@@ -1,9 +1,9 @@
 import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 
 import { callApi } from '@/lib/api/call-api';
 import { getErrorMessage } from '@/lib/i18n/error-messages';
@@ -27,6 +27,20 @@ import {
 
 /** The bottom padding that lets a list's last row scroll clear of the floating button. */
 export const FLOATING_BUTTON_INSET = 68;
+
+/** Makes Android's back button end a selection before it leaves the screen. */
+function useEndSelectionOnBack(isSelecting: boolean): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        endSelection();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSelecting]),
+  );
+}
 
 function InviteButton({ offer, recipients }: { offer: Offer; recipients: Recipient[] }): ReactNode {
   const { t } = useTranslation('offers');
@@ -70,11 +84,12 @@ export function SelectionBar({ prefill, hasCandidates }: SelectionBarProps): Rea
   const isSeeker = useUser()?.role === 'seeker';
   const { purpose, recipients } = useSelectionStore();
   const count = recipients.length;
+  useEndSelectionOnBack(purpose !== null);
 
   if (!purpose) {
     if (isSeeker || !hasCandidates) return null;
     return (
-      <View className="absolute bottom-3 right-4">
+      <View className="absolute bottom-3 right-4 z-10 max-w-[90%]">
         <Button
           icon={CalendarPlus}
           label={t('offerShift')}

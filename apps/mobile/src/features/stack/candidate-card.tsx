@@ -50,6 +50,8 @@ export const CandidateCard = memo(function CandidateCard({
   const locale = useLocale();
   const getCityName = useCityNames();
   const isSelected = useIsSelected(card.id);
+  // Someone who switches off while selected can still be deselected.
+  const isPressable = isAvailable || isSelected !== false;
   const distanceKm = Math.round(card.distance_km ?? 0);
 
   return (
@@ -59,7 +61,10 @@ export const CandidateCard = memo(function CandidateCard({
       aria-checked={isSelected}
       aria-current={isHighlighted}
       isHighlighted={isSelected ?? isHighlighted}
-      onPress={() => onPress(card)}
+      aria-disabled={!isPressable}
+      onPress={() => {
+        if (isPressable) onPress(card);
+      }}
       className="gap-3"
     >
       <View className="flex-row gap-3">
