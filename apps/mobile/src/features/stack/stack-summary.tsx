@@ -22,8 +22,8 @@ export function StackSummary({ search, stack }: StackSummaryProps): ReactNode {
   const { changes } = stack;
 
   return (
-    <View className="mb-1 min-h-11 flex-row items-center gap-2">
-      <Text role="status" variant="small" color="muted" className="flex-1">
+    <View className="mb-1 min-h-11 flex-row flex-wrap items-center gap-x-2">
+      <Text role="status" variant="small" color="muted" className="flex-1 web:min-w-[6.5rem]">
         {changes && (
           <>
             <Text variant="smallStrong">

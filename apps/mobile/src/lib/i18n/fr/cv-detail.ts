@@ -4,7 +4,7 @@ export const cvDetail: Translation<'cvDetail'> = {
   title: 'CV',
   available: 'Disponible',
   noLongerAvailable: 'N’est plus disponible',
-  lastActive: 'actif {{timeAgo}}',
+  lastActive: 'vu(e) {{timeAgo}}',
   currentJob: 'aujourd’hui',
   verifiedShifts_one: '{{count}} mission confirmée par une entreprise vérifiée',
   verifiedShifts_other: '{{count, number}} missions confirmées par des entreprises vérifiées',

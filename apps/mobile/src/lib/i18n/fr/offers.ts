@@ -21,7 +21,8 @@ export const offers: Translation<'offers'> = {
     inviteHint: '{{title}}\u00a0: choisissez qui inviter en plus.',
     alreadyInvited: '{{name}} a déjà reçu cette offre.',
     send: 'Envoyer l’offre',
-    sendTo: 'Envoyer l’offre à {{count}}',
+    sendTo_one: 'Proposer à {{count}} profil',
+    sendTo_other: 'Proposer à {{count}} profils',
     invite_one: 'Inviter {{count}} personne',
     invite_other: 'Inviter {{count}} personnes',
   },
@@ -123,7 +124,7 @@ export const offers: Translation<'offers'> = {
     addToCalendar: 'Ajouter au calendrier',
     paperworkTitle: 'Avant le début de la mission',
     paperwork:
-      'Le contrat et la déclaration préalable à l’embauche (DPAE, auprès de l’Urssaf) restent à votre charge.',
+      'C’est à vous d’établir le contrat et de faire la déclaration préalable à l’embauche (DPAE) auprès de l’Urssaf.',
     missingTitle: 'Cette mission est introuvable',
     missingMessage: 'Elle a été supprimée, ou elle appartient à un autre compte.',
   },

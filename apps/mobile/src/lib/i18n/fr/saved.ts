@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const saved: Translation<'saved'> = {
   browse: 'Parcourir les profils',
-  marks: { contacted: 'Déjà contacté', shortlisted: 'En favori' },
+  marks: { contacted: 'Contacté(e)', shortlisted: 'Favori' },
   shortlist: {
     title: 'Profils',
     availableCount_one: '{{count}} disponible sur {{total}}',
