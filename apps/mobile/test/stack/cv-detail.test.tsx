@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 
 import { DAY_PARTS, listAvailableWeekdays } from '@/features/cv-detail/day-parts';
@@ -26,6 +26,19 @@ test("a CV opens with its card's data before the server answers", async () => {
   await pressControl(/Inès/);
 
   expect(screen.getByRole('heading', { name: 'Inès' })).toBeOnTheScreen();
+});
+
+test('a double tap on a card opens its CV once', async () => {
+  serveStack([createCv()]);
+  const app = await renderApp({ url: WAITER_LYON_URL });
+  const card = await screen.findByRole('button', { name: /Inès/ });
+  act(() => {
+    fireEvent.press(card);
+    fireEvent.press(card);
+  });
+  await pressControl('Back');
+
+  expect(app.getPathname()).toBe('/search');
 });
 
 test('a slot past midnight shows its exact hours', async () => {

@@ -17,7 +17,7 @@ export function BusinessSection(): ReactNode {
         icon={Store}
         title={t('business.title')}
         subtitle={profile?.company_name ?? t('business.hint')}
-        onPress={() => router.push('/business')}
+        onPress={() => router.navigate('/business')}
       />
     </ListGroup>
   );

@@ -44,8 +44,8 @@ export function useContactFlow(
     if (prerequisite === returnedFrom) return;
 
     await saveContactIntent({ candidateId, action, prerequisite });
-    if (prerequisite === 'profile') router.push('/business');
-    else router.push(getSignInHref({ next: routePath, role: 'recruiter' }));
+    if (prerequisite === 'profile') router.navigate('/business');
+    else router.navigate(getSignInHref({ next: routePath, role: 'recruiter' }));
   }
 
   const { mutate, isPending, variables } = useMutation({

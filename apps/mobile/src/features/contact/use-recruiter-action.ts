@@ -35,7 +35,7 @@ export function useRecruiterAction(performAction: Action): RecruiterAction {
     if (isPending) return;
     if (getUser()) return mutate(performAction);
     interruptedAction.current = performAction;
-    router.push(getSignInHref({ next: routePath, role: 'recruiter' }));
+    router.navigate(getSignInHref({ next: routePath, role: 'recruiter' }));
   }
 
   return { startAction, isPending };

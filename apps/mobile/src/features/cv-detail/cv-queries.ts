@@ -37,7 +37,7 @@ export function usePublicCv(candidateId: string): UseQueryResult<PublicCv | null
 /** Caches `card`, so that the CV's header shows without waiting for the server. */
 export function openCvScreen(card: Card): void {
   queryClient.setQueryData(['opened-card'], card);
-  router.push(`/cv/${card.id}`);
+  router.navigate(`/cv/${card.id}`);
 }
 
 export function getCachedCard(candidateId: string): Card | undefined {

@@ -13,7 +13,7 @@ import { SeekerAnswer } from './seeker-answer';
 function openShift(offer: Offer): void {
   // The screen shows this copy at once, also offline. `updatedAt` makes it refetch.
   queryClient.setQueryData(offerKeys.offer(offer.id), offer, { updatedAt: 0 });
-  router.push(`/shift/${offer.id}`);
+  router.navigate(`/shift/${offer.id}`);
 }
 
 interface OfferCardProps {

@@ -18,7 +18,7 @@ const SEARCH_PREFILL_KEY = ['search-prefill'];
 export function openOfferForm(recipients: readonly Recipient[], prefill: OfferPrefill): void {
   cacheRecipients(recipients);
   const to = recipients.map(({ id }) => id).join(',');
-  router.push({ pathname: '/new-offer', params: { to, ...prefill } });
+  router.navigate({ pathname: '/new-offer', params: { to, ...prefill } });
 }
 
 /** Records the open search, for an offer that starts from one of its CVs. */

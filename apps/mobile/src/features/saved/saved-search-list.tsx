@@ -74,7 +74,8 @@ export function SavedSearchList({ searches }: { searches: SavedSearch[] }): Reac
     <FlashList
       data={searches}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <SavedSearchCard savedSearch={item} />}
+      // The key stops a recycled row from inheriting another search's pending deletion.
+      renderItem={({ item }) => <SavedSearchCard key={item.id} savedSearch={item} />}
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );

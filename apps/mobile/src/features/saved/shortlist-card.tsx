@@ -62,7 +62,7 @@ function CandidateButton({ entry: { candidate, card } }: { entry: ShortlistEntry
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
       onPress={() =>
-        isSelecting ? toggleRecipient(candidate) : router.push(`/cv/${candidate.id}`)
+        isSelecting ? toggleRecipient(candidate) : router.navigate(`/cv/${candidate.id}`)
       }
       className="flex-1 flex-row"
     >

@@ -40,7 +40,7 @@ function InviteeMenu({ offer, invitee, name }: InviteeProps & { name: string }):
 
   function openCv(): void {
     setIsOpen(false);
-    router.push(`/cv/${candidate.id}`);
+    router.navigate(`/cv/${candidate.id}`);
   }
 
   async function cancelInvitation(): Promise<Offer> {

@@ -49,7 +49,7 @@ export function SearchChips({ search, onPressDate }: SearchChipsProps): ReactNod
         icon={SlidersHorizontal}
         label={filterCount > 0 ? t('filters.withCount', { filterCount }) : t('filters.title')}
         isSelected={filterCount > 0}
-        onPress={() => router.push(getSearchHref('/filters', search))}
+        onPress={() => router.navigate(getSearchHref('/filters', search))}
       />
       <PeriodChip search={search} when="tonight" />
       <RadiusChip radiusKm={search.radius_km} />

@@ -56,5 +56,5 @@ export function ThreadTitle({ counterpart }: Pick<Conversation, 'counterpart'>):
   );
 
   if (counterpart?.role !== 'seeker' || !counterpart.can_view_cv) return content;
-  return <Touchable onPress={() => router.push(`/cv/${counterpart.id}`)}>{content}</Touchable>;
+  return <Touchable onPress={() => router.navigate(`/cv/${counterpart.id}`)}>{content}</Touchable>;
 }
