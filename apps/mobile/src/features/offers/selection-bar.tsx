@@ -1,13 +1,14 @@
 import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { callApi } from '@/lib/api/call-api';
 import { getErrorMessage } from '@/lib/i18n/error-messages';
 import { useLocale } from '@/lib/i18n/locale';
+import { useHardwareBack } from '@/lib/navigation/use-hardware-back';
 import { useUser } from '@/lib/session/session-store';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
@@ -27,20 +28,6 @@ import {
 
 /** The bottom padding that lets a list's last row scroll clear of the floating button. */
 export const FLOATING_BUTTON_INSET = 68;
-
-/** Makes Android's back button end a selection before it leaves the screen. */
-function useEndSelectionOnBack(isSelecting: boolean): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        endSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
-}
 
 function InviteButton({ offer, recipients }: { offer: Offer; recipients: Recipient[] }): ReactNode {
   const { t } = useTranslation('offers');
@@ -84,7 +71,7 @@ export function SelectionBar({ prefill, hasCandidates }: SelectionBarProps): Rea
   const isSeeker = useUser()?.role === 'seeker';
   const { purpose, recipients } = useSelectionStore();
   const count = recipients.length;
-  useEndSelectionOnBack(purpose !== null);
+  useHardwareBack(endSelection, purpose !== null);
 
   if (!purpose) {
     if (isSeeker || !hasCandidates) return null;
