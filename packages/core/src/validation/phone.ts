@@ -7,7 +7,8 @@ export const DEFAULT_PHONE_COUNTRY = MARKET.homeCountry as CountryCode;
 
 /** Overseas numbers are dialled like mainland ones, but have country codes of their own. */
 const FRENCH_OVERSEAS_RANGES = [
-  { pattern: /^\+33(?=26[239]|639|69[23])/, countryCode: '+262' },
+  // 06 39 98 is not Mayotte's: it is the mainland range reserved for fiction.
+  { pattern: /^\+33(?=26[239]|639(?!98)|69[23])/, countryCode: '+262' },
   { pattern: /^\+33(?=590|69[01])/, countryCode: '+590' },
   { pattern: /^\+33(?=[56]94)/, countryCode: '+594' },
   { pattern: /^\+33(?=596|69[67])/, countryCode: '+596' },
