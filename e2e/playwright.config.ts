@@ -18,6 +18,8 @@ export default defineConfig({
     ...PHONE_CONTEXT,
     launchOptions: getLaunchOptions(),
     contextOptions: { reducedMotion: 'reduce' },
+    // Installing the service worker downloads the whole app, so only its own tests allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -37,6 +37,16 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    name: 'home',
+    path: '/home',
+    role: 'seeker',
+    preparePage: (page) =>
+      page
+        .getByText(/Waiter · Lyon/)
+        .first()
+        .waitFor(),
+  },
+  {
     name: 'thread-offer',
     path: '/messages',
     role: 'seeker',

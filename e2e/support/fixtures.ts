@@ -11,12 +11,16 @@ import { type ProductionServer, startProductionServer } from './production-serve
 import { restoreSession } from './sign-in';
 
 interface Fixtures {
-  /** This test's own server, which starts with no users. */
+  /** The worker's server, emptied of users before each test. */
   server: ProductionServer;
   /** Uncaught errors and policy violations from every page. Any that remain fail the test. */
   pageErrors: Error[];
   /** Opens `path` in a browser context of its own, signed in if `account` is given. */
   openPage: (path: string, account?: Account, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+interface WorkerFixtures {
+  workerServer: ProductionServer;
 }
 
 /** Runs in the page. */
@@ -33,13 +37,22 @@ async function collectErrors(context: BrowserContext, pageErrors: Error[]): Prom
   await context.addInitScript(throwOnPolicyViolation);
 }
 
-export const test = baseTest.extend<Fixtures>({
-  async server({}, use, testInfo) {
-    const server = await startProductionServer(process.env.TEMPLATE_DATABASE_NAME);
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+  workerServer: [
+    async ({}, use) => {
+      const server = await startProductionServer(process.env.TEMPLATE_DATABASE_NAME);
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ workerServer: server }, use, testInfo) {
+    await server.resetState();
+    const logOffset = server.getLog().length;
     await use(server);
-    await server.stop();
     if (testInfo.status !== testInfo.expectedStatus) {
-      await writeFile(testInfo.outputPath('server.log'), server.getLog());
+      await writeFile(testInfo.outputPath('server.log'), server.getLog().slice(logOffset));
     }
   },
 

@@ -10,8 +10,11 @@ import {
   dropNamedDatabase,
   getDatabaseUrl,
 } from '../../apps/server/dev/postgres-server';
+import { createDatabase } from '../../apps/server/src/db/database';
 import { type Settings, settingsSchema } from '../../apps/server/src/lib/config';
+import { createLogger } from '../../apps/server/src/lib/logger';
 import type { PushMessage } from '../../apps/server/src/lib/ports';
+import { deleteUserData } from '../../apps/server/test/support/delete-user-data';
 import { runAdminCommand, spawnServer } from './built-programs';
 
 export interface ProductionServer extends Pick<LocalSmtpServer, 'listMails'> {
@@ -20,6 +23,8 @@ export interface ProductionServer extends Pick<LocalSmtpServer, 'listMails'> {
   pushMessages: PushMessage[];
   runAdminCommand(...commandArguments: string[]): Promise<string>;
   getLog(): string;
+  /** Erases every user, mail and push. */
+  resetState(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -65,6 +70,12 @@ export async function startProductionServer(
     pushMessages: pushServer.messages,
     runAdminCommand: (...commandArguments) => runAdminCommand(settings, commandArguments),
     getLog: () => serverProcess.getLog(),
+    async resetState() {
+      const db = createDatabase(settings.DATABASE_URL, createLogger('silent'));
+      await deleteUserData(db).finally(() => db.destroy());
+      smtpServer.clearMails();
+      pushServer.messages.length = 0;
+    },
     async stop() {
       await serverProcess.kill();
       await releaseResources();

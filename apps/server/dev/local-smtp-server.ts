@@ -7,6 +7,7 @@ export interface LocalSmtpServer {
   url: string;
   /** Oldest first. */
   listMails: (recipient: string) => ParsedMail[];
+  clearMails(): void;
   close(): Promise<unknown>;
 }
 
@@ -30,6 +31,9 @@ export async function startSmtpServer(): Promise<LocalSmtpServer> {
     url: `smtp://${LOOPBACK_ADDRESS}:${port}`,
     listMails: (address) =>
       deliveries.filter(({ recipient }) => recipient === address).map(({ mail }) => mail),
+    clearMails() {
+      deliveries.length = 0;
+    },
     close: () => once(smtpServer.server.close(), 'close'),
   };
 }

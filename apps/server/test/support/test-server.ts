@@ -2,21 +2,19 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { sql } from 'kysely';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createNamedDatabase, dropNamedDatabase, getDatabaseUrl } from '../../dev/postgres-server';
 import { createDiskPhotoStore } from '../../src/adapters/disk-photo-store';
 import { buildApp } from '../../src/app';
-import { createDatabase, type Database } from '../../src/db/database';
+import { createDatabase } from '../../src/db/database';
 import { loadXpRules, updateXpRules } from '../../src/features/xp/rules';
 import { createLogger } from '../../src/lib/logger';
 import type { Mail, PushMessage } from '../../src/lib/ports';
 import type { Services } from '../../src/lib/services';
 import { createApiClient } from './api-client';
+import { deleteUserData } from './delete-user-data';
 import { createTestClock } from './test-clock';
 import { createTestPushSender } from './test-push-sender';
-
-const REFERENCE_TABLES = ['sectors', 'activities', 'cities', 'xp_rules'];
 
 export type TestServer = Awaited<ReturnType<typeof setUpTestServer>>;
 
@@ -83,18 +81,4 @@ export async function setUpTestServer() {
     anonymous,
     resetState,
   };
-}
-
-/** One statement, so foreign keys are checked at its end. TRUNCATE is far slower on tiny tables. */
-async function deleteUserData(db: Database) {
-  const { rows } = await sql<{ name: string }>`
-    select tablename as name from pg_tables
-    where schemaname = 'public' and tablename not like 'kysely%'`.execute(db);
-  const deletions = rows
-    .filter(({ name }) => !REFERENCE_TABLES.includes(name))
-    .map(({ name }) => sql`${sql.id(`deleted_${name}`)} as (delete from ${sql.table(name)})`);
-  await sql`with ${sql.join(deletions)} select`.execute(db);
-  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
-    db,
-  );
 }
