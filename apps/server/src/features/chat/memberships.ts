@@ -77,17 +77,18 @@ export async function lockConversation(db: Transaction, conversationId: string):
     .selectFrom('conversation_members')
     .select('user_id')
     .where('conversation_id', '=', conversationId);
-  await db
+  const lockedUsers = db
     .selectFrom('users')
     .select('id')
     .where('id', 'in', userIds)
     .orderBy('id')
-    .forKeyShare()
-    .execute();
+    .forKeyShare();
   await db
     .selectFrom('conversations')
     .select('id')
     .where('id', '=', conversationId)
+    // Always true. A condition is evaluated before its row is locked, which saves a statement.
+    .where(sql<boolean>`array${lockedUsers} is not null`)
     .forNoKeyUpdate()
     .execute();
 }
