@@ -1,4 +1,3 @@
-import type { Offer } from '@onhand/core/contract/offer';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
@@ -14,12 +13,7 @@ import { Screen } from '@/ui/screen';
 import { InviteMoreButton, RecruiterShift } from './recruiter-shift';
 import { SeekerShift } from './seeker-shift';
 
-interface ShiftScreenProps {
-  /** Adds buttons to the header. The route file passes it. */
-  renderActions?: (offer: Offer) => ReactNode;
-}
-
-export function ShiftScreen({ renderActions }: ShiftScreenProps): ReactNode {
+export function ShiftScreen(): ReactNode {
   const { t } = useTranslation('offers');
   const { id } = useLocalSearchParams<{ id: string }>();
   const offerQuery = useOffer(id);
@@ -47,7 +41,6 @@ export function ShiftScreen({ renderActions }: ShiftScreenProps): ReactNode {
     <Screen
       title={t('shift.title')}
       backFallback="/shifts"
-      headerActions={renderActions?.(offer)}
       footer={!invitation && offer.status === 'open' && <InviteMoreButton offer={offer} />}
     >
       <OfflineBanner />
