@@ -25,7 +25,7 @@ async function createDatabaseIfMissing(name: string): Promise<void> {
   });
 }
 
-async function holdsForeignData(db: Database): Promise<boolean> {
+async function hasForeignData(db: Database): Promise<boolean> {
   const schemas = await db.introspection.getSchemas();
   if (schemas.some((schema) => schema.name === MARKER_SCHEMA)) return false;
 
@@ -39,7 +39,7 @@ async function holdsForeignData(db: Database): Promise<boolean> {
 async function markDemoDatabase(name: string): Promise<void> {
   await createDatabaseIfMissing(name);
   await runOnDatabase(name, async (db) => {
-    if (await holdsForeignData(db)) {
+    if (await hasForeignData(db)) {
       throw new OperatorError(
         `The database ${name} holds users or tables that npm run dev did not seed. Name another one in DATABASE_URL.`,
       );

@@ -63,7 +63,7 @@ function rejectOnAbort(signal: AbortSignal | null | undefined) {
   });
 }
 
-/** Stands behind `fetch`, and enforces each endpoint's access rule and input schemas. */
+/** Replaces `fetch`, and enforces each endpoint's access rule and input schemas. */
 class InMemoryApi {
   /** `unreachable` rejects every request at once; `unresponsive` never answers. */
   connection: 'online' | 'unreachable' | 'unresponsive' = 'online';

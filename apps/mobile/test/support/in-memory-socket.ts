@@ -3,7 +3,7 @@ import { clientFrameSchema, CLOSE_CODES, type ClientFrame } from '@onhand/core/c
 import { api } from './in-memory-api';
 import { chat } from './in-memory-chat';
 
-/** Stands behind `WebSocket`, and relays the events of the in-memory chat. */
+/** Replaces `WebSocket`, and relays the events of the in-memory chat. */
 export class InMemorySocket {
   /** Every socket that the app has opened in this test, oldest first. */
   static instances: InMemorySocket[] = [];

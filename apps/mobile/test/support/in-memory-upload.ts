@@ -1,6 +1,6 @@
 import { api } from './in-memory-api';
 
-/** Stands behind `XMLHttpRequest`. It reports a quarter of the bytes as sent, then calls `api`. */
+/** Replaces `XMLHttpRequest`. It reports a quarter of the bytes as sent, then calls `api`. */
 export class InMemoryUpload {
   upload: { onprogress?: (event: { loaded: number; total: number }) => void } = {};
   onload?: () => void;

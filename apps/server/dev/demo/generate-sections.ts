@@ -79,7 +79,7 @@ export function generateSections(
   persona: Persona,
   now: Date,
 ): Partial<SectionContents> {
-  function keepOrOmit<Content>(content: Content, extraProbability = 0): Content | undefined {
+  function sampleSection<Content>(content: Content, extraProbability = 0): Content | undefined {
     return faker.datatype.boolean(persona.completeness + extraProbability) ? content : undefined;
   }
 
@@ -90,14 +90,14 @@ export function generateSections(
     identity: generateIdentity(faker, persona),
     activities: { activity_ids: activityIds },
     locations: { city_ids: persona.cities.map(({ id }) => id) },
-    contracts: keepOrOmit({ contract_types: generateContractTypes(faker) }, 0.4),
-    salary: keepOrOmit(generateSalary(faker, persona), 0.2),
-    skills: keepOrOmit({
+    contracts: sampleSection({ contract_types: generateContractTypes(faker) }, 0.4),
+    salary: sampleSection(generateSalary(faker, persona), 0.2),
+    skills: sampleSection({
       skills: faker.helpers.arrayElements(suggestedSkills, { min: 2, max: 8 }),
     }),
-    experiences: keepOrOmit({ experiences }),
-    education: keepOrOmit({ education: generateEducation(faker, persona, experiences) }),
-    motivation: keepOrOmit({ motivation: generateMotivation(faker, persona) }),
-    slots: keepOrOmit({ slots: generateSlots(faker, persona) }, 0.2),
+    experiences: sampleSection({ experiences }),
+    education: sampleSection({ education: generateEducation(faker, persona, experiences) }),
+    motivation: sampleSection({ motivation: generateMotivation(faker, persona) }),
+    slots: sampleSection({ slots: generateSlots(faker, persona) }, 0.2),
   };
 }

@@ -8,7 +8,7 @@ import { MIGRATIONS } from './migrations';
 
 const LOCK_KEY = sql`hashtext('migrate_database')`;
 
-/** Brings the schema, the job queue and the catalogue up to date. Concurrent calls take turns. */
+/** Brings the schema, the job queue and the catalogue up to date. Concurrent calls serialize. */
 export async function migrateDatabase(db: Database, databaseUrl: string): Promise<void> {
   await checkConnection(db);
   await db.connection().execute(async (lockConnection) => {

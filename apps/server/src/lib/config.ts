@@ -11,7 +11,7 @@ export interface Config {
   /** An origin, with no trailing slash. */
   publicUrl: string;
   sessionSecret: string;
-  /** Addresses or CIDR ranges whose X-Forwarded-* headers are believed. */
+  /** Addresses or CIDR ranges whose X-Forwarded-* headers are trusted. */
   trustedProxies: string[];
   /** Each file here replaces the default legal text of the same name. */
   legalDirectory?: string;

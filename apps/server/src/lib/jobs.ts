@@ -68,7 +68,7 @@ export const unlockAbandonedJobsJob: Job = {
   name: 'unlock_abandoned_jobs',
   schedule: '* * * * *',
   async run({ db, clock }) {
-    // A process that took a job recently is alive, and keeps all of its locks.
+    // A process that took a job recently is still running, and keeps all of its locks.
     await sql`
       select graphile_worker.force_unlock_workers(array(
         select locked_by from graphile_worker.jobs

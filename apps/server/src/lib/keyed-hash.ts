@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 import type { Config } from './config';
 
-/** `purpose` separates the uses of the secret, so a hash from one is worthless in another. */
+/** `purpose` separates the uses of the secret, so a hash from one is invalid in another. */
 export function computeKeyedHash(
   config: Pick<Config, 'sessionSecret'>,
   purpose: string,

@@ -41,7 +41,7 @@ export async function startListener(
   /** Aborting it ends the current delay early. */
   let delayController = new AbortController();
 
-  async function waitFor(durationMs: number): Promise<void> {
+  async function waitForDelay(durationMs: number): Promise<void> {
     delayController = new AbortController();
     await delay(durationMs, undefined, { signal: delayController.signal }).catch(() => undefined);
   }
@@ -80,7 +80,7 @@ export async function startListener(
     }
   }
 
-  /** A connection that died without a reset raises no error until a query times out. */
+  /** A connection lost without a TCP reset raises no error until a query times out. */
   async function probeClient(client: pg.Client): Promise<pg.Client | null> {
     try {
       await client.query('select');
@@ -93,7 +93,7 @@ export async function startListener(
   async function maintainConnection(initialClient: pg.Client | null): Promise<void> {
     let client = initialClient;
     while (!isStopped) {
-      await waitFor(client ? probeIntervalMs : RECONNECT_DELAY_MS);
+      await waitForDelay(client ? probeIntervalMs : RECONNECT_DELAY_MS);
       if (isStopped) break;
       if (client) {
         client = await probeClient(client);

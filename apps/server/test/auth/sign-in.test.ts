@@ -94,7 +94,7 @@ describe('roles', () => {
 });
 
 describe('rate limits', () => {
-  const stranger = createApiClient(server.app, { remoteAddress: '127.0.0.9' });
+  const otherNetworkClient = createApiClient(server.app, { remoteAddress: '127.0.0.9' });
 
   test('the sixth code request in an hour is told when to retry', async () => {
     for (let index = 0; index < 5; index++) await requestCode();
@@ -124,8 +124,8 @@ describe('rate limits', () => {
   });
 
   test('one other network cannot lock the owner out', async () => {
-    for (let index = 0; index < 25; index++) await requestCode(stranger);
-    await submitWrongCodes(55, stranger);
+    for (let index = 0; index < 25; index++) await requestCode(otherNetworkClient);
+    await submitWrongCodes(55, otherNetworkClient);
     expect((await verifyCode(await requestCode())).status).toBe(200);
   });
 

@@ -85,7 +85,7 @@ test('the list pages by latest activity, with no repeat among equal times', asyn
 });
 
 describe('the daily limit of new conversations', () => {
-  async function reachLimit() {
+  async function exhaustDailyLimit() {
     const recruiter = await createRecruiter(server);
     const [extraSeeker, ...seekers] = await createCallableSeekers(server, 31);
     await openConversations(recruiter, seekers);
@@ -100,7 +100,7 @@ describe('the daily limit of new conversations', () => {
   });
 
   test('a refusal says when the next conversation is possible', async () => {
-    const { recruiter, extraSeeker } = await reachLimit();
+    const { recruiter, extraSeeker } = await exhaustDailyLimit();
     server.clock.advanceTime(DAY_MS - HOUR_MS);
     expect((await openConversation(recruiter, extraSeeker)).headers['retry-after']).toBe('3600');
     server.clock.advanceTime(HOUR_MS);
@@ -108,12 +108,12 @@ describe('the daily limit of new conversations', () => {
   });
 
   test('reopening is free', async () => {
-    const { recruiter, seekers } = await reachLimit();
+    const { recruiter, seekers } = await exhaustDailyLimit();
     expect((await openConversation(recruiter, seekers[0])).status).toBe(200);
   });
 
   test('signing up again does not reset it', async () => {
-    const { recruiter, extraSeeker } = await reachLimit();
+    const { recruiter, extraSeeker } = await exhaustDailyLimit();
     await recruiter.delete('/me');
     const newAccount = await createRecruiter(server, recruiter.email);
     expect((await openConversation(newAccount, extraSeeker)).status).toBe(429);

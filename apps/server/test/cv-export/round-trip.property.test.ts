@@ -131,7 +131,7 @@ const cvArbitrary = fc
           ),
           { maxLength: CV_LIMITS.skillCount, selector: getSkillKey },
         )
-        // A lone label with a comma cannot be told from a list of two.
+        // A lone label with a comma is indistinguishable from a list of two.
         .filter((labels) => labels.length !== 1 || !labels[0].includes(',')),
     }),
   )

@@ -68,11 +68,11 @@ test('ten wrong authenticator codes stop even a right one', async () => {
   });
 });
 
-test('sign-in answers a stranger exactly as it answers a staff member', async () => {
+test('sign-in answers a non-member exactly as it answers a staff member', async () => {
   const member = await enrollStaff(server);
-  const stranger = { ...createStaffBrowser(server), email: 'stranger@example.com' };
+  const nonMember = { ...createStaffBrowser(server), email: 'non-member@example.com' };
   const answers = [];
-  for (const visitor of [member, stranger]) {
+  for (const visitor of [member, nonMember]) {
     const { status, html } = await submitStaffCodes(
       server,
       visitor,

@@ -19,7 +19,7 @@ export function getCityName(city: City, locale: Locale): string {
   return city.localizedNames?.[locale] ?? city.name;
 }
 
-/** Returns what tells cities of one name apart: "Rhône (69)" in France, the country elsewhere. */
+/** Disambiguates cities of one name: "Rhône (69)" in France, the country elsewhere. */
 export function describeCityArea(city: City, locale: Locale): string {
   if (city.department) return `${city.department.name} (${city.department.code})`;
   return CITY_TABLE.countryNames[city.country]?.[locale] ?? city.country;

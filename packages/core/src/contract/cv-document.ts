@@ -22,7 +22,7 @@ const draftEducationSchema = z.object({
 });
 export type DraftEducation = z.infer<typeof draftEducationSchema>;
 
-/** What a document says, within `CV_LIMITS`. Unknown fields are empty or null; rows have no id. */
+/** The extracted fields, within `CV_LIMITS`. Unknown ones are empty or null; rows have no id. */
 const cvDraftSchema = cvContentSchema
   .pick({
     first_name: true,

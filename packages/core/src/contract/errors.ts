@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { fieldErrorSchema } from '../validation/field-errors';
 
-/** Messages are for API clients. The app words each code in the user's language. */
+/** Messages are for API clients. The app translates each code for its users. */
 export const ERRORS = {
   validation_failed: { status: 400, message: 'The input is invalid; see fields.' },
   malformed_request: { status: 400, message: 'The request could not be parsed.' },

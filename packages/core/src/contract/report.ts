@@ -32,7 +32,7 @@ const reportSchema = z
   .meta({ id: 'Report' });
 export type Report = z.infer<typeof reportSchema>;
 
-const complaintShape = {
+const reasonShape = {
   reason: reasonSchema,
   details: createTextSchema({ maxLength: 1000, isMultiline: true }).default(''),
 };
@@ -41,9 +41,9 @@ const newReportSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.enum(REPORT_KINDS).exclude(['thread']),
     target_id: uuidSchema.describe('The id of the candidate, the recruiter or the offer'),
-    ...complaintShape,
+    ...reasonShape,
   }),
-  z.object({ kind: z.literal('thread'), target_id: conversationIdSchema, ...complaintShape }),
+  z.object({ kind: z.literal('thread'), target_id: conversationIdSchema, ...reasonShape }),
 ]);
 export type NewReport = z.output<typeof newReportSchema>;
 

@@ -25,7 +25,7 @@ function parsePhone(text: string): string | null {
 
 export const phoneSchema = createParsedTextSchema(parsePhone, 'invalid_phone');
 
-/** Formats an E.164 number for display: national at home, international otherwise. */
+/** Formats an E.164 number for display: national in the home country, international otherwise. */
 export function formatPhone(phone: string): string {
   const phoneNumber = parsePhoneNumberFromString(phone);
   if (!phoneNumber) return phone;

@@ -10,11 +10,11 @@ import { refreshUser } from '@/lib/session/session-actions';
 import { eraseSession, getUser } from '@/lib/session/session-store';
 
 export async function downloadAccountData(): Promise<void> {
-  const data = await callApi(accountEndpoints.exportAccount, { timeoutMs: MINUTE_MS });
+  const accountData = await callApi(accountEndpoints.exportAccount, { timeoutMs: MINUTE_MS });
   await saveFile({
     name: `${PRODUCT_NAME.toLowerCase()}-data.json`,
     mimeType: 'application/json',
-    content: JSON.stringify(data, null, 2),
+    content: JSON.stringify(accountData, null, 2),
   });
 }
 

@@ -10,7 +10,7 @@ interface RefusalBannerProps {
   onDiscard: () => void;
 }
 
-/** Says why the server refused the draft that the form shows. */
+/** Shows why the server refused the form's draft. */
 export function RefusalBanner({ refusal, onDiscard }: RefusalBannerProps): ReactNode {
   const { t } = useTranslation(['editor', 'errors']);
   const fieldMessages = new Set(Object.values(refusal.fields ?? {}).map(getFieldErrorMessage));

@@ -18,7 +18,7 @@ import { Text } from '@/ui/text';
 import { showErrorToast } from '@/ui/toast';
 
 import { RefusalBanner } from './refusal-banner';
-import { SectionWorth } from './section-worth';
+import { SectionXp } from './section-xp';
 
 interface SectionFormScreenProps {
   cv: OwnCv;
@@ -83,7 +83,7 @@ export function SectionFormScreen({
           <Text color="muted" className="shrink">
             {t(`requirements.${section}`)}
           </Text>
-          <SectionWorth cv={cv} section={section} />
+          <SectionXp cv={cv} section={section} />
         </View>
       </View>
       {section === 'identity' && <PhotoCard cv={cv} />}

@@ -15,7 +15,7 @@ import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
-import { SectionWorth } from './section-worth';
+import { SectionXp } from './section-xp';
 
 function SyncBadge({ entry }: { entry: OutboxEntry }): ReactNode {
   const { t } = useTranslation('editor');
@@ -43,7 +43,7 @@ export function SectionRow({ cv, section, entry }: SectionRowProps): ReactNode {
           <Text variant="bodyStrong" className="shrink">
             {t(`sections.${section}`)}
           </Text>
-          {entry ? <SyncBadge entry={entry} /> : <SectionWorth cv={cv} section={section} />}
+          {entry ? <SyncBadge entry={entry} /> : <SectionXp cv={cv} section={section} />}
         </View>
         <Text variant="small" color="muted" numberOfLines={2}>
           {summaryItems.join(', ') || t(`requirements.${section}`)}

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '@/lib/i18n/locale';
 
 import type { FieldsProps, SectionForm } from './form-types';
-import { UsualPay } from './usual-pay';
+import { PayRangeHint } from './pay-range-hint';
 
 interface SalaryValues {
   salary_amount: string;
@@ -45,7 +45,7 @@ function SalaryFields({ form, cv }: FieldsProps<SalaryValues>): ReactNode {
               inputMode="decimal"
             />
             {activityId !== undefined && cityId !== undefined && (
-              <UsualPay
+              <PayRangeHint
                 query={{ activity_id: activityId, city_id: cityId, salary_period: period }}
                 onSelect={(amount) => field.handleChange(formatAmountInput(amount, locale))}
               />

@@ -20,7 +20,7 @@ function toLine({ title, subtitle }: RowSummary, description?: string): string {
   return joinDetails([title, subtitle, description]);
 }
 
-/** Words everything that `section` holds, one line per item. An empty section has no lines. */
+/** Formats the content of `section`, one line per item. An empty section has no lines. */
 export function useSectionLines(cv: EditableCv, section: CvSection): string[] {
   const { t } = useTranslation(['editor', 'cv']);
   const locale = useLocale();

@@ -42,7 +42,7 @@ export function ReviewScreen({ cv, draft }: { cv: OwnCv; draft: CvDraft }): Reac
     allowLeave();
     navigateBack('/my-cv');
   }
-  const saving = useMutation({ mutationFn: saveSelection, onError: showErrorToast });
+  const saveMutation = useMutation({ mutationFn: saveSelection, onError: showErrorToast });
 
   function setSelected(section: CvSection, isSelected: boolean): void {
     const otherSections = skippedSections.filter((skippedSection) => skippedSection !== section);
@@ -69,8 +69,8 @@ export function ReviewScreen({ cv, draft }: { cv: OwnCv; draft: CvDraft }): Reac
     <Button
       label={t('review.save', { count: selectedSections.length })}
       isDisabled={selectedSections.length === 0}
-      isLoading={saving.isPending}
-      onPress={() => saving.mutate()}
+      isLoading={saveMutation.isPending}
+      onPress={() => saveMutation.mutate()}
     />
   );
 

@@ -30,30 +30,33 @@ export function SourceScreen({ cv, onDraft }: SourceScreenProps): ReactNode {
   const [pastedText, setPastedText] = useState('');
   const hasText = pastedText.trim() !== '';
   useLeaveGuard(hasText);
-  const reading = useMutation({
+  const importMutation = useMutation({
     mutationFn: ({ file }: { source: 'file' | 'text'; file: Blob }) => readDraft(file),
     onSuccess(draft) {
       if (listChangedSections(cv, mergeDraft(cv, draft)).length > 0) onDraft(draft);
     },
   });
-  const pendingSource = reading.isPending ? reading.variables.source : undefined;
+  const pendingSource = importMutation.isPending ? importMutation.variables.source : undefined;
 
   async function readFile(): Promise<void> {
     const file = await pickDocument();
-    if (file) reading.mutate({ source: 'file', file });
+    if (file) importMutation.mutate({ source: 'file', file });
   }
 
   const footer = (
     <>
-      {reading.isError && (
-        <ErrorBanner error={reading.error} onRetry={() => reading.mutate(reading.variables)} />
+      {importMutation.isError && (
+        <ErrorBanner
+          error={importMutation.error}
+          onRetry={() => importMutation.mutate(importMutation.variables)}
+        />
       )}
-      {reading.isSuccess && <Banner message={t('nothingNew')} />}
+      {importMutation.isSuccess && <Banner message={t('nothingNew')} />}
       <Button
         label={t('readText')}
         isLoading={pendingSource === 'text'}
         isDisabled={!hasText || pendingSource === 'file'}
-        onPress={() => reading.mutate({ source: 'text', file: new Blob([pastedText]) })}
+        onPress={() => importMutation.mutate({ source: 'text', file: new Blob([pastedText]) })}
       />
     </>
   );

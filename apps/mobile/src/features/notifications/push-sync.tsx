@@ -21,7 +21,7 @@ function openNotificationPath(data: Record<string, unknown>): void {
   if (path) router.navigate(path);
 }
 
-/** Keeps the server's token in step with the permission. A failure repeats on reconnection. */
+/** Syncs the server's token with the permission. A failure repeats on reconnection. */
 function DeviceRegistration(): null {
   const permission = usePushPermission();
   const isOnline = useIsOnline();

@@ -20,7 +20,7 @@ interface InvitationTagProps {
   invitation: Invitation;
 }
 
-/** The state of `invitation`, worded for the role that views `offer`. */
+/** The state of `invitation`, labelled for the role that views `offer`. */
 export function InvitationTag({ offer, invitation }: InvitationTagProps): ReactNode {
   const { t } = useTranslation('offers');
   const state = getInvitationState(offer, invitation);

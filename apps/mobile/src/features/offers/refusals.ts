@@ -18,7 +18,7 @@ export function listUnavailableRecipients(
   return recipients.filter((_recipient, index) => error.fields?.[`candidate_ids.${index}`]);
 }
 
-/** Words the refusals that are particular to sending an offer. Returns undefined for the others. */
+/** Translates the errors specific to sending an offer. Returns undefined for the others. */
 export function describeRefusal(
   error: unknown,
   recipients: readonly Recipient[],

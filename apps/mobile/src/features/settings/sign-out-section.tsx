@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmLosingEdits } from '@/features/own-cv/confirm-losing-edits';
+import { confirmDiscardEdits } from '@/features/own-cv/confirm-discard-edits';
 import { resetNavigation } from '@/lib/navigation/reset-navigation';
 import { signOut } from '@/lib/session/session-actions';
 import { ListGroup, ListRow } from '@/ui/list';
@@ -18,7 +18,7 @@ export function SignOutSection(): ReactNode {
   });
 
   async function confirmSignOut(): Promise<void> {
-    if (await confirmLosingEdits()) signOutMutation.mutate();
+    if (await confirmDiscardEdits()) signOutMutation.mutate();
   }
 
   return (

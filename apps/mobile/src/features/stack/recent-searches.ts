@@ -49,7 +49,7 @@ export function useRecentSearches(): CompleteSearch[] {
 
 export function useSaveRecentSearch(search: StackSearch): void {
   useEffect(() => {
-    // Full storage costs only the history, so it does not interrupt the search.
+    // A failed write loses only the history, so it does not interrupt the search.
     if (isCompleteSearch(search)) saveRecentSearch(search).catch(noop);
   }, [search]);
 }

@@ -8,7 +8,7 @@ import { getLocale } from './locale';
 
 const t = i18n.getFixedT(null, 'errors');
 
-/** Words any thrown value for the user. A contract code without a translation fails type checking. */
+/** Translates any thrown value. A contract code without a translation fails type checking. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof NetworkError) return t('network');
   if (!(error instanceof ApiError)) return t('unexpected');

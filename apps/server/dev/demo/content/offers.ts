@@ -12,7 +12,7 @@ export interface DemoOffer {
   dayOffset: number;
   hours: { start_time: string; end_time: string };
   fields: { hourly_rate: number; address: string; places: number; note?: string };
-  /** The demo seeker's answer, or one answer for each of several regulars. */
+  /** The demo seeker's answer, or one answer for each of several shortlisted users. */
   answers: DemoAnswer | DemoAnswer[];
   isCancelled?: boolean;
 }
@@ -73,7 +73,7 @@ export const DEMO_OFFERS: DemoOffer[] = [
   },
 ];
 
-/** The demo recruiter's note on each regular. */
+/** The demo recruiter's note on each shortlisted user. */
 export const DEMO_SHORTLIST_NOTES = [
   'Excellent on the terrace. Knows our till.',
   'Always on time. Prefers lunch shifts.',

@@ -19,13 +19,13 @@ import { runUnlessRefused, type SeedContext } from '../seed-step';
 
 const STACK_KEY = { activity_id: getActivityByName('Waiter').id, city_id: CITY_IDS.lyon };
 /** Earlier candidates take part in the demo conversations and reports. */
-const FIRST_REGULAR_INDEX = 7;
+const FIRST_SHORTLISTED_INDEX = 7;
 
 /** The waiters whom the demo recruiter invites and shortlists. */
-async function listRegulars({ services, candidates }: SeedContext): Promise<User[]> {
+async function listShortlistedUsers({ services, candidates }: SeedContext): Promise<User[]> {
   const users = await Promise.all(
     candidates
-      .slice(FIRST_REGULAR_INDEX)
+      .slice(FIRST_SHORTLISTED_INDEX)
       .filter(({ isAvailable, portrait }) => isAvailable && portrait)
       .slice(0, DEMO_SHORTLIST_NOTES.length)
       .map(({ email }) => findUserByEmail(services.db, email)),
@@ -50,7 +50,7 @@ function scheduleOffer(
 async function seedOffer(
   context: TransactionContext,
   offer: DemoOffer,
-  regulars: User[],
+  shortlistedUsers: User[],
 ): Promise<void> {
   const { db, now } = context;
   const recruiter = await findUserByEmail(db, offer.recruiterEmail);
@@ -63,7 +63,9 @@ async function seedOffer(
   if (!recruiter || !seeker || storedOffer) return;
 
   const answers = [offer.answers].flat();
-  const invitees = Array.isArray(offer.answers) ? regulars.slice(0, answers.length) : [seeker];
+  const invitees = Array.isArray(offer.answers)
+    ? shortlistedUsers.slice(0, answers.length)
+    : [seeker];
   const { sentAt, ...period } = scheduleOffer(offer, now);
   const sendingContext = { ...context, now: sentAt };
   const offerId = await createOffer(sendingContext, recruiter, {
@@ -84,18 +86,20 @@ async function seedOffer(
 }
 
 export async function seedOffers(seedContext: SeedContext): Promise<void> {
-  const regulars = await listRegulars(seedContext);
+  const shortlistedUsers = await listShortlistedUsers(seedContext);
   for (const offer of DEMO_OFFERS) {
-    await runUnlessRefused(seedContext.services, (context) => seedOffer(context, offer, regulars));
+    await runUnlessRefused(seedContext.services, (context) =>
+      seedOffer(context, offer, shortlistedUsers),
+    );
   }
 }
 
 export async function seedSavedLists(seedContext: SeedContext): Promise<void> {
-  const regulars = await listRegulars(seedContext);
+  const shortlistedUsers = await listShortlistedUsers(seedContext);
   await runUnlessRefused(seedContext.services, async (context) => {
     const recruiter = await findUserByEmail(context.db, DEMO_EMAILS.recruiter);
     if (!recruiter || (await listShortlist(context, recruiter.id)).length > 0) return;
-    for (const [index, { id }] of regulars.entries()) {
+    for (const [index, { id }] of shortlistedUsers.entries()) {
       await saveShortlistEntry(context, recruiter, id, DEMO_SHORTLIST_NOTES[index]);
     }
     const query = { ...STACK_KEY, radius_km: 25, when: 'tonight' };

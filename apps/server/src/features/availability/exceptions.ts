@@ -72,9 +72,9 @@ function listReplacedExceptions(
   );
   if (exceptions.length - superseded.length < MAX_EXCEPTION_COUNT) return superseded;
 
-  const ended = exceptions.filter((stored) => getEndInstant(candidate, stored) <= now);
-  if (ended.length === 0) throw new ApiError('list_full');
-  return ended;
+  const endedExceptions = exceptions.filter((stored) => getEndInstant(candidate, stored) <= now);
+  if (endedExceptions.length === 0) throw new ApiError('list_full');
+  return endedExceptions;
 }
 
 async function deleteExceptionRow(

@@ -15,7 +15,7 @@ export function publishSupportEvent(context: TransactionContext, event: ChatEven
   notifyAfterCommit(context, SUPPORT_EVENTS_CHANNEL, event);
 }
 
-/** Tells the member's own devices, and the counterpart unless it has closed the conversation. */
+/** Notifies the member's own devices, and the counterpart unless it has closed the conversation. */
 export function publishChatEvent(
   context: TransactionContext,
   membership: Membership,

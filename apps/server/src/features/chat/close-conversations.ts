@@ -11,7 +11,7 @@ import { publishSupportEvent } from './chat-events';
 /** Leaves the other member time to report abuse. */
 export const CLOSED_RETENTION_MS = 30 * DAY_MS;
 
-/** Tells each member who lists one of `conversationIds`. */
+/** Publishes an event to each member who lists one of `conversationIds`. */
 async function publishChanges(
   context: TransactionContext,
   conversationIds: string[],

@@ -1,6 +1,6 @@
 import type { Database } from '../../db/database';
 
-/** Counted on each read, so that a business that loses its mark stops vouching for anyone. */
+/** Counted on each read, so that a business that is no longer verified is excluded. */
 export async function countVerifiedShifts(db: Database, candidateId: string): Promise<number> {
   const { count } = await db
     .selectFrom('offer_invitations')

@@ -19,7 +19,7 @@ export function findMainHeading<Text extends StyledText>(texts: Text[]): Text | 
   );
 }
 
-/** Tells the heading "Formation" from a skill or job title of the same word. */
+/** Distinguishes the heading "Formation" from a skill or job title of the same word. */
 export function hasHeadingStyle(
   candidate: StyledText,
   mainHeading: StyledText | undefined,

@@ -6,7 +6,7 @@ import { computeKeyedHash } from '../../lib/keyed-hash';
 import type { Services } from '../../lib/services';
 import { type Candidate, getHomeTimeZone } from '../candidates/candidate';
 
-/** 18 bits: enough to tell one day's viewers of a CV apart, too few to recover an address. */
+/** 18 bits: enough to distinguish one day's viewers of a CV, too few to recover an address. */
 const VIEWER_HASH_LENGTH = 3;
 
 interface Viewer {

@@ -55,7 +55,7 @@ async function sendNotice(
   });
 }
 
-/** Applies `decision`, and tells the reporter. */
+/** Applies `decision`, and notifies the reporter. */
 export async function resolveReport(
   context: TransactionContext,
   features: Feature[],

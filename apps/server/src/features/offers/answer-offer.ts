@@ -56,7 +56,7 @@ export async function acceptOffer(
   publishOfferChange(context, offer);
 }
 
-/** Declines a pending invitation, or gives up an accepted place. */
+/** Declines a pending invitation, or withdraws an accepted one. */
 export async function declineOffer(
   context: TransactionContext,
   seeker: User,

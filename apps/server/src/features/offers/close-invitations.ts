@@ -18,7 +18,7 @@ export function isInvitationActive({ status }: InvitationRow): boolean {
   return status === 'pending' || status === 'accepted';
 }
 
-/** History cannot be cancelled. */
+/** A shift that has ended cannot be cancelled. */
 export function checkShiftNotEnded(offer: StoredOffer, now: Date): void {
   if (offer.ends_at <= now) throw new ApiError('offer_closed');
 }
@@ -31,7 +31,7 @@ export function releaseInvitationBookings(
   return releaseBookings(context, bookingIds);
 }
 
-/** Leaves telling the recruiter to the caller, which knows whether the seeker may be named. */
+/** The caller notifies the recruiter, since it decides whether the seeker may be named. */
 export function closeAsSeeker(
   context: TransactionContext,
   offer: StoredOffer,

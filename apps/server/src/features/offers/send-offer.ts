@@ -134,7 +134,7 @@ async function sendInvitations(
   publishOfferChange(context, offer, candidateIds);
 }
 
-/** Returns distinct ids in lock order. Someone who said no is not asked again. */
+/** Returns distinct ids in lock order. A candidate who refused is not invited again. */
 function listNewInviteeIds(offer: StoredOffer, requestedIds: string[]): string[] {
   const statuses = new Map(offer.invitations.map((row) => [row.candidate_id, row.status]));
   const inviteeCount = new Set([...statuses.keys(), ...requestedIds]).size;
@@ -144,7 +144,7 @@ function listNewInviteeIds(offer: StoredOffer, requestedIds: string[]): string[]
     .sort();
 }
 
-/** The error gives indexes in `requestedIds`. It does not tell hidden from blocked or deleted. */
+/** The error gives indexes in `requestedIds`. Hidden, blocked and deleted get the same code. */
 async function checkCandidatesReachable(
   context: TransactionContext,
   recruiterId: string,

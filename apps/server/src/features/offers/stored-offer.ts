@@ -118,7 +118,7 @@ export async function updateInvitations(
     .execute();
 }
 
-/** Tells the recruiter and `candidateIds`, which default to every invitee. */
+/** Publishes to the recruiter and `candidateIds`, which default to every invitee. */
 export function publishOfferChange(
   context: TransactionContext,
   offer: StoredOffer,

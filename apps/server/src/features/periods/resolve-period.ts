@@ -86,7 +86,7 @@ function getNowPeriod(now: Date): Period {
   return { startsAt, endsAt: addMilliseconds(startsAt, NOW_DURATION_HOURS * HOUR_MS) };
 }
 
-/** Whoever asks for tonight after the evening needs someone at once, not tomorrow evening. */
+/** After the evening hours, `tonight` resolves like `now`, not to the next evening. */
 function getTonightPeriod(timeZone: string, now: Date): Period {
   const { date } = getLocalDateTime(now, timeZone);
   const evening = toPeriod({ date, ...EVENING_HOURS }, timeZone);

@@ -18,7 +18,7 @@ const BATCH_SIZE = 200;
 const CONCURRENCY = 2;
 /** The first digit of `query_hash`, so that equal queries fall in one partition. */
 const PARTITIONS = Array.from('0123456789abcdef');
-/** A week, so that "tonight" meets each of a newcomer's weekly slots. */
+/** A week, so that "tonight" is tested against each weekly slot of a new candidate. */
 const ARRIVAL_RETENTION_MS = 7 * DAY_MS;
 
 type SearchRow = CompleteRow<'saved_searches'>;

@@ -9,7 +9,7 @@ const LISTED_SEARCH_COUNT = 15;
 
 export type EmptySearch = Omit<CompleteRow<'empty_searches'>, 'date'>;
 
-/** Counts the search in the background, so the response never waits. Nothing says who searched. */
+/** Counts the search in the background, so the response never waits. No user id is stored. */
 export function recordEmptySearch(
   { db, clock, logger }: Services,
   { activity_id, city_id }: Omit<EmptySearch, 'search_count'>,

@@ -46,14 +46,15 @@ export function buildThreadRows(
   }
 
   return [...messages, ...pendingMessages].map((message, index, allMessages) => {
-    const previous = allMessages[index - 1];
-    const next = allMessages[index + 1];
+    const previousMessage = allMessages[index - 1];
+    const nextMessage = allMessages[index + 1];
     return {
       key: getMessageKey(message),
       message,
       status: getStatus(message),
-      isFirstOfDay: !previous || !dayjs(previous.created_at).isSame(message.created_at, 'day'),
-      isLastOfGroup: !next || !isSameGroup(message, next),
+      isFirstOfDay:
+        !previousMessage || !dayjs(previousMessage.created_at).isSame(message.created_at, 'day'),
+      isLastOfGroup: !nextMessage || !isSameGroup(message, nextMessage),
     };
   });
 }

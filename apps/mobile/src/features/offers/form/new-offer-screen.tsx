@@ -16,7 +16,7 @@ interface PrefilledFormProps {
   templateQuery: UseQueryResult<Offer | null>;
 }
 
-/** A template that fails to load costs only its default values. */
+/** If the template fails to load, the form opens without its default values. */
 function PrefilledForm({ params, templateQuery }: PrefilledFormProps): ReactNode {
   const { t } = useTranslation('offers');
   if (templateQuery.isFetched)

@@ -57,7 +57,7 @@ export function OfferForm({ params, template }: OfferFormProps): ReactNode {
     void requestPushPermissionOnce();
   }
 
-  /** Rethrows an `error` that the form can word by itself. */
+  /** Rethrows an `error` that the form can translate by itself. */
   function showRefusal(error: unknown): void {
     const message = describeRefusal(error, recipients);
     if (!message) throw error;

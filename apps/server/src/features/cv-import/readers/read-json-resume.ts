@@ -55,7 +55,7 @@ const resumeSchema = z.object({
   languages: createLenientListSchema(z.object({ language: textSchema })),
 });
 
-/** Our exports add the choices that the standard has no field for. */
+/** The product's own exports add the choices that JSON Resume has no field for. */
 const extensionSchema = z.object({
   meta: z.object({
     onhand: z

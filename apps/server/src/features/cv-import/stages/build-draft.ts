@@ -8,7 +8,7 @@ import { findPhoneNumbersInText } from 'libphonenumber-js/min';
 import { normalizePhrase } from '../vocabulary/words';
 import { matchActivityIds, matchCityIds, matchContractTypes } from './match-catalog';
 
-/** What a document says, before it is matched to the catalogue and cut to `CV_LIMITS`. */
+/** A document's extracted fields, before it is matched to the catalogue and cut to `CV_LIMITS`. */
 export interface CvFields extends Pick<
   CvDraft,
   'motivation' | 'skills' | 'experiences' | 'education'

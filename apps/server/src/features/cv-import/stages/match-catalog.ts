@@ -4,7 +4,7 @@ import { CONTRACT_TYPES, type ContractType } from '@onhand/core/cv/content';
 import { listCitiesNamed } from '../vocabulary/places';
 import { createAlternation, normalizePhrase, splitItems } from '../vocabulary/words';
 
-/** Words that leave the job the same. */
+/** Words that do not change which activity a title names. */
 const TITLE_QUALIFIER = new RegExp(
   `\\b${createAlternation(`polyvalente? experimentee? confirmee? qualifiee? debutante? saisonniere?
     apprentie? stagiaire benevole (?:en.)?extra junior senior experienced (?:part|full).time h.f`)}\\b`,
@@ -57,7 +57,7 @@ export function matchActivityIds(text: string): number[] {
     });
 }
 
-/** Returns the cities that an address line identifies beyond doubt. */
+/** Returns the cities that an address line identifies unambiguously. */
 export function matchCityIds(text: string): number[] {
   const regionCode = /, ([A-Z]{2})\b/.exec(text)?.[1];
   const areaNumber = /\b\d{5}\b|(?<=\()\d{2,3}(?=\))/.exec(text)?.[0];

@@ -1,7 +1,7 @@
 import { ACTIVITIES } from '@onhand/core/catalog/activities';
 import { splitWords } from './words';
 
-/** The words that tell an entry's title from its organization. */
+/** The words that distinguish an entry's title from its organization. */
 export interface EntryVocabulary {
   titleWords: Set<string>;
   organizationWords: Set<string>;

@@ -12,7 +12,7 @@ import {
   recordRateLimitEvents,
 } from '../../rate-limits/rate-limits';
 
-/** Only someone who reads the mailbox reaches this limit, so it can be tight. */
+/** Only someone who reads the mailbox reaches this limit, so it can be low. */
 const WRONG_CODE_LIMIT: RateLimit = { name: 'wrong_totp_codes', maxCount: 10, windowMs: DAY_MS };
 
 type SecretConfig = Pick<Config, 'sessionSecret'>;

@@ -1,6 +1,6 @@
 import type { VNode } from 'preact';
 import type { CompleteRow } from '../../../db/bulk';
-import { Facts, MessageBubble } from '../ui/elements';
+import { DescriptionList, MessageBubble } from '../ui/elements';
 import { useLocale, useTexts } from '../ui/page-context';
 import { Timestamp } from '../ui/time';
 import { CvView } from '../users/cv-view';
@@ -32,8 +32,8 @@ export function ContentCopy({ report }: { report: CompleteRow<'reports'> }): VNo
       return <BusinessView profile={content.profile} />;
     case 'offer':
       return (
-        <Facts
-          facts={[
+        <DescriptionList
+          entries={[
             [texts.shift, content.summaries[locale]],
             [texts.address, content.address],
             [texts.note, content.note],

@@ -3,7 +3,7 @@ import type { VNode } from 'preact';
 import type { CompleteRow } from '../../../db/bulk';
 import { REMOVABLE_CV_PARTS } from '../../moderation/remove-content';
 import { PATHS } from '../paths';
-import { Disclosure, Facts } from '../ui/elements';
+import { DescriptionList, Disclosure } from '../ui/elements';
 import { useFieldError } from '../ui/forms';
 import { useTexts } from '../ui/page-context';
 import { SectionPage } from '../ui/shell';
@@ -82,8 +82,8 @@ export function ReportPage({ report, users }: ReportPageProps): VNode {
         </section>
         <div class="stack">
           <div class="card">
-            <Facts
-              facts={[
+            <DescriptionList
+              entries={[
                 [texts.author, renderUserLink(report.author_id) ?? texts.deletedAccount],
                 [texts.reporter, renderUserLink(report.reporter_id) ?? texts.noReporter],
                 [texts.details, report.details],

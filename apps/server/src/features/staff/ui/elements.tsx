@@ -76,11 +76,15 @@ export function EmptyState({
   );
 }
 
-/** Skips each fact whose value is empty. */
-export function Facts({ facts }: { facts: [label: string, value: ComponentChildren][] }): VNode {
+/** Skips each entry whose value is empty. */
+export function DescriptionList({
+  entries,
+}: {
+  entries: [label: string, value: ComponentChildren][];
+}): VNode {
   return (
-    <dl class="facts">
-      {facts
+    <dl class="description-list">
+      {entries
         .filter(([, value]) => value)
         .map(([label, value]) => (
           <div>

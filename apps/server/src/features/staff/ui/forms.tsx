@@ -15,7 +15,7 @@ interface TextFieldProps {
   autoComplete?: string;
 }
 
-/** Says why the submitted form was refused. */
+/** Shows why the submitted form was refused. */
 export function FormAlert(): VNode | null {
   const texts = useTexts(ERROR_TEXTS);
   const locale = useLocale();

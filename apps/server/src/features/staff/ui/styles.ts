@@ -120,9 +120,9 @@ export const COMPONENT_STYLES = /* css */ `
   .empty-state { display: grid; gap: 8px; place-content: center; justify-items: center; padding: 48px 24px; text-align: center; }
   .empty-state .icon { box-sizing: content-box; padding: 16px; border-radius: 50%; background: var(--brand-soft); color: var(--brand); }
   .pager { justify-content: center; padding: 8px; }
-  .facts { display: grid; gap: 12px; }
-  .facts dd > ul { margin-top: 4px; }
-  .facts dt { color: var(--muted); font-size: var(--text-sm); }
+  .description-list { display: grid; gap: 12px; }
+  .description-list dd > ul { margin-top: 4px; }
+  .description-list dt { color: var(--muted); font-size: var(--text-sm); }
   table { width: 100%; border-collapse: collapse; font-size: var(--text-sm); }
   th, td { padding: 8px 8px 8px 0; text-align: left; }
   th { color: var(--muted); font-weight: 600; }

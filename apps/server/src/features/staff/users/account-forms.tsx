@@ -3,7 +3,7 @@ import type { VNode } from 'preact';
 import type { Candidate } from '../../candidates/candidate';
 import { hasRole } from '../http/staff-route';
 import { PATHS } from '../paths';
-import { Disclosure, Facts } from '../ui/elements';
+import { DescriptionList, Disclosure } from '../ui/elements';
 import { TextField } from '../ui/forms';
 import { defineTexts, useSession, useTexts } from '../ui/page-context';
 import { Timestamp } from '../ui/time';
@@ -67,8 +67,8 @@ function ModerationForms({ user: { id, suspension } }: { user: UserDetails }): V
   if (!suspension) return <SuspensionForm action={`${PATHS.users}/${id}/suspend`} />;
   return (
     <>
-      <Facts
-        facts={[
+      <DescriptionList
+        entries={[
           [texts.suspendedSince, <Timestamp value={suspension.created_at} />],
           [texts.reason, suspension.reason],
         ]}

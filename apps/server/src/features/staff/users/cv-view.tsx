@@ -11,7 +11,7 @@ import {
 import type { Locale } from '@onhand/core/locale';
 import { Info } from 'luxon';
 import type { ComponentChildren, VNode } from 'preact';
-import { Facts } from '../ui/elements';
+import { DescriptionList } from '../ui/elements';
 import { useLocale, useTexts } from '../ui/page-context';
 
 export function formatActivity(activityId: number, locale: Locale): string {
@@ -80,8 +80,8 @@ export function CvView({ cv }: { cv: Omit<CvContent, 'phone' | 'allow_phone'> })
   }));
 
   return (
-    <Facts
-      facts={[
+    <DescriptionList
+      entries={[
         [texts.activities, cv.activity_ids.map((id) => formatActivity(id, locale)).join(', ')],
         [texts.locations, cv.city_ids.map((id) => formatCity(id, locale)).join(', ')],
         [texts.contracts, renderTags(cv.contract_types.map((type) => texts.contractTypes[type]))],

@@ -3,7 +3,7 @@ import { BadgeCheck, Zap } from 'lucide';
 import type { VNode } from 'preact';
 import { type Candidate, getPhotoUrl, isCandidateVisible } from '../../candidates/candidate';
 import { toPublicCv } from '../../candidates/public-cv';
-import { Avatar, Facts, Icon } from '../ui/elements';
+import { Avatar, DescriptionList, Icon } from '../ui/elements';
 import { defineTexts, useTexts } from '../ui/page-context';
 import { Timestamp } from '../ui/time';
 import { CvView } from './cv-view';
@@ -63,8 +63,8 @@ export const USER_TEXTS = defineTexts({
 export function BusinessView({ profile }: { profile: RecruiterProfile }): VNode {
   const texts = useTexts(USER_TEXTS);
   return (
-    <Facts
-      facts={[
+    <DescriptionList
+      entries={[
         [texts.companyName, profile.company_name],
         [texts.businessType, texts.businessTypes[profile.business_type]],
         [texts.contactName, profile.contact_name],
@@ -116,12 +116,12 @@ export function UserProfile({ user }: { user: UserDetails }): VNode {
           </p>
         </div>
       </div>
-      <Facts facts={[[texts.email, user.email]]} />
+      <DescriptionList entries={[[texts.email, user.email]]} />
       {candidate && <CvView cv={toPublicCv(candidate)} />}
       {profile && <BusinessView profile={profile} />}
       <hr />
-      <Facts
-        facts={[
+      <DescriptionList
+        entries={[
           [texts.language, texts.languages[user.locale]],
           [texts.signedUp, <Timestamp value={user.created_at} />],
         ]}

@@ -4,7 +4,7 @@ import { BadgeCheck } from 'lucide';
 import type { VNode } from 'preact';
 import type { CompleteRow } from '../../../db/bulk';
 import { buildUrl, PATHS } from '../paths';
-import { Avatar, Disclosure, EmptyState, Facts, NextPageLink } from '../ui/elements';
+import { Avatar, DescriptionList, Disclosure, EmptyState, NextPageLink } from '../ui/elements';
 import { TextField } from '../ui/forms';
 import { ListCard, ListLink } from '../ui/list';
 import { defineTexts, useTexts } from '../ui/page-context';
@@ -91,8 +91,8 @@ function RequestReview({ request }: { request: PendingRequest }): VNode {
   return (
     <div class="columns">
       <div class="card">
-        <Facts
-          facts={[
+        <DescriptionList
+          entries={[
             [texts.companyName, <strong>{request.company_name}</strong>],
             [texts.companyNumber, request.company_number],
             [

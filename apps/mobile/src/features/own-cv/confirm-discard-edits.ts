@@ -6,7 +6,7 @@ import { useOutboxStore } from './outbox-store';
 const t = i18n.getFixedT(null, 'editor');
 
 /** Sign-out erases the outbox. Resolves to true when it is empty, or when the user accepts. */
-export async function confirmLosingEdits(): Promise<boolean> {
+export async function confirmDiscardEdits(): Promise<boolean> {
   const entries = Object.values(useOutboxStore.getState().entries ?? {});
   if (entries.length === 0) return true;
   const sections = entries.map(({ section }) => t(`sections.${section}`)).join(', ');

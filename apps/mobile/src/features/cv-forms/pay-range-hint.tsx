@@ -15,13 +15,13 @@ import { Text } from '@/ui/text';
 /** Amounts converted from another period are rounded to figures that people would ask for. */
 const ROUNDING_STEPS: Record<SalaryPeriod, number> = { hour: 0.25, month: 10, year: 100 };
 
-interface UsualPayProps {
+interface PayRangeHintProps {
   query: PayRangeQuery;
   onSelect: (amount: number) => void;
 }
 
 /** Renders nothing while the range is unknown, or where too few candidates state a salary. */
-export function UsualPay({ query, onSelect }: UsualPayProps): ReactNode {
+export function PayRangeHint({ query, onSelect }: PayRangeHintProps): ReactNode {
   const { t } = useTranslation('editor');
   const locale = useLocale();
   const getStackName = useStackNames();

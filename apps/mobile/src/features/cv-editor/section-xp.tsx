@@ -12,8 +12,8 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { XpBadge } from '@/ui/xp-badge';
 
-/** The XP that the section's next award is worth, or its total once it is complete. */
-export function SectionWorth({ cv, section }: { cv: OwnCv; section: CvSection }): ReactNode {
+/** The XP of the section's next award, or its total once it is complete. */
+export function SectionXp({ cv, section }: { cv: OwnCv; section: CvSection }): ReactNode {
   const { t } = useTranslation();
   const { data: rules } = useQuery(xpRulesQuery);
   const score = rules && scoreCv(cv, rules).sections.find((item) => item.section === section);
