@@ -27,6 +27,14 @@ export function registerRoutes(app: FastifyInstance, routes: Route[], options: R
     return { error: new ApiError('validation_failed', { fields: toFieldErrors(result.error) }) };
   });
 
+  // Many API clients send this Content-Type on every request, including those without a body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
+  );
+
   for (const route of routes.filter(({ endpoint }) => !endpoint.upload)) {
     registerRoute(app, route, options);
   }

@@ -1,7 +1,7 @@
 import { ALL_ENDPOINTS } from '@onhand/core/contract/all-endpoints';
 import { expect, test } from 'vitest';
 import { ALL_ROUTES } from '../../src/all-features';
-import { createVisibleSeeker, readLatestCode } from '../support/accounts';
+import { createVisibleSeeker, readLatestCode, signIn } from '../support/accounts';
 import { setUpTestServer } from '../support/test-server';
 
 const server = await setUpTestServer();
@@ -14,6 +14,8 @@ test('routes and contract entries correspond one to one', () => {
 
 test.each([
   ['broken JSON', 'application/json', '{"email":', 'malformed_request'],
+  ['an empty body', 'application/json', '', 'validation_failed'],
+  ['a __proto__ key', 'application/json', '{"__proto__":{}}', 'malformed_request'],
   ['a JSON array', 'application/json', '[]', 'validation_failed'],
   ['XML', 'application/xml', '<email/>', 'unsupported_media_type'],
   ['a 1 MB body', 'application/json', `"${'a'.repeat(1_000_000)}"`, 'payload_too_large'],
@@ -25,6 +27,18 @@ test.each([
     body,
   });
   expect(response.body).toMatchObject({ code: expectedCode, message: expect.any(String) });
+});
+
+test.each([
+  ['POST', '/auth/sign-out'],
+  ['PUT', '/me/blocks/:user_id'],
+  ['DELETE', '/me'],
+] as const)('%s %s accepts a JSON Content-Type without a body', async (method, path) => {
+  const seeker = await signIn(server, 'seeker');
+  const recruiter = await signIn(server, 'recruiter');
+  const url = path.replace(':user_id', recruiter.id);
+  const headers = { 'content-type': 'application/json; charset=utf-8' };
+  expect((await seeker.sendRequest({ method, url, headers })).status).toBe(204);
 });
 
 test.each([
