@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { expect, test } from 'vitest';
@@ -56,6 +57,14 @@ test.each([
 ])('%s answering %i %s does not blame the recipient', async (hookName, responseCode, message) => {
   const { mailer } = await startSmtpServer({ [hookName]: refuseWith(responseCode, message) });
   await expect(mailer.sendMail(MAIL)).rejects.toMatchObject({ responseCode });
+});
+
+test("an error keeps the reply's codes, but not the address that it quotes", async () => {
+  const onRcptTo = refuseWith(452, `4.2.2 <${MAIL.to}> is over quota`);
+  const { mailer } = await startSmtpServer({ onRcptTo });
+  const error = await mailer.sendMail(MAIL).catch((reason) => reason);
+  expect(error.message).toBe('SMTP delivery failed: EENVELOPE RCPT TO 452 4.2.2');
+  expect(inspect(error)).not.toContain(MAIL.to);
 });
 
 test.each(['onConnect', 'onRcptTo', 'onData'])(
