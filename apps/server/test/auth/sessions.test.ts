@@ -55,6 +55,24 @@ describe('cookies', () => {
   });
 
   test.each([
+    ['ines@example.com', { origin: 'https://onhand.test' }, 401],
+    ['paul@example.com', { origin: 'https://onhand.test' }, 401],
+    ['ines@example.com', {}, 401],
+    ['paul@example.com', {}, 200],
+  ])(
+    "after %s signs in with headers %j, the session in Inès's cookie answers %i",
+    async (email, originHeader, expectedStatus) => {
+      const previousAccount = await signIn(server, 'seeker', 'ines@example.com');
+      const headers = { cookie: `session=${previousAccount.token}`, ...originHeader };
+      const client = createApiClient(server.app, { headers });
+      await client.post('/auth/request-code', { email });
+      const code = readLatestCode(server, email);
+      expect((await client.post('/auth/verify', { email, code, role: 'seeker' })).status).toBe(200);
+      expect((await previousAccount.get('/me')).status).toBe(expectedStatus);
+    },
+  );
+
+  test.each([
     [{ origin: 'https://onhand.test' }, 200],
     [{ origin: 'https://other.test' }, 403],
     [{}, 403],

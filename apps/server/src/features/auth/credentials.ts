@@ -5,7 +5,7 @@ import { checkSameOrigin } from '../../http/origin';
 import type { Session } from '../../http/route';
 import type { Config } from '../../lib/config';
 import type { Services } from '../../lib/services';
-import { findSession } from './sessions';
+import { deleteSession, findSession } from './sessions';
 
 const COOKIE_NAME = 'session';
 /** The longest that browsers allow. The session row decides the real expiry. */
@@ -52,4 +52,20 @@ export async function findRequestSession(
   if (!cookieToken) return null;
   if (!READ_METHODS.includes(request.method)) checkSameOrigin(services.config, request);
   return findSession(services, cookieToken);
+}
+
+/**
+ * Ends the session of the cookie that a sign-in as `userId` replaces. Without an Origin header the
+ * client is not a browser, and may still use another account's session as a bearer token.
+ */
+export async function deleteReplacedSession(
+  services: Services,
+  request: FastifyRequest,
+  userId: string,
+): Promise<void> {
+  const cookieToken = getCookieToken(request);
+  const session = cookieToken ? await findSession(services, cookieToken) : null;
+  if (!session) return;
+  const isBrowser = request.headers.origin !== undefined;
+  if (isBrowser || session.user.id === userId) await deleteSession(services, session.id);
 }

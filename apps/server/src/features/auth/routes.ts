@@ -2,7 +2,7 @@ import { authEndpoints } from '@onhand/core/contract/auth';
 import { getClientLocale, getClientNetwork } from '../../http/client';
 import { defineRoute } from '../../http/route';
 import { sendCode } from './codes';
-import { clearSessionCookie, setSessionCookie } from './credentials';
+import { clearSessionCookie, deleteReplacedSession, setSessionCookie } from './credentials';
 import { describeDevice } from './describe-device';
 import { deleteSession } from './sessions';
 import { signInWithCode } from './sign-in';
@@ -23,6 +23,7 @@ export const authRoutes = [
       network: getClientNetwork(request),
       locale: getClientLocale(request),
     });
+    await deleteReplacedSession(services, request, result.user.id);
     setSessionCookie(services.config, reply, result.token);
     return result;
   }),
