@@ -91,3 +91,25 @@ test('jobs resume after PostgreSQL was lost in the middle of one', async () => {
   await enqueueJob(server.db, laterJob, {}, { runAt: new Date(0) });
   await waitUntil(() => expect(laterJob.run).toHaveBeenCalledOnce());
 });
+
+test('an occurrence of a scheduled job runs once when two runners are up', async () => {
+  // A runner that starts on a minute boundary schedules that minute at once.
+  vi.setSystemTime('2020-01-01T00:00:00Z');
+  onTestFinished(() => void vi.useRealTimers());
+  const createJob = (name: string) => ({ name, schedule: '* * * * *', run: vi.fn() });
+  const sharedJob = createJob('shared');
+  // A runner schedules all its jobs in one statement, so its own job shows that it tried sharedJob.
+  const ownJobs = [createJob('first_runner'), createJob('second_runner')];
+  for (const ownJob of ownJobs) {
+    const runner = startJobRunner(server.services, [sharedJob, ownJob]);
+    onTestFinished(() => runner.stop());
+  }
+
+  await waitUntil(async () => {
+    for (const ownJob of ownJobs) expect(ownJob.run).toHaveBeenCalled();
+    const { rows: unfinishedJobs } = await sql`
+      select from graphile_worker.jobs where task_identifier = 'shared'`.execute(server.db);
+    expect(unfinishedJobs).toEqual([]);
+  });
+  expect(sharedJob.run).toHaveBeenCalledOnce();
+});
