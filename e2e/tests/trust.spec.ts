@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expectNoAxeViolations } from '../support/accessibility';
-import { createVisibleSeeker, signIn } from '../support/accounts';
+import { createVisibleSeeker, readLatestCode, signIn } from '../support/accounts';
 import { getMessageBubble, startConversation } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { signInThroughUi } from '../support/sign-in';
@@ -103,11 +103,22 @@ test('a device that is signed out remotely erases its data', async ({ server, op
   await expect.poll(() => dumpLocalStorage(lostPage)).not.toContain(seeker.id);
 });
 
-test('a user changes email with the code sent to the new address', async ({ server, openPage }) => {
-  const page = await openPage('/change-email', await signIn(server, 'recruiter'));
+test('a user changes email with the codes sent to both addresses', async ({ server, openPage }) => {
+  const recruiter = await signIn(server, 'recruiter');
+  const page = await openPage('/change-email', recruiter);
   await page.getByLabel('Email address').waitFor();
   await expectAccessibleInBothSchemes(page);
-  await signInThroughUi(page, server, 'new@example.com');
+  await page.getByLabel('Email address').fill('new@example.com');
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByLabel('Code sent to your current email').waitFor();
+  await expectAccessibleInBothSchemes(page);
+  await page
+    .getByLabel('Code sent to your current email')
+    .fill(readLatestCode(server, recruiter.email));
+  await page
+    .getByLabel('Code sent to your new email')
+    .fill(readLatestCode(server, 'new@example.com'));
+  await page.getByRole('button', { name: 'Confirm' }).click();
   await expect(page).toHaveURL('/settings');
   await expect(page.getByText('new@example.com', { exact: true })).toBeVisible();
 });

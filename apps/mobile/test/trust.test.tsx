@@ -18,7 +18,7 @@ import { sendMessagesAs, THREAD_PATH } from './support/chat';
 import { api } from './support/in-memory-api';
 import { createInvitation, createOffer, serveOffers } from './support/offers';
 import { fillField, pressControl, renderApp, terminateApp } from './support/render-app';
-import { completeSignIn, submitEmail, VALID_CODE } from './support/sign-in';
+import { completeSignIn, submitEmail } from './support/sign-in';
 import { recruiter, recruiterProfile, seeker } from './support/users';
 
 describe('legal texts', () => {
@@ -142,17 +142,33 @@ describe('changing email', () => {
     await submitEmail('new@example.com');
   });
 
+  async function submitCodes() {
+    await fillField('Code sent to your current email', '111111');
+    await fillField('Code sent to your new email', '222222');
+    await pressControl('Confirm');
+  }
+
+  test('sends each code in its own field', async () => {
+    const handler = jest.fn(() => seeker);
+    api.setHandler(securityEndpoints.changeEmail, handler);
+    await submitCodes();
+    await screen.findByText('Your email has been changed');
+    const body = { email: 'new@example.com', current_email_code: '111111', code: '222222' };
+    expect(handler).toHaveBeenCalledWith(expect.objectContaining({ body }));
+  });
+
   test('returns to Settings with the new address', async () => {
     api.setHandler(securityEndpoints.changeEmail, ({ body }) => ({ ...seeker, email: body.email }));
-    await fillField('Six-digit code', VALID_CODE);
-    expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
+    await submitCodes();
+    await screen.findByText('Delete account');
+    expect(screen.getByText('new@example.com')).toBeOnTheScreen();
   });
 
   test('says when the address is taken', async () => {
     api.setHandler(securityEndpoints.changeEmail, () => {
       throw new ApiError('email_taken');
     });
-    await fillField('Six-digit code', VALID_CODE);
+    await submitCodes();
     expect(await screen.findByText(/Another account already uses/)).toBeOnTheScreen();
   });
 });

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { ALL_JOBS } from '../../src/all-features';
 import { hashEmail } from '../../src/lib/keyed-hash';
-import { readLatestCode, signIn } from '../support/accounts';
+import { changeEmail, signIn } from '../support/accounts';
 import { runScheduledJob } from '../support/jobs';
 import { listPhotoFiles } from '../support/photos';
 import { setUpTestServer } from '../support/test-server';
@@ -73,9 +73,7 @@ test('deleting a seeker empties the photo store at once', async () => {
 
 test('a mail job that used up its attempts keeps no address after a week', async () => {
   const seeker = await signIn(server, 'seeker');
-  const email = 'new@example.com';
-  await seeker.post('/me/email/request-code', { email });
-  await seeker.put('/me/email', { email, code: readLatestCode(server, email) });
+  await changeEmail(server, seeker);
   await sql`select from graphile_worker.permanently_fail_jobs(
     array(select id from graphile_worker.jobs))`.execute(server.db);
   expect(await listMatchingTables([seeker.email])).toEqual(['_private_jobs']);
@@ -121,10 +119,15 @@ describe.each(ROLES)('a deleted %s', (role) => {
     expect(await listMatchingTables(searchTerms)).toEqual(MODERATION_TABLES);
   });
 
-  test('leaves the hash of their email only in blocks, reports and a suspension', async () => {
+  test('leaves the hash of their email only in blocks, links, reports and a suspension', async () => {
     const { email } = await deleteSuspendedAccount();
     const emailHash = hashEmail(server.services.config, email);
-    expect(await listMatchingTables([emailHash])).toEqual(['blocks', 'reports', 'suspensions']);
+    expect(await listMatchingTables([emailHash])).toEqual([
+      'blocks',
+      'linked_emails',
+      'reports',
+      'suspensions',
+    ]);
   });
 
   test('leaves nothing after the longest retention period', async () => {

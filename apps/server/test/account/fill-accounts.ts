@@ -6,9 +6,9 @@ import { expect } from 'vitest';
 import { TYPICAL_CV } from '../cv-export/sample-cvs';
 import {
   type Account,
+  changeEmail,
   createVisibleSeeker,
   LYON,
-  readLatestCode,
   signIn,
   WAITER,
 } from '../support/accounts';
@@ -41,13 +41,6 @@ async function createAgedAccounts(server: TestServer) {
     seeker: await changeEmail(server, await signInAs('seeker')),
     recruiter: await changeEmail(server, await signInAs('recruiter')),
   };
-}
-
-async function changeEmail(server: TestServer, account: Account) {
-  const email = `${randomUUID()}@example.com`;
-  await expectSuccess(account.post('/me/email/request-code', { email }));
-  await expectSuccess(account.put('/me/email', { email, code: readLatestCode(server, email) }));
-  return { ...account, email };
 }
 
 async function fillCv(seeker: Account, text: string) {

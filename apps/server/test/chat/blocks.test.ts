@@ -1,5 +1,6 @@
 import { DAY_MS } from '@onhand/core/durations';
 import { describe, expect, test } from 'vitest';
+import { createVisibleSeeker } from '../support/accounts';
 import { createConversation, createRecruiter, openConversation, sendText } from '../support/chat';
 import { runScheduledJob } from '../support/jobs';
 import { setUpTestServer } from '../support/test-server';
@@ -36,6 +37,26 @@ test('the list names each blocked user once', async () => {
   expect((await seeker.get('/me/blocks')).body.items).toMatchObject([
     { user_id: recruiter.id, name: 'Chez Paul' },
   ]);
+});
+
+test.each([
+  [true, 'Inès'],
+  [false, ''],
+])('an uncontacted seeker with is_available %s is listed as "%s"', async (is_available, name) => {
+  const recruiter = await createRecruiter(server);
+  const seeker = await createVisibleSeeker(server);
+  await seeker.put('/me/availability', { is_available });
+  await recruiter.put(`/me/blocks/${seeker.id}`);
+  const expectedBlocks = [{ user_id: seeker.id, name }];
+  expect((await recruiter.get('/me/blocks')).body.items).toMatchObject(expectedBlocks);
+  expect((await recruiter.get('/me/export')).body.blocks).toMatchObject(expectedBlocks);
+});
+
+test('the list names a hidden seeker to a recruiter who has a conversation with them', async () => {
+  const { recruiter, seeker } = await createConversation(server);
+  await seeker.put('/me/availability', { is_available: false });
+  await recruiter.put(`/me/blocks/${seeker.id}`);
+  expect((await recruiter.get('/me/blocks')).body.items).toMatchObject([{ name: 'Inès' }]);
 });
 
 test('unblocking reopens the conversation', async () => {

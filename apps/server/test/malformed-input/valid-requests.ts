@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { CV_SECTIONS, pickSection } from '@onhand/core/cv/content';
 import { XP_RULE_KEYS } from '@onhand/core/cv/xp';
 import { TYPICAL_CV } from '../cv-export/sample-cvs';
-import { LYON, readLatestCode, WAITER } from '../support/accounts';
+import { LYON, readLatestCode, requestEmailChange, WAITER } from '../support/accounts';
 import { RECRUITER_PROFILE } from '../support/chat';
 import { createOffer, OFFER } from '../support/offers';
 import { createImage } from '../support/photos';
@@ -86,11 +86,8 @@ export const REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     return toBodies({ email, code: readLatestCode(server, email), role: 'seeker' });
   },
   'POST /me/email/request-code': () => toBodies({ email: 'new@example.com' }),
-  async 'PUT /me/email'({ server, seeker }) {
-    const email = 'new@example.com';
-    await seeker.post('/me/email/request-code', { email });
-    return toBodies({ email, code: readLatestCode(server, email) });
-  },
+  'PUT /me/email': async ({ server, seeker }) =>
+    toBodies(await requestEmailChange(server, seeker, 'new@example.com')),
   'GET /legal/:document': () => toQueries({ locale: 'fr' }),
   'PUT /me/settings': () => toBodies({ locale: 'fr', notifications_enabled: true }),
   'PUT /me/device': () => toBodies({ push_token: 'ExponentPushToken[abcdefghijklmnopqrstuv]' }),

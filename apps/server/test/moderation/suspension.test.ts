@@ -1,8 +1,14 @@
 import { CLOSE_CODES } from '@onhand/core/contract/events';
 import { DAY_MS, HOUR_MS } from '@onhand/core/durations';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { createUnsubscribeUrl } from '../../src/features/notifications/unsubscribe-token';
-import { type Account, createVisibleSeeker, readLatestCode, signIn } from '../support/accounts';
+import {
+  type Account,
+  changeEmail,
+  createVisibleSeeker,
+  readLatestCode,
+  signIn,
+} from '../support/accounts';
 import { createConversation, sendText } from '../support/chat';
 import { runDueJobs, runScheduledJob } from '../support/jobs';
 import { deliverMails } from '../support/notifications';
@@ -133,6 +139,33 @@ describe('a suspension', () => {
     const newAccount = await signIn(server, 'recruiter', recruiter.email);
     await suspendReportedAuthor(reportUrl);
     expect((await newAccount.get('/me')).status).toBe(401);
+  });
+
+  test('reaches an author who signed up again with their previous address', async () => {
+    const { recruiter, seeker, id } = await createConversation(server);
+    const reportUrl = await fileReport(seeker, 'thread', id);
+    await changeEmail(server, recruiter);
+    await recruiter.delete('/me');
+    const newAccount = await signIn(server, 'recruiter', recruiter.email);
+    await suspendReportedAuthor(reportUrl);
+    expect((await newAccount.get('/me')).status).toBe(401);
+  });
+
+  test("stops a sign-up with the account's previous address", async () => {
+    const recruiter = await signIn(server, 'recruiter');
+    await suspendAccount(await changeEmail(server, recruiter));
+    expect(await attemptSignIn(recruiter)).toBe('account_suspended');
+  });
+
+  test('stops a sign-in after SESSION_SECRET changes', async () => {
+    const recruiter = await signIn(server, 'recruiter');
+    await suspendAccount(recruiter);
+    const { config } = server.services;
+    server.services.config = { ...config, sessionSecret: 'b'.repeat(64) };
+    onTestFinished(() => {
+      server.services.config = config;
+    });
+    expect(await attemptSignIn(recruiter)).toBe('account_suspended');
   });
 
   test.each([

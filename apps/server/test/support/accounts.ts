@@ -48,3 +48,24 @@ export async function createVisibleSeeker(
   }
   return seeker;
 }
+
+/** Returns the body of `PUT /me/email`, with the codes from both mailboxes. */
+export async function requestEmailChange(server: TestServer, account: Account, email: string) {
+  expect((await account.post('/me/email/request-code', { email })).status).toBe(204);
+  return {
+    email,
+    code: readLatestCode(server, email),
+    current_email_code: readLatestCode(server, account.email),
+  };
+}
+
+/** Returns `account` with its new email. */
+export async function changeEmail(
+  server: TestServer,
+  account: Account,
+  email = `${randomUUID()}@example.com`,
+) {
+  const body = await requestEmailChange(server, account, email);
+  expect(await account.put('/me/email', body)).toMatchObject({ status: 200 });
+  return { ...account, email };
+}

@@ -6,7 +6,10 @@ export const MAX_BLOCK_COUNT = 1000;
 
 const blockSchema = z.object({
   user_id: z.string(),
-  name: z.string().nullable().describe('First name or company name; null for a deleted account'),
+  name: z
+    .string()
+    .nullable()
+    .describe('First name or company name; empty if it is hidden, null for a deleted account'),
   created_at: z.iso.datetime(),
 });
 export type Block = z.infer<typeof blockSchema>;

@@ -22,6 +22,8 @@ const deviceSessionSchema = z
   .meta({ id: 'DeviceSession' });
 export type DeviceSession = z.infer<typeof deviceSessionSchema>;
 
+const codeSchema = authEndpoints.verifyCode.body.shape.code;
+
 export const securityEndpoints = {
   listSessions: {
     method: 'GET',
@@ -55,7 +57,7 @@ export const securityEndpoints = {
   requestEmailChange: {
     method: 'POST',
     path: '/me/email/request-code',
-    summary: 'Send a confirmation code to a new email address',
+    summary: 'Send one code to a new email address and another to the current one',
     access: 'user',
     body: authEndpoints.requestCode.body,
     errors: ['rate_limited', 'service_unavailable'],
@@ -65,7 +67,10 @@ export const securityEndpoints = {
     path: '/me/email',
     summary: "Replace the account's email, and tell the previous address",
     access: 'user',
-    body: authEndpoints.verifyCode.body.omit({ role: true }),
+    body: authEndpoints.requestCode.body.extend({
+      current_email_code: codeSchema.describe('The code sent to the current address'),
+      code: codeSchema.describe('The code sent to the new address'),
+    }),
     response: userSchema,
     errors: ['invalid_code', 'email_taken', 'account_suspended', 'rate_limited'],
   },

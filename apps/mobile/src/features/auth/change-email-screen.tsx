@@ -8,46 +8,45 @@ import { changeEmail } from '@/lib/session/session-actions';
 import { useUser } from '@/lib/session/session-store';
 import { showToast } from '@/ui/toast';
 
-import { CodeStep } from './code-step';
+import { EmailChangeCodesStep, type EmailChangeCodes } from './email-change-codes-step';
 import { EmailStep } from './email-step';
 
 export function ChangeEmailScreen(): ReactNode {
   const { t } = useTranslation('auth', { keyPrefix: 'emailChange' });
   const currentEmail = useUser()?.email ?? '';
-  const [step, setStep] = useState({ email: '', sentCodeCount: 0 });
+  const [step, setStep] = useState({ email: '', requestCount: 0 });
 
-  async function sendCode(email: string): Promise<void> {
+  async function sendCodes(email: string): Promise<void> {
     if (email === currentEmail) return showToast(t('unchanged'), 'error');
     await callApi(securityEndpoints.requestEmailChange, { body: { email } });
-    setStep({ email, sentCodeCount: step.sentCodeCount + 1 });
+    setStep({ email, requestCount: step.requestCount + 1 });
   }
 
-  async function submitCode(code: string): Promise<void> {
-    await changeEmail({ email: step.email, code });
+  async function submitCodes(codes: EmailChangeCodes): Promise<void> {
+    await changeEmail({ email: step.email, ...codes });
     showToast(t('done'));
     navigateBack('/settings');
   }
 
-  if (step.sentCodeCount === 0) {
+  if (step.requestCount === 0) {
     return (
       <EmailStep
         title={t('title')}
         heading={t('heading')}
         message={t('message', { email: currentEmail })}
         defaultEmail={step.email}
-        onSubmit={sendCode}
+        onSubmit={sendCodes}
       />
     );
   }
   return (
-    <CodeStep
-      key={step.sentCodeCount}
-      title={t('title')}
-      submitLabel={t('submit')}
-      email={step.email}
-      onSubmit={submitCode}
-      onResend={() => sendCode(step.email)}
-      onChangeEmail={() => setStep({ ...step, sentCodeCount: 0 })}
+    <EmailChangeCodesStep
+      key={step.requestCount}
+      currentEmail={currentEmail}
+      newEmail={step.email}
+      onSubmit={submitCodes}
+      onResend={() => sendCodes(step.email)}
+      onChangeEmail={() => setStep({ ...step, requestCount: 0 })}
     />
   );
 }

@@ -1,13 +1,11 @@
 import { authEndpoints, SIGN_IN_CODE_LIFETIME_MINUTES } from '@onhand/core/contract/auth';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useAppForm } from '@/lib/form/use-app-form';
 import { Button } from '@/ui/button';
-import { showErrorToast, showToast } from '@/ui/toast';
 
+import { CodeActions } from './code-actions';
 import { StepLayout } from './step-layout';
 
 const codeFormSchema = authEndpoints.verifyCode.body.pick({ code: true });
@@ -35,11 +33,6 @@ export function CodeStep({
     defaultValues: { code: '' },
     onSubmit: ({ code }) => onSubmit(code),
   });
-  const resendMutation = useMutation({
-    mutationFn: onResend,
-    onSuccess: () => showToast(t('code.resent')),
-    onError: showErrorToast,
-  });
 
   function submitCompleteCode(code: string): void {
     if (codeFormSchema.safeParse({ code }).success) submit();
@@ -66,15 +59,12 @@ export function CodeStep({
         )}
       </form.AppField>
       {errorBanner}
-      <View className="gap-1">
-        <Button
-          variant="soft"
-          label={t('code.resend')}
-          isLoading={resendMutation.isPending}
-          onPress={() => resendMutation.mutate()}
-        />
-        <Button variant="ghost" label={t('code.changeEmail')} onPress={onChangeEmail} />
-      </View>
+      <CodeActions
+        resendLabel={t('code.resend')}
+        resentMessage={t('code.resent')}
+        onResend={onResend}
+        onChangeEmail={onChangeEmail}
+      />
     </StepLayout>
   );
 }

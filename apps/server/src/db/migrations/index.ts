@@ -11,6 +11,7 @@ import { staffMigration } from './010-staff';
 import { moderationMigration } from './011-moderation';
 import { insightsMigration } from './012-insights';
 import { accountSecurityMigration } from './013-account-security';
+import { linkedEmailsMigration } from './014-linked-emails';
 
 /** SQL scripts, applied in name order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, string> = {
   '011-moderation': moderationMigration,
   '012-insights': insightsMigration,
   '013-account-security': accountSecurityMigration,
+  '014-linked-emails': linkedEmailsMigration,
 };

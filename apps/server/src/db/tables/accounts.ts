@@ -24,6 +24,16 @@ export interface AccountTables {
     is_mobile: Generated<boolean>;
   };
   expired_sessions: { id: string; user_id: string };
+  linked_emails: {
+    email_hash: string;
+    /** The same address, as the subject of a rate limit. */
+    rate_limit_hash: string;
+    /** Shared by the addresses that changes of email have linked. */
+    group_id: string;
+    /** The last account that changed from or to this address. Null once it is deleted. */
+    user_id: string | null;
+    expires_at: Date;
+  };
   legal_versions: { version: string; terms: string; privacy: string };
   legal_acceptances: { user_id: string; version: string; minimum_age: number; accepted_at: Date };
   sign_in_codes: {

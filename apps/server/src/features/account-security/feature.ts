@@ -37,9 +37,18 @@ export const accountSecurityFeature: Feature = {
     ),
 
     defineRoute(securityEndpoints.changeEmail, ({ services, session, body, request }) =>
-      changeEmail(services, session.user.id, { ...body, network: getClientNetwork(request) }),
+      changeEmail(services, session.user, { ...body, network: getClientNetwork(request) }),
     ),
   ],
 
-  jobs: [sendEmailChangeNoticeJob],
+  jobs: [
+    sendEmailChangeNoticeJob,
+    {
+      name: 'delete_expired_email_links',
+      schedule: '25 3 * * *',
+      async run({ db, clock }) {
+        await db.deleteFrom('linked_emails').where('expires_at', '<=', clock.now()).execute();
+      },
+    },
+  ],
 };

@@ -7,8 +7,9 @@ import { ApiError } from '../../lib/api-error';
 import type { Services } from '../../lib/services';
 import { recordLegalAcceptance } from '../legal/record-acceptance';
 import { type CodeAttempt, redeemCode } from './codes';
+import { inheritRateLimits, inheritReports } from './linked-emails';
 import { createSession } from './sessions';
-import { checkEmailNotSuspended, linkReportsByEmail } from './suspensions';
+import { checkEmailNotSuspended, isAnyUserSuspended } from './suspensions';
 import { createUser, findUserByEmail } from './users';
 
 interface SignInAttempt extends CodeAttempt {
@@ -19,11 +20,18 @@ interface SignInAttempt extends CodeAttempt {
 
 async function signUpUser(
   context: TransactionContext,
-  account: Pick<User, 'email' | 'role' | 'locale'>,
+  { email, role, locale }: SignInAttempt,
 ): Promise<User> {
-  const user = await createUser(context, account);
+  if (!role) {
+    await checkEmailNotSuspended(context, email);
+    throw new ApiError('role_required');
+  }
+  const user = await createUser(context, { email, role, locale });
   await recordLegalAcceptance(context, user);
-  await linkReportsByEmail(context, user);
+  await inheritRateLimits(context, user);
+  await inheritReports(context, user);
+  // After the reports' row locks, so that a concurrent suspension is seen here or reaches `user`.
+  await checkEmailNotSuspended(context, email);
   return user;
 }
 
@@ -31,13 +39,11 @@ export function signInWithCode(
   services: Services,
   attempt: SignInAttempt,
 ): Promise<{ token: string; user: User }> {
-  const { email, role, locale, device } = attempt;
   return redeemCode(services, attempt, async (context) => {
-    let user = await findUserByEmail(context.db, email);
-    if (!user && role) user = await signUpUser(context, { email, role, locale });
-    // After the row locks above, so that a concurrent suspension is seen here or ends this session.
-    await checkEmailNotSuspended(context, email);
-    if (!user) throw new ApiError('role_required');
-    return { token: await createSession(context, user.id, device), user };
+    const { db } = context;
+    const user = (await findUserByEmail(db, attempt.email)) ?? (await signUpUser(context, attempt));
+    // After the user's row lock, so that a concurrent suspension is seen here or ends this session.
+    if (await isAnyUserSuspended(db, [user.id])) throw new ApiError('account_suspended');
+    return { token: await createSession(context, user.id, attempt.device), user };
   });
 }

@@ -98,16 +98,3 @@ export async function anonymizeBlocks(
     .where('blocked_id', '=', user.id)
     .execute();
 }
-
-/** Blocks against a deleted account that had `previousEmail` apply to `newEmail` instead. */
-export async function moveEmailBlocks(
-  { db, config }: TransactionContext,
-  previousEmail: string,
-  newEmail: string,
-): Promise<void> {
-  await db
-    .updateTable('blocks')
-    .set({ blocked_email_hash: hashEmail(config, newEmail) })
-    .where('blocked_email_hash', '=', hashEmail(config, previousEmail))
-    .execute();
-}

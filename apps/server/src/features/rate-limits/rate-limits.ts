@@ -26,12 +26,12 @@ function getEventCount(bucket: RateLimitBucket): number {
   return bucket.batch?.size ?? 1;
 }
 
-function hashSubject({ config }: TransactionContext, subject: string[]): string {
+export function hashRateLimitSubject({ config }: TransactionContext, subject: string[]): string {
   return computeKeyedHash(config, 'rate-limit', ...subject);
 }
 
 function getBucketKey(context: TransactionContext, { limit, subject }: RateLimitBucket): string {
-  return `${limit.name}:${hashSubject(context, subject)}`;
+  return `${limit.name}:${hashRateLimitSubject(context, subject)}`;
 }
 
 /** Held until the transaction ends. Take it before deciding whether an action counts. */
@@ -124,17 +124,25 @@ export async function refundRateLimitEvents(
   }
 }
 
-/** Counts the events of every limit against `targetSubject` too. Copying back adds no duplicate. */
+/** Counts the events of every limit against `targetSubject` too. No event is copied twice. */
 export async function copyRateLimitEvents(
   context: TransactionContext,
-  sourceSubject: string[],
+  sourceHashes: string[],
   targetSubject: string[],
 ): Promise<void> {
-  const targetHash = hashSubject(context, targetSubject);
+  const targetHash = hashRateLimitSubject(context, targetSubject);
+  // row_number keeps the events of one batch apart, while distinct merges their earlier copies.
   await sql`
+    with source_events as (
+      select distinct
+        split_part(key, ':', 1) as limit_name,
+        expires_at,
+        row_number() over (partition by key, expires_at)
+      from rate_limit_events
+      where split_part(key, ':', 2) = any(${sourceHashes})
+    )
     insert into rate_limit_events (key, expires_at)
-    select split_part(key, ':', 1) || ':' || ${targetHash}, expires_at from rate_limit_events
-    where split_part(key, ':', 2) = ${hashSubject(context, sourceSubject)}
+    select limit_name || ':' || ${targetHash}, expires_at from source_events
     except all
     select key, expires_at from rate_limit_events
     where split_part(key, ':', 2) = ${targetHash}`.execute(context.db);

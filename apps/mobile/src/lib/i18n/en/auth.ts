@@ -34,8 +34,15 @@ export const auth = {
   emailChange: {
     title: 'Change email',
     heading: 'What’s your new email?',
-    message: 'You now sign in with {{email}}. We’ll send a code to the new address to confirm it.',
+    message:
+      'You now sign in with {{email}}. We’ll send a code there, and another to the new address.',
     unchanged: 'This is already your email address.',
+    codesMessage:
+      'We sent a code to each address. They last {{minutes}} minutes. Check your spam folders too.',
+    currentCode: 'Code sent to your current email',
+    newCode: 'Code sent to your new email',
+    resend: 'Send new codes',
+    resent: 'New codes sent',
     submit: 'Confirm',
     done: 'Your email has been changed',
   },

@@ -38,8 +38,14 @@ export const auth: Translation<'auth'> = {
     title: 'Changer d’e-mail',
     heading: 'Quel est votre nouvel e-mail\u00a0?',
     message:
-      'Vous vous connectez avec {{email}}. Nous envoyons un code à la nouvelle adresse pour la confirmer.',
+      'Vous vous connectez avec {{email}}. Nous envoyons un code à cette adresse et un autre à la nouvelle.',
     unchanged: 'C’est déjà votre adresse e-mail.',
+    codesMessage:
+      'Nous avons envoyé un code à chaque adresse, valable {{minutes}} minutes. Pensez à vérifier vos spams.',
+    currentCode: 'Code reçu à l’adresse actuelle',
+    newCode: 'Code reçu à la nouvelle adresse',
+    resend: 'Renvoyer les codes',
+    resent: 'Nouveaux codes envoyés',
     submit: 'Confirmer',
     done: 'Votre e-mail a été modifié',
   },
