@@ -11,10 +11,11 @@ import {
   getDatabaseUrl,
 } from '../../apps/server/dev/postgres-server';
 import { createDatabase } from '../../apps/server/src/db/database';
+import { loadXpRules } from '../../apps/server/src/features/xp/rules';
 import { type Settings, settingsSchema } from '../../apps/server/src/lib/config';
 import { createLogger } from '../../apps/server/src/lib/logger';
 import type { PushMessage } from '../../apps/server/src/lib/ports';
-import { deleteUserData } from '../../apps/server/test/support/delete-user-data';
+import { resetDatabase } from '../../apps/server/test/support/reset-database';
 import { runAdminCommand, spawnServer } from './built-programs';
 
 export interface ProductionServer extends Pick<LocalSmtpServer, 'listMails'> {
@@ -23,7 +24,7 @@ export interface ProductionServer extends Pick<LocalSmtpServer, 'listMails'> {
   pushMessages: PushMessage[];
   runAdminCommand(...commandArguments: string[]): Promise<string>;
   getLog(): string;
-  /** Erases every user, mail and push. */
+  /** Erases every user, mail and push, and restores the XP rules. */
   resetState(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -63,6 +64,9 @@ export async function startProductionServer(
     throw error;
   });
 
+  const db = createDatabase(settings.DATABASE_URL, createLogger('silent'));
+  const defaultXpRules = await loadXpRules(db);
+
   return {
     url: settings.PUBLIC_URL,
     settings: settingsSchema.parse(settings),
@@ -71,13 +75,13 @@ export async function startProductionServer(
     runAdminCommand: (...commandArguments) => runAdminCommand(settings, commandArguments),
     getLog: () => serverProcess.getLog(),
     async resetState() {
-      const db = createDatabase(settings.DATABASE_URL, createLogger('silent'));
-      await deleteUserData(db).finally(() => db.destroy());
+      await resetDatabase(db, defaultXpRules);
       smtpServer.clearMails();
       pushServer.messages.length = 0;
     },
     async stop() {
       await serverProcess.kill();
+      await db.destroy();
       await releaseResources();
     },
   };

@@ -7,12 +7,12 @@ import { createNamedDatabase, dropNamedDatabase, getDatabaseUrl } from '../../de
 import { createDiskPhotoStore } from '../../src/adapters/disk-photo-store';
 import { buildApp } from '../../src/app';
 import { createDatabase } from '../../src/db/database';
-import { loadXpRules, updateXpRules } from '../../src/features/xp/rules';
+import { loadXpRules } from '../../src/features/xp/rules';
 import { createLogger } from '../../src/lib/logger';
 import type { Mail, PushMessage } from '../../src/lib/ports';
 import type { Services } from '../../src/lib/services';
 import { createApiClient } from './api-client';
-import { deleteUserData } from './delete-user-data';
+import { resetDatabase } from './reset-database';
 import { createTestClock } from './test-clock';
 import { createTestPushSender } from './test-push-sender';
 
@@ -50,8 +50,7 @@ export async function setUpTestServer() {
   const defaultXpRules = await loadXpRules(db);
 
   async function resetState() {
-    await deleteUserData(db);
-    await updateXpRules(db, defaultXpRules);
+    await resetDatabase(db, defaultXpRules);
     await rm(photoDirectory, { recursive: true, force: true });
     await createDiskPhotoStore(photoDirectory);
     clock.setTime();
