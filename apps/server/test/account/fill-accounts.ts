@@ -80,12 +80,16 @@ async function bookShift(recruiter: Account, seeker: Account, period: object = {
 async function fillSharedFeatures(
   server: TestServer,
   account: Account,
-  { text, conversationId, stranger }: { text: string; conversationId: string; stranger: Account },
+  {
+    text,
+    conversationId,
+    otherAccount,
+  }: { text: string; conversationId: string; otherAccount: Account },
 ) {
   await expectSuccess(sendText(account, conversationId, text));
   await fileReport(account, 'thread', conversationId, text);
-  await expectSuccess(account.put(`/me/blocks/${stranger.id}`));
-  await expectSuccess(stranger.put(`/me/blocks/${account.id}`));
+  await expectSuccess(account.put(`/me/blocks/${otherAccount.id}`));
+  await expectSuccess(otherAccount.put(`/me/blocks/${account.id}`));
   await expectSuccess(server.anonymous.post('/auth/request-code', { email: account.email }));
   await expectSuccess(account.get('/me/export'));
 
@@ -135,12 +139,12 @@ export async function fillAccounts(server: TestServer) {
   await fillSharedFeatures(server, seeker, {
     text: MARKERS.seeker,
     conversationId,
-    stranger: otherRecruiter,
+    otherAccount: otherRecruiter,
   });
   await fillSharedFeatures(server, recruiter, {
     text: MARKERS.recruiter,
     conversationId,
-    stranger: otherSeeker,
+    otherAccount: otherSeeker,
   });
 
   // CV views are written in the background.

@@ -24,7 +24,7 @@ async function startSmtpServer(options: SMTPServerOptions = {}, timeoutMs?: numb
   return { mails, mailer: createSmtpMailer(smtpUrl, 'hello@onhand.test', timeoutMs) };
 }
 
-function refuseWith(responseCode: number, message: string) {
+function createRefusalHook(responseCode: number, message: string) {
   return (_input, _session, callback) =>
     callback(Object.assign(new Error(message), { responseCode }));
 }
@@ -46,7 +46,9 @@ test('a line break in the subject adds no header', async () => {
 });
 
 test('an unknown mailbox rejects with RecipientRejectedError', async () => {
-  const { mailer } = await startSmtpServer({ onRcptTo: refuseWith(550, '5.1.1 No such user') });
+  const { mailer } = await startSmtpServer({
+    onRcptTo: createRefusalHook(550, '5.1.1 No such user'),
+  });
   await expect(mailer.sendMail(MAIL)).rejects.toBeInstanceOf(RecipientRejectedError);
 });
 
@@ -55,12 +57,14 @@ test.each([
   ['onRcptTo', 550, '5.7.1 Relaying denied'],
   ['onAuth', 535, '5.7.8 Bad credentials'],
 ])('%s answering %i %s does not blame the recipient', async (hookName, responseCode, message) => {
-  const { mailer } = await startSmtpServer({ [hookName]: refuseWith(responseCode, message) });
+  const { mailer } = await startSmtpServer({
+    [hookName]: createRefusalHook(responseCode, message),
+  });
   await expect(mailer.sendMail(MAIL)).rejects.toMatchObject({ responseCode });
 });
 
 test("an error keeps the reply's codes, but not the address that it quotes", async () => {
-  const onRcptTo = refuseWith(452, `4.2.2 <${MAIL.to}> is over quota`);
+  const onRcptTo = createRefusalHook(452, `4.2.2 <${MAIL.to}> is over quota`);
   const { mailer } = await startSmtpServer({ onRcptTo });
   const error = await mailer.sendMail(MAIL).catch((reason) => reason);
   expect(error.message).toBe('SMTP delivery failed: EENVELOPE RCPT TO 452 4.2.2');
