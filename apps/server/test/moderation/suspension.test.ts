@@ -201,6 +201,14 @@ describe('lifting a suspension', () => {
   });
 });
 
+test('deletion erases the reason of a suspension hashed under a previous secret', async () => {
+  const { deleteAccount } = await suspendAccount(await createVisibleSeeker(server));
+  await server.db.updateTable('suspensions').set({ email_hash: 'previous-hash' }).execute();
+  await deleteAccount();
+  const suspensions = await server.db.selectFrom('suspensions').select('reason').execute();
+  expect(suspensions).toEqual([{ reason: '' }]);
+});
+
 test('an admin cannot delete an account that is not suspended', async () => {
   const seeker = await signIn(server, 'seeker');
   await (await signInStaff(server, 'admin')).post(`/staff/users/${seeker.id}/delete`);

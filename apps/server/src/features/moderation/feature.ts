@@ -17,6 +17,8 @@ export const moderationFeature: Feature = {
 
   async eraseUserData(context, user) {
     if (await isAnyUserSuspended(context.db, [user.id])) {
+      // Replaced instead of updated, because its hash is outdated if SESSION_SECRET has changed.
+      await context.db.deleteFrom('suspensions').where('user_id', '=', user.id).execute();
       await suspendDeletedAccount(context, hashEmail(context.config, user.email));
     }
   },
