@@ -8,7 +8,7 @@ interface SectionHeadingProps {
   trailing?: ReactNode;
 }
 
-export function SectionHeading({ title, trailing }: SectionHeadingProps): ReactNode {
+function SectionHeading({ title, trailing }: SectionHeadingProps): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
       <Text variant="heading" headingLevel={2} className="flex-1">

@@ -5,7 +5,7 @@ import type { Endpoint } from './endpoint';
 
 export const IDLE_DAYS = { reminder: 10, switchOff: 14 } as const;
 
-export const ownCvSchema = cvContentSchema
+const ownCvSchema = cvContentSchema
   .extend({
     id: z.string(),
     photo_url: z.string().nullable().describe('Relative to the API origin'),

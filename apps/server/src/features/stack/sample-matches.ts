@@ -16,7 +16,7 @@ export function sampleMatches(search: Search, limit: number): RawBuilder<{ city_
     skillKeys.length > 0
       ? sql`${SCOPED_SKILL_KEYS} @> ${requiredKeys}`
       : sql`activity_id = ${activityId} and city_id = ${cityId}`;
-  const cityMatches = sql`(
+  const cityMatches = sql<{ city_id: number }>`(
     select ${SORT_KEY}, city_id from stack_entries
     where ${sql.join([isInStack, ...conditions], sql` and `)}
     limit ${sql.lit(limit)})`;
