@@ -10,7 +10,7 @@ import {
   dropNamedDatabase,
   getDatabaseUrl,
 } from '../../apps/server/dev/postgres-server';
-import { createDatabase } from '../../apps/server/src/db/database';
+import { createDatabase, type Database } from '../../apps/server/src/db/database';
 import { loadXpRules } from '../../apps/server/src/features/xp/rules';
 import { type Settings, settingsSchema } from '../../apps/server/src/lib/config';
 import { createLogger } from '../../apps/server/src/lib/logger';
@@ -21,6 +21,7 @@ import { runAdminCommand, spawnServer } from './built-programs';
 export interface ProductionServer extends Pick<LocalSmtpServer, 'listMails'> {
   url: string;
   settings: Settings;
+  db: Database;
   pushMessages: PushMessage[];
   runAdminCommand(...commandArguments: string[]): Promise<string>;
   getLog(): string;
@@ -70,6 +71,7 @@ export async function startProductionServer(
   return {
     url: settings.PUBLIC_URL,
     settings: settingsSchema.parse(settings),
+    db,
     listMails: smtpServer.listMails,
     pushMessages: pushServer.messages,
     runAdminCommand: (...commandArguments) => runAdminCommand(settings, commandArguments),

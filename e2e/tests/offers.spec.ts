@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import type { Offer } from '@onhand/core/contract/offer';
-import type { ResolvedPeriod } from '@onhand/core/contract/period';
 import { WEEKDAYS } from '@onhand/core/cv/slots';
 import type { Locator, Page } from '@playwright/test';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { createRecruiter, createVisibleSeeker, LYON, WAITER } from '../support/accounts';
+import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
 import { expect, test } from '../support/fixtures';
+import { sendOffer } from '../support/offers';
 import type { ProductionServer } from '../support/production-server';
 import { completeProfile, getButton } from '../support/recruiter-page';
 import { signInThroughUi, signUpThroughUi } from '../support/sign-in';
@@ -25,13 +25,6 @@ function createFreeSeeker(server: ProductionServer, first_name: string) {
 
 function getCard(page: Page, name: string) {
   return getCards(page).filter({ hasText: name });
-}
-
-async function expectAccessibleInBothSchemes(page: Page) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expectNoAxeViolations(page);
-  }
 }
 
 test('an offer reaches three people within 12 taps, and every screen follows', async ({
@@ -82,7 +75,7 @@ test('a visitor keeps the selection through sign-in and the profile', async ({ s
   await page.goto(`${WAITER_LYON_PATH}&when=tomorrow&start_time=18:00&end_time=01:00`);
   await getButton(page, 'Offer a shift').click();
   for (const name of ['Inès', 'Malik']) await getCard(page, name).click();
-  await expectAccessibleInBothSchemes(page);
+  await expectNoAxeViolationsInBothSchemes(page);
   await getButton(page, 'Send offer to 2').click();
   await signUpThroughUi(page, server, 'camille@example.com');
   await completeProfile(page);
@@ -94,7 +87,7 @@ test('a visitor keeps the selection through sign-in and the profile', async ({ s
   await page.getByLabel('Gross hourly pay').fill('15');
   await page.getByLabel('Address').fill('Place des Terreaux');
   await expect(page.getByText('€105 gross for the shift')).toBeVisible();
-  await expectAccessibleInBothSchemes(page);
+  await expectNoAxeViolationsInBothSchemes(page);
   await getButton(page, 'Send offer').click();
   await expect(page.getByText('Waiter, tomorrow')).toBeVisible();
   await expect(page.getByText(/DPAE/)).toBeVisible();
@@ -106,26 +99,14 @@ test('a booked shift has a calendar file, and cancelling it reopens the place', 
 }) => {
   const seeker = await createVisibleSeeker(server);
   const recruiter = await createRecruiter(server);
-  const { starts_at, ends_at } = await recruiter.get<ResolvedPeriod>(
-    `/period?city_id=${LYON}&when=tomorrow`,
-  );
-  const offer = await recruiter.post<Offer>('/offers', {
-    activity_id: WAITER,
-    city_id: LYON,
-    starts_at,
-    ends_at,
-    hourly_rate: 15,
-    address: 'Place des Terreaux',
-    places: 1,
-    candidate_ids: [seeker.id],
-  });
+  const offer = await sendOffer(recruiter, seeker);
   const recruiterPage = await openPage(`/shift/${offer.id}`, recruiter);
   const page = await openPage('/shifts', seeker);
   await getButton(page, 'Accept shift').waitFor();
-  await expectAccessibleInBothSchemes(page);
+  await expectNoAxeViolationsInBothSchemes(page);
   await getButton(page, 'Accept shift').click();
   await recruiterPage.getByText('1 of 1 confirmed').waitFor();
-  await expectAccessibleInBothSchemes(recruiterPage);
+  await expectNoAxeViolationsInBothSchemes(recruiterPage);
 
   await page.getByRole('button', { name: /Waiter, tomorrow/ }).click();
   const downloadPromise = page.waitForEvent('download');
@@ -158,7 +139,7 @@ test('an alert resumes after sign-in, and joins the shortlist in Saved', async (
   await page.getByLabel('Private note').fill('Knows our till');
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Knows our till')).toBeVisible();
-  await expectAccessibleInBothSchemes(page);
+  await expectNoAxeViolationsInBothSchemes(page);
 
   await page.getByRole('radio', { name: 'Searches' }).click();
   await expectNoAxeViolations(page);
