@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { WEEKDAYS } from '@onhand/core/cv/slots';
 import type { Locator, Page } from '@playwright/test';
 import { expectNoAxeViolations } from '../support/accessibility';
-import { createRecruiter, createVisibleSeeker, LYON, WAITER } from '../support/accounts';
+import { createRecruiter, createVisibleSeeker } from '../support/accounts';
 import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
 import { expect, test } from '../support/fixtures';
 import { sendOffer } from '../support/offers';

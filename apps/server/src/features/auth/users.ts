@@ -46,7 +46,7 @@ export async function recordAccountUse(db: Database, userId: string, now: Date):
     .execute();
 }
 
-/** A seeker gets an empty CV at once, so no later code meets a seeker without one. */
+/** Also inserts a seeker's `candidates` row, which all other code assumes to exist. */
 export async function createUser(
   { db, now }: TransactionContext,
   { email, role, locale }: Pick<User, 'email' | 'role' | 'locale'>,

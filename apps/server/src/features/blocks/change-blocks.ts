@@ -15,7 +15,7 @@ const DELETED_ACCOUNT_BLOCK_RETENTION_MS = 365 * DAY_MS;
 interface BlockRequest {
   blocker: User;
   blockedId: string;
-  /** Those with a `handleBlockChange` are told of a change. */
+  /** Their `handleBlockChange` hooks run when a block is added or removed. */
   features: Feature[];
 }
 

@@ -3,7 +3,7 @@ import { type CompleteRow, selectJsonRows } from '../../db/bulk';
 import type { StackEntry } from '../../db/tables/ranking';
 import type { Transaction } from '../../db/transaction';
 
-// `stack_arrivals` says who became available recently, so that alerts need not read whole stacks.
+// `stack_arrivals` records recently listed candidates, so that alerts need not read whole stacks.
 
 export type EntryKey = Pick<StackEntry, 'candidate_id' | 'activity_id' | 'city_id'>;
 

@@ -21,7 +21,7 @@ type SampleRow = PageRow & { entry_count: number };
 
 /**
  * Skills are not in the ordered index, so reading it for a rare skill would fetch a whole stack
- * from the table. The skill index is tried first, and gives way where the skills prove common.
+ * from the table. The skill index is read first, and the ordered index only for common skills.
  */
 export async function readRows(
   db: Database,

@@ -11,7 +11,7 @@ export async function readWithCards<Row extends PageRow>(
   search: Search,
   pageQuery: RawBuilder<Row>,
 ): Promise<Row[]> {
-  // A candidate's cards differ only in `city_id`, so any of their entries will do.
+  // A candidate's cards differ only in `city_id`, so the query reads any one entry.
   const { rows } = await sql<Row & { city_id: number }>`
     select *, (select card_json from stack_entries where candidate_id = page.candidate_id limit 1)
     from (${pageQuery}) as page

@@ -46,7 +46,9 @@ async function upsertChangedEvents(db: Transaction, changes: XpChange[], now: Da
 
 async function updateChangedTotals(db: Transaction, changes: XpChange[]): Promise<void> {
   const candidates = changes
-    .filter(({ before, after }) => before.xp !== after.xp || before.completionPct !== after.completionPct)
+    .filter(
+      ({ before, after }) => before.xp !== after.xp || before.completionPct !== after.completionPct,
+    )
     .map(({ after }) => after);
   if (candidates.length === 0) return;
   await sql`
