@@ -45,7 +45,7 @@ test('a recruiter invites more people from the Stack', async ({ server, openPage
 
   await getButton(page, 'Invite more people').click();
   // Malik has no slots, so the empty stack suggests dropping the shift's hours.
-  await page.getByRole('button', { name: '1 at other times' }).click();
+  await page.getByRole('button', { name: '2 at other times' }).click();
   await getCards(page).filter({ hasText: 'Malik' }).click();
   await getButton(page, 'Invite 1 person').click();
 
