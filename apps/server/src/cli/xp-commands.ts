@@ -10,7 +10,8 @@ import {
 import { loadXpRules } from '../features/xp/rules';
 import { runWithDatabase } from './run-with-database';
 
-const PROGRESS_INTERVAL_COUNT = 10_000;
+/** A multiple of the batch size, since progress is reported once per batch. */
+const PROGRESS_INTERVAL_COUNT = 6000;
 
 function collectRuleChange(argument: string, changes: Partial<XpRules> = {}): Partial<XpRules> {
   const [, keyText, pointsText] = /^(\w+)=(\d+)$/.exec(argument) ?? [];
