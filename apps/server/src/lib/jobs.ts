@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
-import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@onhand/core/durations';
+import { MINUTE_MS, SECOND_MS } from '@onhand/core/durations';
 import { Logger, parseCronItems, run, type RunnerOptions } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
@@ -67,13 +67,14 @@ export function createRunnerOptions(services: Services, jobs: Job[]): RunnerOpti
 export const unlockAbandonedJobsJob: Job = {
   name: 'unlock_abandoned_jobs',
   schedule: '* * * * *',
-  async run({ db, clock }) {
+  async run({ db }) {
     // A process that took a job recently is still running, and keeps all of its locks.
+    // PostgreSQL sets locked_at, so only its own clock can measure a lock's age.
     await sql`
       select graphile_worker.force_unlock_workers(array(
         select locked_by from graphile_worker.jobs
         group by locked_by
-        having max(locked_at) < ${addMilliseconds(clock.now(), -JOB_LOCK_TIMEOUT_MS)}
+        having max(locked_at) < now() - ${JOB_LOCK_TIMEOUT_MS} * interval '1 millisecond'
       ))`.execute(db);
   },
 };

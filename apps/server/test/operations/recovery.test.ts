@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@onhand/core/durations';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -67,7 +66,9 @@ test.each([
   const job = {
     name: 'unfinished',
     async run() {
-      server.clock.setTime(new Date(Date.now() + lockedMinutes * MINUTE_MS).toISOString());
+      await sql`
+        update graphile_worker._private_jobs
+        set locked_at = locked_at - make_interval(mins => ${lockedMinutes})`.execute(server.db);
       await unlockAbandonedJobsJob.run(server.services, {});
       counts = await countJobsByState(server.db);
     },
