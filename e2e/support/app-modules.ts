@@ -1,13 +1,17 @@
-import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import { buildSync } from 'esbuild';
+import type * as AppExports from './app-exports';
 
-// Playwright compiles the app's package as CommonJS, whose named exports `import` cannot see.
-const require = createRequire(import.meta.url);
+// Playwright would compile the app's package as CommonJS, which cannot load core's ES modules.
+const { outputFiles } = buildSync({
+  entryPoints: [fileURLToPath(new URL('app-exports.ts', import.meta.url))],
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  write: false,
+});
+const bundleText = outputFiles.map((file) => file.text).join('');
 
-export const { createLiveChatClient } =
-  require('../../apps/mobile/src/features/chat/client/live-chat-client') as typeof import('../../apps/mobile/src/features/chat/client/live-chat-client');
-export const { buildApiUrl } =
-  require('../../apps/mobile/src/lib/api/api-url') as typeof import('../../apps/mobile/src/lib/api/api-url');
-export const { EventSocket } =
-  require('../../apps/mobile/src/lib/events/event-socket') as typeof import('../../apps/mobile/src/lib/events/event-socket');
-export const { CHAT_CLIENT_SUITE } =
-  require('../../apps/mobile/test/chat/chat-client-suite') as typeof import('../../apps/mobile/test/chat/chat-client-suite');
+export const { buildApiUrl, CHAT_CLIENT_SUITE, createLiveChatClient, EventSocket } = (await import(
+  `data:text/javascript,${encodeURIComponent(bundleText)}`
+)) as typeof AppExports;

@@ -1,0 +1,4 @@
+export { createLiveChatClient } from '../../apps/mobile/src/features/chat/client/live-chat-client';
+export { buildApiUrl } from '../../apps/mobile/src/lib/api/api-url';
+export { EventSocket } from '../../apps/mobile/src/lib/events/event-socket';
+export { CHAT_CLIENT_SUITE } from '../../apps/mobile/test/chat/chat-client-suite';
