@@ -50,6 +50,22 @@ test('an authenticator code works once', async () => {
   expect((await submitStaffCodes(server, member, member.generateTotpCode())).status).toBe(400);
 });
 
+test('a sign-in ends the session that it replaces in that browser', async () => {
+  const member = await signInStaff(server);
+  const replacedSession = createStaffBrowser(server);
+  Object.assign(replacedSession.cookies, member.cookies);
+  await replacedSession.readPage('/staff/inbox');
+  await submitStaffCodes(server, member, member.generateTotpCode(TOTP_PERIOD_MS));
+  await member.readPage('/staff/inbox');
+  expect((await replacedSession.get('/staff/inbox')).headers.location).toBe('/staff/sign-in');
+});
+
+test('a refused sign-in keeps the current session', async () => {
+  const member = await signInStaff(server);
+  await submitStaffCodes(server, member, member.generateTotpCode(STALE_OFFSET_MS));
+  expect((await member.get('/staff/inbox')).status).toBe(200);
+});
+
 test('ten wrong authenticator codes stop even a right one', async () => {
   const member = await enrollStaff(server);
   const { post, email, generateTotpCode } = member;

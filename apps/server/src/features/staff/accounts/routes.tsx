@@ -11,7 +11,12 @@ import { handleForm, parseInput } from '../http/forms';
 import { sendPage, sendRedirect } from '../http/responses';
 import { PATHS } from '../paths';
 import { completeEnrollment, loadEnrollingMember } from './enrollment';
-import { createStaffSession, endStaffSession, setStaffCookie } from './sessions';
+import {
+  createStaffSession,
+  deleteStaffSession,
+  endStaffSession,
+  setStaffCookie,
+} from './sessions';
 import { CodesPage, EmailPage, EnrollmentPage } from './sign-in-pages';
 import { decryptTotp, verifySignInTotp } from './totp';
 
@@ -56,7 +61,10 @@ export function registerSignInRoutes(app: FastifyInstance, services: Services): 
             network: getClientNetwork(request),
             verifySecondFactor: (context) => verifySignInTotp(context, email, totp_code),
           },
-          (context) => createStaffSession(context, email),
+          async (context) => {
+            await deleteStaffSession(context, request);
+            return createStaffSession(context, email);
+          },
         );
         setStaffCookie(services.config, reply, token);
         return sendRedirect(reply, PATHS.inbox);

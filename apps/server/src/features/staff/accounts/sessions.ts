@@ -58,13 +58,18 @@ export function findSignedInStaff(
     .executeTakeFirst();
 }
 
-export async function endStaffSession(
+/** Deletes the session that the request's cookie names, if there is one. */
+export async function deleteStaffSession(
   { db, config }: Services,
-  reply: FastifyReply,
+  request: FastifyRequest,
 ): Promise<void> {
-  const tokenHash = hashRequestToken(config, reply.request);
+  const tokenHash = hashRequestToken(config, request);
   await db.deleteFrom('staff_sessions').where('token_hash', '=', tokenHash).execute();
-  reply.clearCookie(COOKIE_NAME, getStaffCookieOptions(config));
+}
+
+export async function endStaffSession(services: Services, reply: FastifyReply): Promise<void> {
+  await deleteStaffSession(services, reply.request);
+  reply.clearCookie(COOKIE_NAME, getStaffCookieOptions(services.config));
 }
 
 export const deleteExpiredStaffSessionsJob: Job = {
