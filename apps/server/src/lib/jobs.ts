@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@onhand/core/durations';
-import { Logger, parseCronItems, run, type RunnerOptions } from 'graphile-worker';
+import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Services } from './services';
@@ -9,9 +9,10 @@ import type { Services } from './services';
 const JOB_CONCURRENCY = 4;
 const DEFAULT_MAX_ATTEMPTS = 10;
 const JOB_LOCK_TIMEOUT_MS = 5 * MINUTE_MS;
+const HEARTBEAT_INTERVAL_MS = MINUTE_MS;
 const RESTART_DELAY_MS = SECOND_MS;
 
-/** Background work. A job that has not finished after five minutes runs again, so it must be idempotent. */
+/** Background work. It runs again if it fails or its process is killed, so it must be idempotent. */
 export interface Job<Payload = unknown> {
   name: string;
   /** A crontab pattern in UTC. Each occurrence runs on one process only. */
@@ -44,15 +45,38 @@ export async function enqueueJob<Payload>(
     )`.execute(db);
 }
 
+async function recordHeartbeat({ db, logger }: Services, runnerId: string | null): Promise<void> {
+  try {
+    await sql`
+      insert into job_runner_heartbeats (runner_id, recorded_at) values (${runnerId}, now())
+      on conflict (runner_id) do update set recorded_at = now()`.execute(db);
+  } catch (err) {
+    logger.warn({ err }, 'job heartbeat failed');
+  }
+}
+
+/** The queue never renews a lock, so a long job shows by heartbeats that its process is alive. */
+function createTask(services: Services, job: Job): Task {
+  return async (payload, { job: { locked_by: runnerId } }) => {
+    const timer = setInterval(
+      () => void recordHeartbeat(services, runnerId),
+      HEARTBEAT_INTERVAL_MS,
+    );
+    try {
+      await job.run(services, payload);
+    } finally {
+      clearInterval(timer);
+    }
+  };
+}
+
 export function createRunnerOptions(services: Services, jobs: Job[]): RunnerOptions {
   return {
     connectionString: services.config.databaseUrl,
     concurrency: JOB_CONCURRENCY,
     maxPoolSize: JOB_CONCURRENCY,
     noHandleSignals: true,
-    taskList: Object.fromEntries(
-      jobs.map((job) => [job.name, (payload: unknown) => job.run(services, payload)]),
-    ),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(services, job)])),
     parsedCronItems: parseCronItems(
       jobs.flatMap((job) => (job.schedule ? [{ task: job.name, match: job.schedule }] : [])),
     ),
@@ -68,13 +92,16 @@ export const unlockAbandonedJobsJob: Job = {
   name: 'unlock_abandoned_jobs',
   schedule: '* * * * *',
   async run({ db }) {
-    // A process that took a job recently is still running, and keeps all of its locks.
     // PostgreSQL sets locked_at, so only its own clock can measure a lock's age.
+    const cutoff = sql`now() - ${JOB_LOCK_TIMEOUT_MS} * interval '1 millisecond'`;
+    await sql`delete from job_runner_heartbeats where recorded_at < ${cutoff}`.execute(db);
+    // A runner with a heartbeat or a recent lock is still running, and keeps all of its locks.
     await sql`
       select graphile_worker.force_unlock_workers(array(
         select locked_by from graphile_worker.jobs
+        where locked_by not in (select runner_id from job_runner_heartbeats)
         group by locked_by
-        having max(locked_at) < now() - ${JOB_LOCK_TIMEOUT_MS} * interval '1 millisecond'
+        having max(locked_at) < ${cutoff}
       ))`.execute(db);
   },
 };

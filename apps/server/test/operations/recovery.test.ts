@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@onhand/core/durations';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -58,24 +59,50 @@ test('the derived-tables command fails and names the CV that differs', async () 
   });
 });
 
-test.each([
-  [4, 'running'],
-  [6, 'due'],
-])('a job locked for %i minutes is %s', async (lockedMinutes, expectedState) => {
-  let counts;
-  const job = {
-    name: 'unfinished',
-    async run() {
-      await sql`
-        update graphile_worker._private_jobs
-        set locked_at = locked_at - make_interval(mins => ${lockedMinutes})`.execute(server.db);
-      await unlockAbandonedJobsJob.run(server.services, {});
-      counts = await countJobsByState(server.db);
-    },
-  };
-  await enqueueJob(server.db, job, {}, { runAt: new Date(0) });
-  await runOnce({ ...createRunnerOptions(server.services, [job]), concurrency: 1 });
-  expect(counts).toHaveProperty(expectedState, 1);
+describe('abandoned jobs', () => {
+  /** Counts the jobs by state, from inside a job whose lock is `lockedMinutes` old. */
+  async function countJobsAfterUnlock(lockedMinutes: number, beforeUnlock?: () => Promise<void>) {
+    let counts;
+    const job = {
+      name: 'unfinished',
+      async run() {
+        await sql`
+          update graphile_worker._private_jobs
+          set locked_at = locked_at - make_interval(mins => ${lockedMinutes})`.execute(server.db);
+        await beforeUnlock?.();
+        await unlockAbandonedJobsJob.run(server.services, {});
+        counts = await countJobsByState(server.db);
+      },
+    };
+    await enqueueJob(server.db, job, {}, { runAt: new Date(0) });
+    await runOnce({ ...createRunnerOptions(server.services, [job]), concurrency: 1 });
+    return counts;
+  }
+
+  test.each([
+    [4, 'running'],
+    [6, 'due'],
+  ])('a job locked for %i minutes with no heartbeat is %s', async (minutes, expectedState) => {
+    expect(await countJobsAfterUnlock(minutes)).toHaveProperty(expectedState, 1);
+  });
+
+  test.each([
+    [4, 'running'],
+    [6, 'due'],
+  ])('a long job whose heartbeat is %i minutes old is %s', async (minutes, expectedState) => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const counts = await countJobsAfterUnlock(60, async () => {
+      vi.advanceTimersByTime(MINUTE_MS);
+      await waitUntil(async () => {
+        const { numAffectedRows } = await sql`
+          update job_runner_heartbeats
+          set recorded_at = recorded_at - make_interval(mins => ${minutes})`.execute(server.db);
+        expect(numAffectedRows).toBe(1n);
+      });
+    });
+    expect(counts).toHaveProperty(expectedState, 1);
+  });
 });
 
 test('jobs resume after PostgreSQL was lost in the middle of one', async () => {

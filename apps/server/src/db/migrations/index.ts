@@ -12,6 +12,8 @@ import { moderationMigration } from './011-moderation';
 import { insightsMigration } from './012-insights';
 import { accountSecurityMigration } from './013-account-security';
 import { linkedEmailsMigration } from './014-linked-emails';
+import { jobHeartbeatsMigration } from './015-job-heartbeats';
+import { rateLimitLockMigration } from './016-rate-limit-lock';
 
 /** SQL scripts, applied in name order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -29,4 +31,6 @@ export const MIGRATIONS: Record<string, string> = {
   '012-insights': insightsMigration,
   '013-account-security': accountSecurityMigration,
   '014-linked-emails': linkedEmailsMigration,
+  '015-job-heartbeats': jobHeartbeatsMigration,
+  '016-rate-limit-lock': rateLimitLockMigration,
 };
