@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@onhand/core/contract/errors';
 import { addMilliseconds, SECOND_MS } from '@onhand/core/durations';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { TransactionContext } from '../../db/transaction';
 import { ApiError } from '../../lib/api-error';
 import { computeKeyedHash } from '../../lib/keyed-hash';
@@ -34,13 +34,19 @@ function getBucketKey(context: TransactionContext, { limit, subject }: RateLimit
   return `${limit.name}:${hashRateLimitSubject(context, subject)}`;
 }
 
-/** Held until the transaction ends. Take it before deciding whether an action counts. */
+/** Selects the bucket's `event_count`, under a lock that is held until the transaction ends. */
+function selectLockedCount(key: string, now: Date): RawBuilder<{ event_count: number }> {
+  return sql`select lock_and_count_rate_limit_events(${key}, ${now}) as event_count`;
+}
+
+/** Take the lock before deciding whether an action counts. Returns the bucket's event count. */
 export async function lockRateLimitBucket(
   context: TransactionContext,
   bucket: RateLimitBucket,
-): Promise<void> {
+): Promise<number> {
   const key = getBucketKey(context, bucket);
-  await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(context.db);
+  const { rows } = await selectLockedCount(key, context.now).execute(context.db);
+  return rows[0]?.event_count ?? 0;
 }
 
 /** Throws the limit's error code for a full bucket. Locks each bucket. */
@@ -49,29 +55,25 @@ export async function checkRateLimits(
   buckets: RateLimitBucket[],
 ): Promise<void> {
   for (const bucket of buckets) {
-    await lockRateLimitBucket(context, bucket);
-    await checkBucketCapacity(context, bucket);
+    await checkBucketCapacity(context, bucket, await lockRateLimitBucket(context, bucket));
   }
 }
 
 async function checkBucketCapacity(
   context: TransactionContext,
   bucket: RateLimitBucket,
+  usedCount: number,
 ): Promise<void> {
   const { limit, batch } = bucket;
-  const events = context.db
-    .selectFrom('rate_limit_events')
-    .where('key', '=', getBucketKey(context, bucket))
-    .where('expires_at', '>', context.now);
-  const { count } = await events
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  const remainingCount = limit.maxCount - count;
+  const remainingCount = limit.maxCount - usedCount;
   const excessCount = getEventCount(bucket) - remainingCount;
   if (excessCount <= 0) return;
 
-  const blockingEvent = await events
+  const blockingEvent = await context.db
+    .selectFrom('rate_limit_events')
     .select('expires_at')
+    .where('key', '=', getBucketKey(context, bucket))
+    .where('expires_at', '>', context.now)
     .orderBy('expires_at')
     .offset(excessCount - 1)
     .limit(1)
@@ -85,25 +87,36 @@ async function checkBucketCapacity(
   });
 }
 
+/** Locks the bucket and adds its events. Returns the count of the events that it held before. */
+async function insertEvents(context: TransactionContext, bucket: RateLimitBucket): Promise<number> {
+  const key = getBucketKey(context, bucket);
+  const expiresAt = addMilliseconds(context.now, bucket.limit.windowMs);
+  // With a parameter as the series' end, PostgreSQL would plan each execution again.
+  const { rows } = await sql<{ event_count: number }>`
+    with bucket as (${selectLockedCount(key, context.now)}),
+    inserted as (
+      insert into rate_limit_events (key, expires_at)
+      select ${key}, ${expiresAt} from bucket, generate_series(1, ${sql.lit(getEventCount(bucket))})
+    )
+    select event_count from bucket`.execute(context.db);
+  return rows[0]?.event_count ?? 0;
+}
+
 export async function recordRateLimitEvents(
   context: TransactionContext,
   buckets: RateLimitBucket[],
 ): Promise<void> {
-  const events = buckets.flatMap((bucket) =>
-    Array.from({ length: getEventCount(bucket) }, () => ({
-      key: getBucketKey(context, bucket),
-      expires_at: addMilliseconds(context.now, bucket.limit.windowMs),
-    })),
-  );
-  await context.db.insertInto('rate_limit_events').values(events).execute();
+  for (const bucket of buckets) await insertEvents(context, bucket);
 }
 
+/** Throws like `checkRateLimits`. The transaction must then roll back, which removes the events. */
 export async function consumeRateLimits(
   context: TransactionContext,
   buckets: RateLimitBucket[],
 ): Promise<void> {
-  await checkRateLimits(context, buckets);
-  await recordRateLimitEvents(context, buckets);
+  for (const bucket of buckets) {
+    await checkBucketCapacity(context, bucket, await insertEvents(context, bucket));
+  }
 }
 
 /** Removes the newest event of each bucket, after an action that failed on the server's side. */
