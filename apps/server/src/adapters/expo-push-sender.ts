@@ -1,7 +1,8 @@
 import { PUSH_CHANNEL_ID } from '@onhand/core/contract/device';
 import { SECOND_MS } from '@onhand/core/durations';
 import * as z from 'zod';
-import type { PushSender, PushTicket } from '../lib/ports';
+import { splitIntoChunks } from '../lib/chunks';
+import type { PushMessage, PushSender, PushTicket } from '../lib/ports';
 
 const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -21,6 +22,9 @@ interface ExpoPushOptions {
   accessToken?: string;
   timeoutMs?: number;
 }
+
+/** Status 400: the service sent none of the request's messages. */
+class InvalidRequestError extends Error {}
 
 function isUnregistered(result: z.infer<typeof receiptSchema>): boolean {
   return result.status === 'error' && result.details?.error === 'DeviceNotRegistered';
@@ -50,16 +54,35 @@ export function createExpoPushSender({
     if (response.ok) return response.json();
     // The body stays out of the error because it can quote push tokens.
     await response.body?.cancel();
-    throw new Error(`The push service at PUSH_URL answered with status ${response.status}.`);
+    const message = `The push service at PUSH_URL answered with status ${response.status}.`;
+    throw response.status === 400 ? new InvalidRequestError(message) : new Error(message);
+  }
+
+  async function postMessages(messages: PushMessage[]): Promise<PushTicket[]> {
+    const options = { priority: 'high', sound: 'default', channelId: PUSH_CHANNEL_ID };
+    const body = messages.map((message) => ({ ...message, ...options }));
+    const response = await postJson(new URL(pushUrl), body);
+    return ticketsResponseSchema.parse(response).data.map(toPushTicket);
+  }
+
+  /** One token of another Expo project invalidates a whole request, so its halves are sent again. */
+  async function sendPushMessages(messages: PushMessage[]): Promise<PushTicket[]> {
+    try {
+      return await postMessages(messages);
+    } catch (error) {
+      if (!(error instanceof InvalidRequestError)) throw error;
+    }
+    if (messages.length === 1) return [{ status: 'failed', errorCode: 'InvalidRequest' }];
+
+    const tickets: PushTicket[] = [];
+    for (const half of splitIntoChunks(messages, Math.ceil(messages.length / 2))) {
+      tickets.push(...(await sendPushMessages(half)));
+    }
+    return tickets;
   }
 
   return {
-    async sendPushMessages(messages) {
-      const options = { priority: 'high', sound: 'default', channelId: PUSH_CHANNEL_ID };
-      const body = messages.map((message) => ({ ...message, ...options }));
-      const response = await postJson(new URL(pushUrl), body);
-      return ticketsResponseSchema.parse(response).data.map(toPushTicket);
-    },
+    sendPushMessages,
 
     async findUnregisteredReceiptIds(receiptIds) {
       const response = await postJson(new URL('getReceipts', pushUrl), { ids: receiptIds });

@@ -40,10 +40,11 @@ export type PushTicket =
   | { status: 'unregistered' }
   | { status: 'failed'; errorCode: string };
 
+export const MAX_PUSH_MESSAGES_PER_REQUEST = 100;
 export const MAX_RECEIPT_IDS_PER_REQUEST = 1000;
 
 export interface PushSender {
-  /** Takes at most 100 `messages`, and resolves to one ticket for each, in the same order. */
+  /** Resolves to one ticket for each of `messages`, in the same order. */
   sendPushMessages(messages: PushMessage[]): Promise<PushTicket[]>;
   /** Resolves to those of `receiptIds` whose delivery found the token unregistered. */
   findUnregisteredReceiptIds(receiptIds: string[]): Promise<string[]>;

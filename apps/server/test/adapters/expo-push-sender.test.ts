@@ -68,7 +68,27 @@ test('only DeviceNotRegistered receipts are reported', async () => {
   expect(requests).toMatchObject([{ url: '/--/api/v2/push/getReceipts', body: { ids } }]);
 });
 
-test.each([400, 401, 429, 503])('status %i rejects without quoting the body', async (status) => {
+test('a message that invalidates its request fails alone, without quoting the body', async () => {
+  const invalidToken = 'ExponentPushToken[other-project]';
+  const host = await listenDuringTest(
+    createServer(async (request, response) => {
+      const tokens = (await json(request)).map(({ to }) => to);
+      const isInvalid = tokens.includes(invalidToken);
+      const data = tokens.map((id) => ({ status: 'ok', id }));
+      response.writeHead(isInvalid ? 400 : 200);
+      response.end(JSON.stringify(isInvalid ? { errors: [{ message: invalidToken }] } : { data }));
+    }),
+  );
+  const sender = createExpoPushSender({ pushUrl: `http://${host}/send` });
+  const messages = ['a', invalidToken, 'b'].map((to) => ({ ...MESSAGE, to }));
+  expect(await sender.sendPushMessages(messages)).toEqual([
+    { status: 'accepted', receiptId: 'a' },
+    { status: 'failed', errorCode: 'InvalidRequest' },
+    { status: 'accepted', receiptId: 'b' },
+  ]);
+});
+
+test.each([401, 429, 503])('status %i rejects without quoting the body', async (status) => {
   const { sender } = await startPushService(status, { errors: [{ message: MESSAGE.to }] });
   await expect(sender.sendPushMessages([MESSAGE])).rejects.toThrow(
     new Error(`The push service at PUSH_URL answered with status ${status}.`),

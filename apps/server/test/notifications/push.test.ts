@@ -1,5 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@onhand/core/durations';
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { runTransaction } from '../../src/db/transaction';
+import { type Notification, notifyUsers } from '../../src/features/notifications/notify-user';
+import { sendPushJob } from '../../src/features/notifications/push-jobs';
 import { signIn } from '../support/accounts';
 import { createEmptyConversation, createRecruiter, sendText } from '../support/chat';
 import { runDueJobs, runScheduledJob } from '../support/jobs';
@@ -20,6 +23,15 @@ async function queuePush(text?: string) {
   const conversation = await createConversationWithDevice();
   await sendText(conversation.recruiter, conversation.id, text);
   return conversation;
+}
+
+/** Each notification's title is its recipient's id. */
+function queueNotifications(userIds: string[]) {
+  const notifications = userIds.map((userId): Notification => {
+    const text = { title: userId, body: 'Hello' };
+    return { userId, channel: 'push', texts: { en: text, fr: text }, data: { path: '/home' } };
+  });
+  return runTransaction(server.services, (context) => notifyUsers(context, notifications));
 }
 
 function listRows(table: 'devices' | 'pending_notifications') {
@@ -48,6 +60,35 @@ test("the longest message fits the push service's 4,096 bytes", async () => {
   await queuePush('😀'.repeat(2000));
   const [push] = await deliverPushes();
   expect(Buffer.byteLength(JSON.stringify(push))).toBeLessThan(4096);
+});
+
+test('pushes that are queued together share requests of at most 100 messages', async () => {
+  const phone = await signIn(server, 'seeker');
+  const tablet = await signIn(server, 'seeker', phone.email);
+  await phone.put('/me/device', { push_token: PUSH_TOKEN });
+  await tablet.put('/me/device', { push_token: 'ExponentPushToken[tablet]' });
+  await queueNotifications(Array(120).fill(phone.id));
+  const sendPushMessages = vi.spyOn(server.services.push, 'sendPushMessages');
+  await runDueJobs(server);
+  const requestSizes = sendPushMessages.mock.calls.map(([messages]) => messages.length);
+  expect(requestSizes.sort((left, right) => left - right)).toEqual([40, 100, 100]);
+});
+
+test("in a shared request, each push goes to its own recipient's device", async () => {
+  const seekers = [await signIn(server, 'seeker'), await signIn(server, 'seeker')];
+  const expectedPushes = seekers.map(({ id }) => ({ to: `ExponentPushToken[${id}]`, title: id }));
+  for (const { id, put } of seekers) {
+    await put('/me/device', { push_token: `ExponentPushToken[${id}]` });
+  }
+  await queueNotifications(seekers.map(({ id }) => id));
+  expect(await deliverPushes()).toMatchObject(expectedPushes);
+});
+
+test('a job with the payload of release 0.1.0 is delivered', async () => {
+  await queuePush();
+  const [{ id }] = await listRows('pending_notifications');
+  await sendPushJob.run(server.services, { notificationId: id });
+  expect(server.pushes).toHaveLength(1);
 });
 
 describe('a queued push is cancelled', () => {

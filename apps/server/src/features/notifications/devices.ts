@@ -1,6 +1,6 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
+import { isAnyOf } from '../../db/bulk';
 import type { Database } from '../../db/database';
-import type { Tables } from '../../db/tables';
 import type { TransactionContext } from '../../db/transaction';
 import { ApiError } from '../../lib/api-error';
 import type { Services } from '../../lib/services';
@@ -8,7 +8,10 @@ import { getSessionExpiryCutoff } from '../auth/sessions';
 
 const MAX_NOTIFIED_DEVICES = 10;
 
-type DeviceQuery = SelectQueryBuilder<Tables, 'devices' | 'sessions', { push_token: string }>;
+interface ActiveDevice {
+  user_id: string;
+  push_token: string;
+}
 
 export async function unregisterDevice(db: Database, sessionId: string): Promise<void> {
   await db.deleteFrom('devices').where('session_id', '=', sessionId).execute();
@@ -42,21 +45,27 @@ export async function registerDevice(
     .execute();
 }
 
-/** Selects the devices whose session has not expired. */
-export function selectActiveDevices({ db, clock }: Services): DeviceQuery {
-  return db
-    .selectFrom('devices')
-    .innerJoin('sessions', 'sessions.id', 'devices.session_id')
-    .select('push_token')
-    .where('sessions.last_used_at', '>', getSessionExpiryCutoff(clock.now()));
+/** Tests whether the user whose id is in `userIdColumn` has a device with an unexpired session. */
+export function hasActiveDevice(userIdColumn: string, now: Date): RawBuilder<boolean> {
+  return sql`exists (
+    select from devices join sessions on sessions.id = devices.session_id
+    where sessions.user_id = ${sql.ref(userIdColumn)}
+      and sessions.last_used_at > ${getSessionExpiryCutoff(now)}
+  )`;
 }
 
-/** Lists the tokens of the user's most recently used sessions. */
-export async function listPushTokens(services: Services, userId: string): Promise<string[]> {
-  const devices = await selectActiveDevices(services)
-    .where('sessions.user_id', '=', userId)
-    .orderBy('sessions.last_used_at', 'desc')
-    .limit(MAX_NOTIFIED_DEVICES)
-    .execute();
-  return devices.map((device) => device.push_token);
+/** Lists, for each of `userIds`, the devices of the most recently used unexpired sessions. */
+export async function listActiveDevices(
+  { db, clock }: Services,
+  userIds: string[],
+): Promise<ActiveDevice[]> {
+  const { rows } = await sql<ActiveDevice>`
+    select user_id, push_token from (
+      select user_id, push_token,
+        row_number() over (partition by user_id order by last_used_at desc) as position
+      from devices join sessions on sessions.id = devices.session_id
+      where ${isAnyOf('user_id', userIds)} and last_used_at > ${getSessionExpiryCutoff(clock.now())}
+    ) as active_devices
+    where position <= ${MAX_NOTIFIED_DEVICES}`.execute(db);
+  return rows;
 }

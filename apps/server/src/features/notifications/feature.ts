@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { runTransaction } from '../../db/transaction';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../../lib/feature';
-import { listPushTokens, registerDevice, unregisterDevice } from './devices';
+import { listActiveDevices, registerDevice, unregisterDevice } from './devices';
 import { sendMailJob } from './mail-job';
 import { checkPushReceiptsJob, sendPushJob } from './push-jobs';
 import { registerUnsubscribeRoutes } from './unsubscribe-routes';
@@ -53,7 +53,8 @@ export const notificationsFeature: Feature = {
   registerPlugin: registerUnsubscribeRoutes,
 
   async exportUserData(services, user) {
-    return { push_tokens: await listPushTokens(services, user.id) };
+    const devices = await listActiveDevices(services, [user.id]);
+    return { push_tokens: devices.map((device) => device.push_token) };
   },
 
   // A notification queued during the deletion finds no recipient, and its job erases it.

@@ -30,6 +30,11 @@ function createNotificationMail(config: Config, notification: PendingNotificatio
   };
 }
 
-export const sendMailJob = defineDeliveryJob('send_mail', (services, notification) =>
-  sendMailUnlessRejected(services, createNotificationMail(services.config, notification)),
+/** Each mail has its own job, so that a retry repeats no other mail. */
+export const sendMailJob = defineDeliveryJob(
+  { name: 'send_mail', batchSize: 1 },
+  async (services, [notification]) => {
+    if (!notification) return;
+    await sendMailUnlessRejected(services, createNotificationMail(services.config, notification));
+  },
 );

@@ -3,7 +3,7 @@ import type { Locale } from '@onhand/core/locale';
 import { sql } from 'kysely';
 import { type CompleteRow, isAnyOf } from '../../db/bulk';
 import type { TransactionContext } from '../../db/transaction';
-import { selectActiveDevices } from './devices';
+import { hasActiveDevice } from './devices';
 import { sendMailJob } from './mail-job';
 import { type DeliveryJob, IS_NOTIFIABLE } from './pending-notifications';
 import { sendPushJob } from './push-jobs';
@@ -69,10 +69,9 @@ async function loadRecipients(
   userIds: string[],
 ): Promise<Map<string, { locale: Locale; hasDevice: boolean }>> {
   if (userIds.length === 0) return new Map();
-  const devices = selectActiveDevices(context).where(sql<boolean>`sessions.user_id = users.id`);
   const users = await context.db
     .selectFrom('users')
-    .select(['id', 'locale', sql<boolean>`exists ${devices}`.as('hasDevice')])
+    .select(['id', 'locale', hasActiveDevice('users.id', context.now).as('hasDevice')])
     .where(isAnyOf('id', userIds))
     .where(IS_NOTIFIABLE)
     .execute();
@@ -92,14 +91,17 @@ async function queueDeliveries(
       select user_id, sender_id, title, body, data, ${now}
       from json_populate_recordset(null::pending_notifications, ${JSON.stringify(rows)})
       returning id
+    ),
+    batches as (
+      select id, (row_number() over () - 1) / ${job.batchSize} as batch_index from inserted
     )
     select from graphile_worker.add_jobs(array(
       select json_populate_record(null::graphile_worker.job_spec, json_build_object(
         'identifier', ${job.name}::text,
-        'payload', json_build_object('notificationId', id),
+        'payload', json_build_object('notificationIds', json_agg(id)),
         'run_at', ${now}::timestamptz,
         'max_attempts', ${job.maxAttempts}::integer,
         'priority', ${JOB_PRIORITIES[priority]}::integer
-      )) from inserted
+      )) from batches group by batch_index order by batch_index
     ))`.execute(db);
 }

@@ -1,10 +1,16 @@
 import { addMilliseconds, MINUTE_MS } from '@onhand/core/durations';
-import type { NotNull } from 'kysely';
+import { type NotNull, sql } from 'kysely';
 import { isAnyOf } from '../../db/bulk';
+import { splitIntoChunks } from '../../lib/chunks';
 import type { Job } from '../../lib/jobs';
-import { MAX_RECEIPT_IDS_PER_REQUEST, type PushTicket } from '../../lib/ports';
+import {
+  MAX_PUSH_MESSAGES_PER_REQUEST,
+  MAX_RECEIPT_IDS_PER_REQUEST,
+  type PushMessage,
+  type PushTicket,
+} from '../../lib/ports';
 import type { Services } from '../../lib/services';
-import { listPushTokens } from './devices';
+import { listActiveDevices } from './devices';
 import { defineDeliveryJob } from './pending-notifications';
 
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
@@ -17,48 +23,58 @@ function truncateText(text: string): string {
   return `${codePoints.slice(0, MAX_TEXT_LENGTH - 1).join('')}…`;
 }
 
-async function handleTicket(
+/** Deletes the unregistered tokens, and stores the receipt ids of the accepted pushes. */
+async function handleTickets(
   { db, clock, logger }: Services,
-  pushToken: string,
-  ticket: PushTicket,
+  messages: PushMessage[],
+  tickets: PushTicket[],
 ): Promise<void> {
-  switch (ticket.status) {
-    case 'unregistered':
-      await db.deleteFrom('devices').where('push_token', '=', pushToken).execute();
-      return;
-    case 'failed':
-      return logger.warn({ errorCode: ticket.errorCode }, 'push dropped');
-    case 'accepted':
-      await db
-        .updateTable('devices')
-        .set({
-          receipt_id: ticket.receiptId,
-          receipt_due_at: addMilliseconds(clock.now(), RECEIPT_DELAY_MS),
-        })
-        .where('push_token', '=', pushToken)
-        .where('receipt_id', 'is', null)
-        .execute();
+  const receipts: { push_token: string; id: string }[] = [];
+  for (const [index, { to: push_token }] of messages.entries()) {
+    const ticket = tickets[index];
+    if (ticket?.status === 'accepted') receipts.push({ push_token, id: ticket.receiptId });
+    if (ticket?.status === 'failed') logger.warn({ errorCode: ticket.errorCode }, 'push dropped');
+    if (ticket?.status === 'unregistered') {
+      await db.deleteFrom('devices').where('push_token', '=', push_token).execute();
+    }
   }
+  if (receipts.length === 0) return;
+
+  // One receipt is enough for a device, and waiting for another batch's lock could deadlock.
+  await sql`
+    update devices set
+      receipt_id = receipt.id,
+      receipt_due_at = ${addMilliseconds(clock.now(), RECEIPT_DELAY_MS)}
+    from json_to_recordset(${JSON.stringify(receipts)}) as receipt (push_token text, id text)
+    where session_id = (
+      select session_id from devices
+      where push_token = receipt.push_token and receipt_id is null
+      for no key update skip locked
+    )`.execute(db);
 }
 
-export const sendPushJob = defineDeliveryJob('send_push', async (services, notification) => {
-  const { user_id, title, body, data } = notification;
-  const pushTokens = await listPushTokens(services, user_id);
-  if (pushTokens.length === 0) return;
-
-  const content = { title: truncateText(title), body: truncateText(body), data };
-  // A failed push is not retried: it may have arrived, and a late one has no value.
-  const tickets = await services.push
-    .sendPushMessages(pushTokens.map((to) => ({ to, ...content })))
-    .catch((err: unknown) => {
-      services.logger.warn({ err }, 'push dropped');
-      return [];
+export const sendPushJob = defineDeliveryJob(
+  { name: 'send_push', batchSize: MAX_PUSH_MESSAGES_PER_REQUEST },
+  async (services, notifications) => {
+    const userIds = notifications.map((notification) => notification.user_id);
+    const devices = await listActiveDevices(services, userIds);
+    const messages = notifications.flatMap(({ user_id, title, body, data }) => {
+      const content = { title: truncateText(title), body: truncateText(body), data };
+      return devices
+        .filter((device) => device.user_id === user_id)
+        .map((device) => ({ to: device.push_token, ...content }));
     });
-  for (const [index, pushToken] of pushTokens.entries()) {
-    const ticket = tickets[index];
-    if (ticket) await handleTicket(services, pushToken, ticket);
-  }
-});
+
+    for (const chunk of splitIntoChunks(messages, MAX_PUSH_MESSAGES_PER_REQUEST)) {
+      // A failed push is not retried: it may have arrived, and a late one has no value.
+      const tickets = await services.push.sendPushMessages(chunk).catch((err: unknown) => {
+        services.logger.warn({ err }, 'push dropped');
+        return [];
+      });
+      await handleTickets(services, chunk, tickets);
+    }
+  },
+);
 
 /** Returns the number of receipts checked. */
 async function checkReceiptBatch({ db, push, clock }: Services): Promise<number> {

@@ -1,0 +1,6 @@
+/** Every chunk but the last has `chunkSize` items. */
+export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
