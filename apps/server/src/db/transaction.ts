@@ -49,10 +49,8 @@ async function runTransactionOnce<Result>(
     }),
   );
 
-  for (const callback of callbacks) {
-    await callback(services).catch((err: unknown) => {
-      services.logger.error({ err }, 'after-commit callback failed');
-    });
-  }
+  const logFailure = (err: unknown): void =>
+    services.logger.error({ err }, 'after-commit callback failed');
+  await Promise.all(callbacks.map((callback) => callback(services).catch(logFailure)));
   return result;
 }

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { runTransaction } from '../../src/db/transaction';
+import { lockUsersExclusively } from '../../src/features/auth/user-locks';
+import { applyBlockChange } from '../../src/features/chat/close-conversations';
 import { lockMembership } from '../../src/features/chat/memberships';
 import { appendMessage } from '../../src/features/chat/send-message';
 import type { Account } from '../support/accounts';
 import { createConversation, createEmptyConversation, sendText } from '../support/chat';
 import { setUpTestServer } from '../support/test-server';
+import { waitUntil } from '../support/wait-until';
 
 const server = await setUpTestServer();
 
@@ -35,6 +39,55 @@ test('concurrent retries of one client_id all return the one stored message', as
   );
   const { items } = (await recruiter.get(`${url}/messages`)).body;
   for (const { body } of responses) expect([body]).toEqual(items);
+});
+
+describe('a retry', () => {
+  async function sendOriginal() {
+    const conversation = await createEmptyConversation(server);
+    const content = { client_id: randomUUID(), text: 'Free tonight?' };
+    const sendMessage = () => conversation.recruiter.post(`${conversation.url}/messages`, content);
+    return { ...conversation, original: (await sendMessage()).body, sendRetry: sendMessage };
+  }
+
+  test('adds nothing to the unread total', async () => {
+    const { seeker, sendRetry } = await sendOriginal();
+    await sendRetry();
+    expect((await seeker.get('/me/unread-count')).body).toEqual({ unread_count: 1 });
+  });
+
+  test('returns the original after the conversation has closed', async () => {
+    const { recruiter, seeker, original, sendRetry } = await sendOriginal();
+    await seeker.put(`/me/blocks/${recruiter.id}`);
+    expect((await sendRetry()).body).toEqual(original);
+  });
+
+  test('returns the original after the sender has reached the rate limit', async () => {
+    const { recruiter, id, original, sendRetry } = await sendOriginal();
+    await sendConcurrently(recruiter, id, 59);
+    expect((await sendRetry()).body).toEqual(original);
+  });
+});
+
+test('a message that waits for the locks of a block is refused once it commits', async () => {
+  const { recruiter, seeker, id } = await createConversation(server);
+  const { response } = await runTransaction(server.services, async (context) => {
+    await lockUsersExclusively(context.db, seeker.id, [recruiter.id]);
+    const pendingResponse = sendText(recruiter, id);
+    await waitUntil(async () => {
+      const { rows: waitingBackends } = await sql`
+        select from pg_stat_activity
+        where datname = current_database() and wait_event_type = 'Lock'`.execute(server.db);
+      expect(waitingBackends).toHaveLength(1);
+    });
+    await applyBlockChange(context, {
+      recruiterId: recruiter.id,
+      candidateId: seeker.id,
+      blockerRole: 'seeker',
+      isBlocking: true,
+    });
+    return { response: pendingResponse };
+  });
+  expect((await response).body.code).toBe('conversation_closed');
 });
 
 test('a message appended in a transaction that rolls back leaves no gap in seq', async () => {

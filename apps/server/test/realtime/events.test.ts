@@ -23,6 +23,20 @@ test("a message reaches the recipient and the sender's other devices", async () 
   }
 });
 
+test('concurrent messages of two conversations each reach their own recipient', async () => {
+  const conversations = [await createConversation(server), await createConversation(server)];
+  const clients = await Promise.all(
+    conversations.map(({ seeker }) => openAuthenticatedSocket(origin, seeker)),
+  );
+  const responses = await Promise.all(
+    conversations.map(({ recruiter, id }) => sendText(recruiter, id, id)),
+  );
+  for (const [index, { body: message }] of responses.entries()) {
+    await clients[index].expectFrame({ type: 'message.new', message });
+    expect(clients[index].frames.map(({ type }) => type)).toEqual(['ready', 'message.new']);
+  }
+});
+
 test('a read position reaches the sender', async () => {
   const { recruiter, seeker, id, url } = await createConversation(server);
   const client = await openAuthenticatedSocket(origin, recruiter);

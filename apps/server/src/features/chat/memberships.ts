@@ -1,6 +1,6 @@
 import type { User } from '@onhand/core/contract/account';
 import type { Conversation, MemberRole } from '@onhand/core/contract/chat';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { CompleteRow } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
@@ -71,33 +71,46 @@ export function loadMembership(
     .executeTakeFirstOrThrow(() => new ApiError('not_found'));
 }
 
-/** Locks the members' users, then the conversation: the order that account deletion uses. */
+/**
+ * Always true. A condition is evaluated before its row is locked, so one statement locks the
+ * members' users, then the conversation: the order that account deletion uses.
+ */
+function buildUserLockCondition(conversationId: string): Expression<SqlBool> {
+  return sql`array(
+    select id from users
+    where id in (select user_id from conversation_members where conversation_id = ${conversationId})
+    order by id for key share
+  ) is not null`;
+}
+
 export async function lockConversation(db: Transaction, conversationId: string): Promise<void> {
-  const userIds = db
-    .selectFrom('conversation_members')
-    .select('user_id')
-    .where('conversation_id', '=', conversationId);
-  const lockedUsers = db
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', userIds)
-    .orderBy('id')
-    .forKeyShare();
   await db
     .selectFrom('conversations')
     .select('id')
     .where('id', '=', conversationId)
-    // Always true. A condition is evaluated before its row is locked, which saves a statement.
-    .where(sql<boolean>`array${lockedUsers} is not null`)
+    .where(buildUserLockCondition(conversationId))
     .forNoKeyUpdate()
     .execute();
 }
 
-export async function lockMembership(
+/** Also locks the members, because after a lock wait PostgreSQL rereads only the locked rows. */
+export function selectLockedMembership(
+  db: Transaction,
+  member: Member,
+  conversationId: string,
+): MembershipQuery {
+  return selectMemberships(db, member)
+    .where('own.conversation_id', '=', conversationId)
+    .where(buildUserLockCondition(conversationId))
+    .forNoKeyUpdate(['conversations', 'own', 'counterpart']);
+}
+
+export function lockMembership(
   db: Transaction,
   member: Member,
   conversationId: string,
 ): Promise<Membership> {
-  await lockConversation(db, conversationId);
-  return loadMembership(db, member, conversationId);
+  return selectLockedMembership(db, member, conversationId).executeTakeFirstOrThrow(
+    () => new ApiError('not_found'),
+  );
 }

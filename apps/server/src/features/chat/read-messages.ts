@@ -1,5 +1,6 @@
 import { CHAT_LIMITS, type Message, type MessageRange } from '@onhand/core/contract/chat';
 import type { List } from '@onhand/core/contract/endpoint';
+import { sql } from 'kysely';
 import type { CompleteRow } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import { loadMembership, type Member } from './memberships';
@@ -13,11 +14,13 @@ export async function loadMessages(
   db: Database,
   keys: Pick<Message, 'conversation_id' | 'seq'>[],
 ): Promise<Message[]> {
-  const rows = await db
-    .selectFrom('messages')
-    .selectAll()
-    .where((builder) => builder.or(keys.map((key) => builder.and(key))))
-    .execute();
+  if (keys.length === 0) return [];
+  const { rows } = await sql<CompleteRow<'messages'>>`
+    select messages.* from unnest(
+      ${keys.map((key) => key.conversation_id)}::text[],
+      ${keys.map((key) => key.seq)}::integer[]
+    ) as message_key (conversation_id, seq)
+    join messages using (conversation_id, seq)`.execute(db);
   return rows.map(toMessage);
 }
 

@@ -1,5 +1,6 @@
 import type { ServerFrame } from '@onhand/core/contract/events';
 import type { TransactionContext } from '../../db/transaction';
+import { splitIntoChunks } from '../../lib/chunks';
 import { notifyAfterCommit } from '../../lib/postgres-channels';
 
 export const USER_EVENTS_CHANNEL = 'user_events';
@@ -22,11 +23,8 @@ export function publishUserEvent(
   userIds: string[],
   event: UserEvent,
 ): void {
-  for (let index = 0; index < userIds.length; index += USER_IDS_PER_PAYLOAD) {
-    const payload: UserEventPayload = {
-      userIds: userIds.slice(index, index + USER_IDS_PER_PAYLOAD),
-      event,
-    };
+  for (const chunk of splitIntoChunks(userIds, USER_IDS_PER_PAYLOAD)) {
+    const payload: UserEventPayload = { userIds: chunk, event };
     notifyAfterCommit(context, USER_EVENTS_CHANNEL, payload);
   }
 }
