@@ -32,9 +32,10 @@ async function connectClient(origin: string, account: Account) {
     DELETE: account.delete,
   };
   function callApi(
-    { method, path }: Endpoint,
+    endpointKey: string,
     { params, query, body }: { params?: object; query?: object; body?: object },
   ) {
+    const [method, path] = endpointKey.split(' ') as [Endpoint['method'], string];
     return senders[method]<never>(
       buildApiUrl(path, { ...params }, { ...query }).replace(origin, ''),
       body,

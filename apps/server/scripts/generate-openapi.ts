@@ -3,7 +3,8 @@ import { parseArgs } from 'node:util';
 import fastifySwagger from '@fastify/swagger';
 import { ENDPOINT_GROUPS } from '@onhand/core/contract/all-endpoints';
 import type { Access, Endpoint } from '@onhand/core/contract/endpoint';
-import { errorBodySchema, type ErrorCode, ERRORS } from '@onhand/core/contract/errors';
+import { errorBodySchema } from '@onhand/core/contract/error-body';
+import { type ErrorCode, ERRORS } from '@onhand/core/contract/errors';
 import { PRODUCT_NAME } from '@onhand/core/product';
 import fastify, { type FastifySchema } from 'fastify';
 import {

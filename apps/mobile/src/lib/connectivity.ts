@@ -1,4 +1,3 @@
-import { healthEndpoints } from '@onhand/core/contract/health';
 import { SECOND_MS } from '@onhand/core/durations';
 import { focusManager, noop, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
@@ -28,7 +27,7 @@ export function startConnectivityMonitor(): () => void {
   async function checkHealthIfOffline(): Promise<void> {
     if (isCheckPending || onlineManager.isOnline() || !focusManager.isFocused()) return;
     isCheckPending = true;
-    await callApi(healthEndpoints.getHealth).catch(noop);
+    await callApi('GET /health').catch(noop);
     isCheckPending = false;
   }
 

@@ -80,7 +80,7 @@ describe('query cache', () => {
     function NoteRoute() {
       const { data } = useQuery({
         queryKey: ['note'],
-        queryFn: () => callApi(accountEndpoints.exportAccount),
+        queryFn: () => callApi('GET /me/export'),
         meta: { persist },
       });
       return (

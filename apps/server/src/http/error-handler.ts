@@ -1,4 +1,5 @@
-import { type ErrorBody, type ErrorCode, ERRORS } from '@onhand/core/contract/errors';
+import type { ErrorBody } from '@onhand/core/contract/error-body';
+import { type ErrorCode, ERRORS } from '@onhand/core/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseUnavailableError } from '../db/unavailable-error';
 import { ApiError } from '../lib/api-error';

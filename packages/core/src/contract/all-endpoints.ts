@@ -23,8 +23,7 @@ import { stackEndpoints } from './stack';
 import { verificationEndpoints } from './verification';
 import { xpEndpoints } from './xp';
 
-/** For the server and its tools. The app imports single groups, to keep its bundles small. */
-export const ENDPOINT_GROUPS: Record<string, Record<string, Endpoint>> = {
+const endpointGroups = {
   health: healthEndpoints,
   auth: authEndpoints,
   account: accountEndpoints,
@@ -49,6 +48,21 @@ export const ENDPOINT_GROUPS: Record<string, Record<string, Endpoint>> = {
   security: securityEndpoints,
   legal: legalEndpoints,
 };
+
+type ValueOf<Group> = Group extends unknown ? Group[keyof Group] : never;
+
+/** Each endpoint's type by its method and path, so that a client can call it without its schemas. */
+export type EndpointsByKey = {
+  [
+    Target in ValueOf<ValueOf<typeof endpointGroups>> as `${Target['method']} ${Target['path']}`
+  ]: Target;
+};
+
+/** Such as `GET /candidates/:id`. */
+export type EndpointKey = keyof EndpointsByKey;
+
+/** For the server and its tools. The app imports only this module's types. */
+export const ENDPOINT_GROUPS: Record<string, Record<string, Endpoint>> = endpointGroups;
 
 export const ALL_ENDPOINTS = Object.values(ENDPOINT_GROUPS).flatMap((group) =>
   Object.values(group),

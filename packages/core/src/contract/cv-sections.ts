@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import type { CvSection, SectionContents } from '../cv/content';
 import { sectionSchemas } from '../cv/section-schemas';
-import { getSaveSectionRoute, type SaveSectionRoute } from './own-cv';
+import type { Endpoint } from './endpoint';
+import { ownCvSchema } from './own-cv';
 
 const revisionSchema = z.object({
   base_revision: z
@@ -12,7 +13,14 @@ const revisionSchema = z.object({
 });
 type Revision = z.infer<typeof revisionSchema>;
 
-export interface SaveSectionEndpoint<Section extends CvSection> extends SaveSectionRoute {
+export interface SaveSectionEndpoint<Section extends CvSection> extends Omit<
+  Endpoint,
+  'params' | 'query'
+> {
+  method: 'PUT';
+  path: `/me/cv/${Section}`;
+  access: 'seeker';
+  response: typeof ownCvSchema;
   body: z.ZodType<
     SectionContents[Section] & Revision,
     z.input<(typeof sectionSchemas)[Section]> & Revision
@@ -23,10 +31,17 @@ function defineSaveEndpoint<Section extends CvSection>(
   section: Section,
 ): SaveSectionEndpoint<Section> {
   const body: z.ZodType = z.intersection(sectionSchemas[section], revisionSchema);
-  return { ...getSaveSectionRoute(section), body: body as SaveSectionEndpoint<Section>['body'] };
+  return {
+    method: 'PUT',
+    path: `/me/cv/${section}`,
+    summary: `Replace the ${section} section`,
+    access: 'seeker',
+    body: body as SaveSectionEndpoint<Section>['body'],
+    response: ownCvSchema,
+    errors: ['revision_conflict'],
+  };
 }
 
-/** Apart from `own-cv.ts`, so that only the editor loads the phone and skill data. */
 export const saveSectionEndpoints: { [Section in CvSection]: SaveSectionEndpoint<Section> } = {
   identity: defineSaveEndpoint('identity'),
   activities: defineSaveEndpoint('activities'),

@@ -1,6 +1,3 @@
-import * as z from 'zod';
-import { fieldErrorSchema } from '../validation/field-errors';
-
 /** Messages are for API clients. The app translates each code for its users. */
 export const ERRORS = {
   validation_failed: { status: 400, message: 'The input is invalid; see fields.' },
@@ -42,12 +39,3 @@ export const ERRORS = {
   service_unavailable: { status: 503, message: 'A dependency is unavailable; retry later.' },
 } as const;
 export type ErrorCode = keyof typeof ERRORS;
-
-export const errorBodySchema = z
-  .object({
-    code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
-    message: z.string(),
-    fields: z.record(z.string(), fieldErrorSchema).optional(),
-  })
-  .meta({ id: 'Error' });
-export type ErrorBody = z.infer<typeof errorBodySchema>;

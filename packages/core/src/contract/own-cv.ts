@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { CV_SECTIONS, cvContentSchema, type CvSection } from '../cv/content';
+import { CV_SECTIONS, cvContentSchema } from '../cv/content';
 import { CV_LIMITS } from '../cv/limits';
 import type { Endpoint } from './endpoint';
 
 export const IDLE_DAYS = { reminder: 10, switchOff: 14 } as const;
 
-const ownCvSchema = cvContentSchema
+export const ownCvSchema = cvContentSchema
   .extend({
     id: z.string(),
     photo_url: z.string().nullable().describe('Relative to the API origin'),
@@ -25,23 +25,6 @@ const ownCvSchema = cvContentSchema
   })
   .meta({ id: 'OwnCv' });
 export type OwnCv = z.infer<typeof ownCvSchema>;
-
-export interface SaveSectionRoute extends Omit<Endpoint, 'params' | 'query' | 'body'> {
-  access: 'seeker';
-  response: typeof ownCvSchema;
-}
-
-/** A section's save endpoint without its body schema, which loads the phone and skill data. */
-export function getSaveSectionRoute(section: CvSection): SaveSectionRoute {
-  return {
-    method: 'PUT',
-    path: `/me/cv/${section}`,
-    summary: `Replace the ${section} section`,
-    access: 'seeker',
-    response: ownCvSchema,
-    errors: ['revision_conflict'],
-  };
-}
 
 export const ownCvEndpoints = {
   getOwnCv: {

@@ -1,5 +1,5 @@
 import { deduplicateBy } from '../collections';
-import type { ErrorBody } from '../contract/errors';
+import type { ErrorBody } from '../contract/error-body';
 import type { OwnCv } from '../contract/own-cv';
 import { cvContentSchema, type CvSection, pickSection, type SectionContents } from '../cv/content';
 

@@ -1,4 +1,4 @@
-import type { ErrorBody } from '../contract/errors';
+import type { ErrorBody } from '../contract/error-body';
 import type { OwnCv } from '../contract/own-cv';
 import type { CvSection } from '../cv/content';
 import type { OutboxEntries, OutboxEntry, SectionContent } from './entries';

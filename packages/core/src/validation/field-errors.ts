@@ -1,27 +1,6 @@
 import * as z from 'zod';
+import { FIELD_ERROR_CODES } from './field-error-codes';
 
-const FIELD_ERROR_CODES = [
-  'required',
-  'invalid',
-  'invalid_characters',
-  'too_short',
-  'too_long',
-  'too_small',
-  'too_large',
-  'too_many',
-  'duplicate',
-  'unknown_id',
-  'invalid_email',
-  'invalid_code',
-  'invalid_phone',
-  'invalid_amount',
-  'too_many_decimals',
-  'invalid_time',
-  'invalid_month',
-  'invalid_year',
-  'end_not_after_start',
-  'slot_too_long',
-] as const;
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
 
 export const fieldErrorSchema = z.object({

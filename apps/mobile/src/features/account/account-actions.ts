@@ -1,4 +1,3 @@
-import { accountEndpoints } from '@onhand/core/contract/account';
 import { MINUTE_MS } from '@onhand/core/durations';
 import { PRODUCT_NAME } from '@onhand/core/product';
 import { noop } from '@tanstack/react-query';
@@ -10,7 +9,7 @@ import { refreshUser } from '@/lib/session/session-actions';
 import { eraseSession, getUser } from '@/lib/session/session-store';
 
 export async function downloadAccountData(): Promise<void> {
-  const accountData = await callApi(accountEndpoints.exportAccount, { timeoutMs: MINUTE_MS });
+  const accountData = await callApi('GET /me/export', { timeoutMs: MINUTE_MS });
   await saveFile({
     name: `${PRODUCT_NAME.toLowerCase()}-data.json`,
     mimeType: 'application/json',
@@ -21,7 +20,7 @@ export async function downloadAccountData(): Promise<void> {
 /** Erases the account from the server, then from this device. */
 export async function deleteAccount(userId: string): Promise<void> {
   try {
-    await callApi(accountEndpoints.deleteAccount);
+    await callApi('DELETE /me');
   } catch (error) {
     if (!isTransientError(error)) throw error;
     // If only the response was lost, the deletion has ended the session.

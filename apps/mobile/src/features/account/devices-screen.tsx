@@ -1,4 +1,4 @@
-import { securityEndpoints, type DeviceSession } from '@onhand/core/contract/security';
+import type { DeviceSession } from '@onhand/core/contract/security';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,9 +22,7 @@ function DeviceList({ sessions }: { sessions: DeviceSession[] }): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'devices' });
   const revocation = useMutation({
     mutationFn: (id: string | undefined) =>
-      id
-        ? callApi(securityEndpoints.revokeSession, { params: { id } })
-        : callApi(securityEndpoints.revokeOtherSessions),
+      id ? callApi('DELETE /me/sessions/:id', { params: { id } }) : callApi('DELETE /me/sessions'),
     async onSuccess() {
       showToast(t('done'));
       await queryClient.invalidateQueries({ queryKey: SESSIONS_KEY });
@@ -72,7 +70,7 @@ export function DevicesScreen(): ReactNode {
   const { t } = useTranslation('account');
   const sessionsQuery = useQuery({
     queryKey: SESSIONS_KEY,
-    queryFn: ({ signal }) => callApi(securityEndpoints.listSessions, { signal }),
+    queryFn: ({ signal }) => callApi('GET /me/sessions', { signal }),
     staleTime: 0,
   });
   return (

@@ -1,4 +1,3 @@
-import { securityEndpoints } from '@onhand/core/contract/security';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +17,7 @@ export function ChangeEmailScreen(): ReactNode {
 
   async function sendCodes(email: string): Promise<void> {
     if (email === currentEmail) return showToast(t('unchanged'), 'error');
-    await callApi(securityEndpoints.requestEmailChange, { body: { email } });
+    await callApi('POST /me/email/request-code', { body: { email } });
     setStep({ email, requestCount: step.requestCount + 1 });
   }
 

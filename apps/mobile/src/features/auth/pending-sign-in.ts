@@ -1,4 +1,4 @@
-import { authEndpoints, SIGN_IN_CODE_LIFETIME_MINUTES } from '@onhand/core/contract/auth';
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@onhand/core/contract/auth';
 import { MINUTE_MS } from '@onhand/core/durations';
 
 import { callApi } from '@/lib/api/call-api';
@@ -15,7 +15,7 @@ interface PendingSignIn {
 const storedSignIn = createStoredValue<PendingSignIn>('pending-sign-in');
 
 export async function requestCode(email: string, intent: SignInIntent): Promise<void> {
-  await callApi(authEndpoints.requestCode, { body: { email } });
+  await callApi('POST /auth/request-code', { body: { email } });
   const expiresAt = Date.now() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
   await storedSignIn.write({ email, intent, expiresAt });
 }

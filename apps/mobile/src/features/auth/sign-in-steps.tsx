@@ -1,4 +1,3 @@
-import { authEndpoints } from '@onhand/core/contract/auth';
 import type { Role } from '@onhand/core/contract/endpoint';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +17,7 @@ type Step =
   { name: 'email' | 'code'; email: string } | { name: 'role'; email: string; code: string };
 
 async function verifyCode(body: { email: string; code: string; role?: Role }): Promise<void> {
-  const session = await callApi(authEndpoints.verifyCode, { body });
+  const session = await callApi('POST /auth/verify', { body });
   await clearPendingSignIn();
   await startSession(session);
 }

@@ -1,8 +1,4 @@
-import {
-  availabilityEndpoints,
-  type AvailabilityException,
-  type ExceptionList,
-} from '@onhand/core/contract/availability';
+import type { AvailabilityException, ExceptionList } from '@onhand/core/contract/availability';
 import { queryOptions } from '@tanstack/react-query';
 
 import { OWN_CV_KEY, refreshOwnCv } from '@/features/own-cv/queries';
@@ -12,7 +8,7 @@ import { getSessionGeneration } from '@/lib/session/session-store';
 
 export const exceptionsQuery = queryOptions({
   queryKey: [OWN_CV_KEY, 'exceptions'],
-  queryFn: ({ signal }) => callApi(availabilityEndpoints.listExceptions, { signal }),
+  queryFn: ({ signal }) => callApi('GET /me/availability/exceptions', { signal }),
   meta: { persist: true },
 });
 
@@ -29,9 +25,9 @@ async function storeResponse(request: Promise<ExceptionList>): Promise<void> {
 }
 
 export function saveException({ id, ...body }: AvailabilityException): Promise<void> {
-  return storeResponse(callApi(availabilityEndpoints.saveException, { params: { id }, body }));
+  return storeResponse(callApi('PUT /me/availability/exceptions/:id', { params: { id }, body }));
 }
 
 export function deleteException(id: string): Promise<void> {
-  return storeResponse(callApi(availabilityEndpoints.deleteException, { params: { id } }));
+  return storeResponse(callApi('DELETE /me/availability/exceptions/:id', { params: { id } }));
 }

@@ -1,4 +1,3 @@
-import { callEndpoints } from '@onhand/core/contract/call';
 import { Linking, Platform } from 'react-native';
 
 import { callApi } from '@/lib/api/call-api';
@@ -18,7 +17,7 @@ export function openDialer(e164: string): Promise<boolean> {
 
 /** Opens the dialer, and resolves to the number if the user may have to dial it themselves. */
 export async function callCandidate(candidateId: string): Promise<RevealedPhone | null> {
-  const { phone, formatted_phone } = await callApi(callEndpoints.revealPhone, {
+  const { phone, formatted_phone } = await callApi('GET /candidates/:id/phone', {
     params: { id: candidateId },
   });
   const isDialerOpen = await openDialer(phone);

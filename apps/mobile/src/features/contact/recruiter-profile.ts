@@ -1,8 +1,4 @@
-import {
-  recruiterEndpoints,
-  type RecruiterProfile,
-  type RecruiterProfileInput,
-} from '@onhand/core/contract/recruiter';
+import type { RecruiterProfile, RecruiterProfileInput } from '@onhand/core/contract/recruiter';
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
@@ -12,7 +8,7 @@ import { queryClient } from '@/lib/query/query-client';
 /** Resolves to null before the first save. */
 async function fetchRecruiterProfile(): Promise<RecruiterProfile | null> {
   try {
-    return await callApi(recruiterEndpoints.getProfile);
+    return await callApi('GET /me/recruiter-profile');
   } catch (error) {
     if (hasErrorCode(error, 'not_found')) return null;
     throw error;
@@ -34,6 +30,6 @@ export async function hasRecruiterProfile(): Promise<boolean> {
 }
 
 export async function saveRecruiterProfile(body: RecruiterProfileInput): Promise<void> {
-  const profile = await callApi(recruiterEndpoints.saveProfile, { body });
+  const profile = await callApi('PUT /me/recruiter-profile', { body });
   queryClient.setQueryData(recruiterProfileQuery.queryKey, profile);
 }

@@ -1,4 +1,4 @@
-import { candidateEndpoints, type PublicCv } from '@onhand/core/contract/candidates';
+import type { PublicCv } from '@onhand/core/contract/candidates';
 import type { Card } from '@onhand/core/contract/stack';
 import { SECOND_MS } from '@onhand/core/durations';
 import { uuidSchema } from '@onhand/core/validation/primitives';
@@ -14,7 +14,7 @@ const POLL_INTERVAL_MS = 10 * SECOND_MS;
 async function fetchPublicCv(id: string, signal: AbortSignal): Promise<PublicCv | null> {
   if (!uuidSchema.safeParse(id).success) return null;
   try {
-    return await callApi(candidateEndpoints.getPublicCv, { params: { id }, signal });
+    return await callApi('GET /candidates/:id', { params: { id }, signal });
   } catch (error) {
     if (hasErrorCode(error, 'not_found')) return null;
     throw error;

@@ -1,4 +1,4 @@
-import { stackEndpoints, type PayRangeQuery } from '@onhand/core/contract/stack';
+import type { PayRangeQuery } from '@onhand/core/contract/stack';
 import type { SalaryPeriod } from '@onhand/core/cv/salary';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -27,7 +27,7 @@ export function PayRangeHint({ query, onSelect }: PayRangeHintProps): ReactNode 
   const getStackName = useStackNames();
   const { data } = useQuery({
     queryKey: ['pay-range', query],
-    queryFn: ({ signal }) => callApi(stackEndpoints.getPayRange, { query, signal }),
+    queryFn: ({ signal }) => callApi('GET /stack/pay-range', { query, signal }),
   });
   if (!data?.range) return null;
 

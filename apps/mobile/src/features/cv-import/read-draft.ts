@@ -16,8 +16,8 @@ export async function pickDocument(): Promise<Blob | undefined> {
 }
 
 export async function readDraft(file: Blob): Promise<CvDraft> {
-  const endpoint = cvDocumentEndpoints.importCv;
+  const { maxBytes } = cvDocumentEndpoints.importCv.upload;
   // The server would close the connection mid-upload, which looks like a network failure.
-  if (file.size > endpoint.upload.maxBytes) throw new ApiError('document_too_large');
-  return callApi(endpoint, { file, timeoutMs: IMPORT_TIMEOUT_MS });
+  if (file.size > maxBytes) throw new ApiError('document_too_large');
+  return callApi('POST /me/cv/import', { file, timeoutMs: IMPORT_TIMEOUT_MS });
 }

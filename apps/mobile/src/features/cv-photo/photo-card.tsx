@@ -1,4 +1,4 @@
-import { ownCvEndpoints, type OwnCv } from '@onhand/core/contract/own-cv';
+import type { OwnCv } from '@onhand/core/contract/own-cv';
 import { useMutation } from '@tanstack/react-query';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import Camera from 'lucide-react-native/icons/camera';
@@ -27,7 +27,7 @@ export function PhotoCard({ cv }: { cv: OwnCv }): ReactNode {
   const { stage, sentFraction } = useUploadStore();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const removal = useMutation({
-    mutationFn: () => callApi(ownCvEndpoints.deletePhoto),
+    mutationFn: () => callApi('DELETE /me/photo'),
     onSuccess: storeServerCv,
     onError: showErrorToast,
   });

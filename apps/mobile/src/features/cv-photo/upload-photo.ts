@@ -1,4 +1,3 @@
-import { ownCvEndpoints } from '@onhand/core/contract/own-cv';
 import { MINUTE_MS } from '@onhand/core/durations';
 import { create } from 'zustand';
 
@@ -28,7 +27,7 @@ async function uploadPhoto(getImageUri: () => Promise<string | undefined>): Prom
     useUploadStore.setState({ stage: 'preparing' });
     const file = await preparePhoto(imageUri);
     useUploadStore.setState({ stage: 'uploading' });
-    const request = callApi(ownCvEndpoints.uploadPhoto, {
+    const request = callApi('PUT /me/photo', {
       file,
       timeoutMs: UPLOAD_TIMEOUT_MS,
       onUploadProgress: (sentFraction) => useUploadStore.setState({ sentFraction }),

@@ -1,4 +1,4 @@
-import { IDLE_DAYS, ownCvEndpoints, type OwnCv } from '@onhand/core/contract/own-cv';
+import { IDLE_DAYS, type OwnCv } from '@onhand/core/contract/own-cv';
 import { noop, useMutation, useQuery } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import type { ReactNode } from 'react';
@@ -20,7 +20,7 @@ export function AvailabilitySwitch({ cv }: { cv: OwnCv }): ReactNode {
   const { data: serverCv = cv } = useQuery(serverCvQuery);
   const mutation = useMutation({
     mutationFn: (is_available: boolean) =>
-      callApi(ownCvEndpoints.setAvailability, { body: { is_available } }),
+      callApi('PUT /me/availability', { body: { is_available } }),
     onSuccess: storeServerCv,
     // The request may have been applied even though its response was lost.
     onError: () => void refreshOwnCv(),

@@ -1,4 +1,3 @@
-import { insightEndpoints } from '@onhand/core/contract/insight';
 import { queryOptions } from '@tanstack/react-query';
 
 import { OWN_CV_KEY } from '@/features/own-cv/queries';
@@ -6,14 +5,14 @@ import { callApi } from '@/lib/api/call-api';
 
 export const cvPreviewQuery = queryOptions({
   queryKey: [OWN_CV_KEY, 'preview'],
-  queryFn: ({ signal }) => callApi(insightEndpoints.getCvPreview, { signal }),
+  queryFn: ({ signal }) => callApi('GET /me/cv/preview', { signal }),
   meta: { persist: true },
 });
 
 export const cvViewsQuery = queryOptions({
   queryKey: [OWN_CV_KEY, 'views'],
   async queryFn({ signal }) {
-    const { items: days } = await callApi(insightEndpoints.listDailyViews, { signal });
+    const { items: days } = await callApi('GET /me/cv/views', { signal });
     return { days, totalCount: days.reduce((total, day) => total + day.view_count, 0) };
   },
   meta: { persist: true },
@@ -21,13 +20,12 @@ export const cvViewsQuery = queryOptions({
 
 export const phoneRevealsQuery = queryOptions({
   queryKey: [OWN_CV_KEY, 'phone-reveals'],
-  queryFn: async ({ signal }) =>
-    (await callApi(insightEndpoints.listPhoneReveals, { signal })).items,
+  queryFn: async ({ signal }) => (await callApi('GET /me/phone-reveals', { signal })).items,
   meta: { persist: true },
 });
 
 export const heldXpQuery = queryOptions({
   queryKey: [OWN_CV_KEY, 'held-xp'],
-  queryFn: async ({ signal }) => (await callApi(insightEndpoints.listHeldXp, { signal })).items,
+  queryFn: async ({ signal }) => (await callApi('GET /me/xp', { signal })).items,
   meta: { persist: true },
 });

@@ -1,4 +1,4 @@
-import { legalEndpoints, type LegalDocumentName } from '@onhand/core/contract/legal';
+import type { LegalDocumentName } from '@onhand/core/contract/legal';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ export function LegalScreen({ documentName }: { documentName: LegalDocumentName 
   const documentQuery = useQuery({
     queryKey: ['legal', documentName, locale],
     queryFn: ({ signal }) =>
-      callApi(legalEndpoints.getDocument, {
+      callApi('GET /legal/:document', {
         params: { document: documentName },
         query: { locale },
         signal,

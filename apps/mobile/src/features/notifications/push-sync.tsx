@@ -1,4 +1,3 @@
-import { deviceEndpoints } from '@onhand/core/contract/device';
 import { noop } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
@@ -13,7 +12,7 @@ import { usePushPermission } from './push-permission';
 
 async function registerDevice(): Promise<void> {
   const token = await (await loadDevicePush())?.getToken();
-  if (token) await callApi(deviceEndpoints.registerDevice, { body: { push_token: token } });
+  if (token) await callApi('PUT /me/device', { body: { push_token: token } });
 }
 
 function openNotificationPath(data: Record<string, unknown>): void {
@@ -28,7 +27,7 @@ function DeviceRegistration(): null {
   useEffect(() => {
     if (!isOnline) return;
     if (permission === 'granted') registerDevice().catch(noop);
-    if (permission === 'denied') callApi(deviceEndpoints.unregisterDevice).catch(noop);
+    if (permission === 'denied') callApi('DELETE /me/device').catch(noop);
   }, [isOnline, permission]);
   return null;
 }

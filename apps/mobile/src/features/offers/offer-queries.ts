@@ -1,5 +1,5 @@
 import type { List } from '@onhand/core/contract/endpoint';
-import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
+import type { Offer } from '@onhand/core/contract/offer';
 import { MINUTE_MS } from '@onhand/core/durations';
 import {
   queryOptions,
@@ -27,7 +27,7 @@ const POLL_INTERVAL_MS = MINUTE_MS;
 export function useOffer(id: string): UseQueryResult<Offer> {
   return useQuery({
     queryKey: offerKeys.offer(id),
-    queryFn: ({ signal }) => callApi(offerEndpoints.getOffer, { params: { id }, signal }),
+    queryFn: ({ signal }) => callApi('GET /offers/:id', { params: { id }, signal }),
     subscribed: useIsFocused(),
     refetchInterval: ({ state }) => state.data?.has_ended === false && POLL_INTERVAL_MS,
     meta: { persist: true },
@@ -42,7 +42,7 @@ export function useOffers(period: OfferPeriod): UseInfiniteQueryResult<Offer[]> 
   return useInfiniteQuery({
     queryKey: offerKeys.list(period),
     queryFn: ({ pageParam: cursor, signal }) =>
-      callApi(offerEndpoints.listOffers, { query: { period, cursor }, signal }),
+      callApi('GET /offers', { query: { period, cursor }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_cursor,
     select: flattenPages,
@@ -54,8 +54,8 @@ export function useOffers(period: OfferPeriod): UseInfiniteQueryResult<Offer[]> 
 
 async function fetchLatestOffer(): Promise<Offer | null> {
   const [upcoming, past] = await Promise.all([
-    callApi(offerEndpoints.listOffers, { query: { period: 'upcoming' } }),
-    callApi(offerEndpoints.listOffers, { query: { period: 'past' } }),
+    callApi('GET /offers', { query: { period: 'upcoming' } }),
+    callApi('GET /offers', { query: { period: 'past' } }),
   ]);
   const offers = [...upcoming.items, ...past.items];
   return offers.sort((left, right) => right.created_at.localeCompare(left.created_at))[0] ?? null;

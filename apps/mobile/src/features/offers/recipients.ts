@@ -1,4 +1,4 @@
-import { candidateEndpoints, type CandidateSummary } from '@onhand/core/contract/candidates';
+import type { CandidateSummary } from '@onhand/core/contract/candidates';
 import { useQueries, type QueryKey } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ function getNameKey(candidateId: string): QueryKey {
 }
 
 async function fetchName(id: string): Promise<string> {
-  return (await callApi(candidateEndpoints.getPublicCv, { params: { id } })).first_name;
+  return (await callApi('GET /candidates/:id', { params: { id } })).first_name;
 }
 
 export function cacheRecipients(recipients: readonly Recipient[]): void {

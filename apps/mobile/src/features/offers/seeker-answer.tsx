@@ -1,4 +1,4 @@
-import { offerEndpoints, type Invitation, type Offer } from '@onhand/core/contract/offer';
+import type { Invitation, Offer } from '@onhand/core/contract/offer';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,8 +26,8 @@ function AnswerButtons({
   const { t } = useTranslation('offers');
   const locale = useLocale();
   const params = { id: offer.id };
-  const accept = useOfferMutation(() => callApi(offerEndpoints.acceptOffer, { params }));
-  const decline = useOfferMutation(() => callApi(offerEndpoints.declineOffer, { params }));
+  const accept = useOfferMutation(() => callApi('POST /offers/:id/accept', { params }));
+  const decline = useOfferMutation(() => callApi('POST /offers/:id/decline', { params }));
   const conflictingShift = findConflictingShift(offer, useOffers('upcoming').data ?? []);
 
   return (
@@ -73,7 +73,7 @@ export function SeekerAnswer({ offer, invitation }: SeekerAnswerProps): ReactNod
   const state = getInvitationState(offer, invitation);
   const canAccept = offer.status === 'open' && ACCEPTABLE_STATES.includes(state);
   const confirm = useOfferMutation(() =>
-    callApi(offerEndpoints.confirmOwnShift, { params: { id: offer.id } }),
+    callApi('POST /offers/:id/confirm', { params: { id: offer.id } }),
   );
 
   return (

@@ -1,4 +1,4 @@
-import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
+import type { Offer } from '@onhand/core/contract/offer';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
@@ -34,7 +34,7 @@ function InviteButton({ offer, recipients }: { offer: Offer; recipients: Recipie
   const count = recipients.length;
   const body = { candidate_ids: recipients.map(({ id }) => id) };
   const invite = useOfferMutation(
-    () => callApi(offerEndpoints.inviteCandidates, { params: { id: offer.id }, body }),
+    () => callApi('POST /offers/:id/invitees', { params: { id: offer.id }, body }),
     (error) => {
       showToast(describeRefusal(error, recipients) ?? getErrorMessage(error), 'error');
       listUnavailableRecipients(error, recipients).forEach(toggleRecipient);

@@ -1,4 +1,4 @@
-import { getSaveSectionRoute, ownCvEndpoints, type OwnCv } from '@onhand/core/contract/own-cv';
+import type { OwnCv } from '@onhand/core/contract/own-cv';
 import type { CvSection } from '@onhand/core/cv/content';
 import type { OutboxEntry } from '@onhand/core/outbox/entries';
 import type {
@@ -6,17 +6,12 @@ import type {
   OutboxClock,
   OutboxSender,
   OutboxStorage,
-  SaveBody,
 } from '@onhand/core/outbox/ports';
-import * as z from 'zod';
 
 import { callApi } from '@/lib/api/call-api';
 import { ApiError } from '@/lib/api/errors';
 import { getUser } from '@/lib/session/session-store';
 import { createStoredValue, getAccountStorageKey, type StoredValue } from '@/lib/storage';
-
-/** Types the body only: an entry's content has already passed its section's schema. */
-const saveBodySchema = z.custom<SaveBody>();
 
 export function getOutboxKeyPrefix(userId: string): string {
   return getAccountStorageKey(userId, 'outbox:');
@@ -45,9 +40,8 @@ export function createOutboxSender(userId: string): OutboxSender {
   }
 
   return {
-    saveSection: (section, body) =>
-      requestCv(() => callApi({ ...getSaveSectionRoute(section), body: saveBodySchema }, { body })),
-    fetchCv: () => requestCv(() => callApi(ownCvEndpoints.getOwnCv)),
+    saveSection: (section, body) => requestCv(() => callApi(`PUT /me/cv/${section}`, { body })),
+    fetchCv: () => requestCv(() => callApi('GET /me/cv')),
   };
 }
 

@@ -1,6 +1,4 @@
-import { ownCvEndpoints, type OwnCv } from '@onhand/core/contract/own-cv';
-import { stackEndpoints } from '@onhand/core/contract/stack';
-import { xpEndpoints } from '@onhand/core/contract/xp';
+import type { OwnCv } from '@onhand/core/contract/own-cv';
 import { toXpRules } from '@onhand/core/cv/xp';
 import { queryOptions } from '@tanstack/react-query';
 
@@ -13,27 +11,26 @@ export const OWN_CV_KEY = 'own-cv';
 
 export const serverCvQuery = queryOptions({
   queryKey: [OWN_CV_KEY, 'content'],
-  queryFn: ({ signal }) => callApi(ownCvEndpoints.getOwnCv, { signal }),
+  queryFn: ({ signal }) => callApi('GET /me/cv', { signal }),
   meta: { persist: true },
 });
 
 /** The first item is the main activity in the first city. */
 export const ranksQuery = queryOptions({
   queryKey: [OWN_CV_KEY, 'ranks'],
-  queryFn: async ({ signal }) => (await callApi(stackEndpoints.listRanks, { signal })).items,
+  queryFn: async ({ signal }) => (await callApi('GET /me/ranks', { signal })).items,
   meta: { persist: true },
 });
 
 export const nextStepsQuery = queryOptions({
   queryKey: [OWN_CV_KEY, 'next-steps'],
-  queryFn: async ({ signal }) => (await callApi(stackEndpoints.listNextSteps, { signal })).items,
+  queryFn: async ({ signal }) => (await callApi('GET /me/next-steps', { signal })).items,
   meta: { persist: true },
 });
 
 export const xpRulesQuery = queryOptions({
   queryKey: [OWN_CV_KEY, 'xp-rules'],
-  queryFn: async ({ signal }) =>
-    toXpRules((await callApi(xpEndpoints.listXpRules, { signal })).items),
+  queryFn: async ({ signal }) => toXpRules((await callApi('GET /xp-rules', { signal })).items),
   meta: { persist: true },
 });
 

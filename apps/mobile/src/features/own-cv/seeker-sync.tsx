@@ -1,4 +1,3 @@
-import { ownCvEndpoints } from '@onhand/core/contract/own-cv';
 import { MINUTE_MS } from '@onhand/core/durations';
 import { focusManager, noop, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -16,7 +15,7 @@ function syncWithServer(): void {
   if (!onlineManager.isOnline()) return;
   void getOutbox().flushEntries();
   // A failed report is repeated on reconnection.
-  if (focusManager.isFocused()) callApi(ownCvEndpoints.recordAppUse).then(refreshOwnCv, noop);
+  if (focusManager.isFocused()) callApi('POST /me/app-use').then(refreshOwnCv, noop);
 }
 
 function startSeekerSync(userId: string): () => void {

@@ -43,7 +43,7 @@ export function useReportSheet({ target, blockAuthor, onClose }: ReportSheetProp
     async onSubmit({ shouldBlock, ...complaint }) {
       // A retry after a failed block must not file a second report.
       if (target && !isReportSent.current) {
-        await callApi(reportEndpoints.createReport, { body: { ...target, ...complaint } });
+        await callApi('POST /reports', { body: { ...target, ...complaint } });
         isReportSent.current = true;
       }
       if (shouldBlock) await blockAuthor?.();

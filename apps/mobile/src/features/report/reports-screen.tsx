@@ -1,4 +1,4 @@
-import { reportEndpoints, type Report } from '@onhand/core/contract/report';
+import type { Report } from '@onhand/core/contract/report';
 import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import Flag from 'lucide-react-native/icons/flag';
@@ -43,7 +43,7 @@ function ReportList(): ReactNode {
   const { t } = useTranslation('trust', { keyPrefix: 'reports' });
   const reportsQuery = useQuery({
     queryKey: ['reports'],
-    queryFn: ({ signal }) => callApi(reportEndpoints.listReports, { signal }),
+    queryFn: ({ signal }) => callApi('GET /me/reports', { signal }),
     staleTime: 0,
   });
   const reports = reportsQuery.data?.items;

@@ -1,16 +1,16 @@
-import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
+import type { Offer } from '@onhand/core/contract/offer';
 import { useMutation } from '@tanstack/react-query';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi } from '@/lib/api/call-api';
+import { downloadFile } from '@/lib/api/call-api';
 import { saveFile } from '@/lib/files/save-file';
 import { ListRow } from '@/ui/list';
 import { showErrorToast } from '@/ui/toast';
 
 async function saveCalendarFile({ id, date }: Offer): Promise<void> {
-  const content = await callApi(offerEndpoints.getCalendarFile, { params: { id } });
+  const content = await downloadFile('GET /offers/:id/calendar', { params: { id } });
   await saveFile({ name: `shift-${date}.ics`, mimeType: 'text/calendar', content });
 }
 

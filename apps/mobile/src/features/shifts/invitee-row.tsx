@@ -1,4 +1,4 @@
-import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
+import type { Offer } from '@onhand/core/contract/offer';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileUser from 'lucide-react-native/icons/file-user';
@@ -45,7 +45,9 @@ function InviteeMenu({ offer, invitee, name }: InviteeProps & { name: string }):
 
   async function cancelInvitation(): Promise<Offer> {
     const params = { id: offer.id, candidate_id: candidate.id };
-    const changedOffer = await callApi(offerEndpoints.cancelInvitation, { params });
+    const changedOffer = await callApi('POST /offers/:id/invitees/:candidate_id/cancel', {
+      params,
+    });
     setIsOpen(false);
     return changedOffer;
   }
@@ -83,7 +85,9 @@ export function InviteeRow({ offer, invitee }: InviteeProps): ReactNode {
   const name = candidate.first_name || t('unnamedCandidate');
   const state = getInvitationState(offer, invitee);
   const params = { id: offer.id, candidate_id: candidate.id };
-  const confirm = useOfferMutation(() => callApi(offerEndpoints.confirmInviteeShift, { params }));
+  const confirm = useOfferMutation(() =>
+    callApi('POST /offers/:id/invitees/:candidate_id/confirm', { params }),
+  );
 
   return (
     <View className="gap-3 py-3">

@@ -1,4 +1,4 @@
-import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
+import type { Offer } from '@onhand/core/contract/offer';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
@@ -61,7 +61,7 @@ export function RecruiterShift({ offer }: { offer: Offer }): ReactNode {
             title={t('cancel.offerTitle')}
             message={t('cancel.offerMessage')}
             requestCancellation={() =>
-              callApi(offerEndpoints.cancelOffer, { params: { id: offer.id } })
+              callApi('POST /offers/:id/cancel', { params: { id: offer.id } })
             }
           />
         )}

@@ -1,4 +1,4 @@
-import { offerEndpoints, type Invitation, type Offer } from '@onhand/core/contract/offer';
+import type { Invitation, Offer } from '@onhand/core/contract/offer';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +52,7 @@ export function SeekerShift({ offer, invitation }: SeekerShiftProps): ReactNode 
             <CancelRow
               title={t('cancel.ownTitle')}
               message={t('cancel.ownMessage')}
-              requestCancellation={() => callApi(offerEndpoints.declineOffer, { params: { id } })}
+              requestCancellation={() => callApi('POST /offers/:id/decline', { params: { id } })}
             />
           )}
         </ListGroup>

@@ -1,8 +1,4 @@
-import {
-  shortlistEndpoints,
-  type CandidateMarks,
-  type ShortlistEntry,
-} from '@onhand/core/contract/shortlist';
+import type { CandidateMarks, ShortlistEntry } from '@onhand/core/contract/shortlist';
 import { MAX_POLLED_CARD_COUNT } from '@onhand/core/contract/stack';
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 
@@ -16,8 +12,7 @@ const SHORTLIST_KEY = 'shortlist';
 
 export const shortlistQuery = queryOptions({
   queryKey: [SHORTLIST_KEY, 'entries'],
-  queryFn: async ({ signal }) =>
-    (await callApi(shortlistEndpoints.listShortlist, { signal })).items,
+  queryFn: async ({ signal }) => (await callApi('GET /me/shortlist', { signal })).items,
   meta: { persist: true },
 });
 
@@ -30,7 +25,7 @@ export function useCandidateMarks(
   const body = { candidate_ids: candidateIds.slice(-MAX_POLLED_CARD_COUNT) };
   const { data } = useQuery({
     queryKey: [SHORTLIST_KEY, 'marks', body],
-    queryFn: ({ signal }) => callApi(shortlistEndpoints.getCandidateMarks, { body, signal }),
+    queryFn: ({ signal }) => callApi('POST /me/candidate-marks', { body, signal }),
     enabled: !isPaused && isRecruiter && candidateIds.length > 0,
     placeholderData: keepPreviousData,
     staleTime: 0,
@@ -41,7 +36,7 @@ export function useCandidateMarks(
 
 /** Without `note`, an existing entry keeps its own. */
 export async function saveShortlistEntry(candidate_id: string, note?: string): Promise<void> {
-  await callApi(shortlistEndpoints.saveShortlistEntry, {
+  await callApi('PUT /me/shortlist/:candidate_id', {
     params: { candidate_id },
     body: { note },
   });
@@ -60,7 +55,7 @@ export async function removeShortlistEntry({ candidate, note }: ShortlistEntry):
       isDestructive: true,
     }));
   if (!isConfirmed) return;
-  await callApi(shortlistEndpoints.deleteShortlistEntry, {
+  await callApi('DELETE /me/shortlist/:candidate_id', {
     params: { candidate_id: candidate.id },
   });
   await refreshQueries([SHORTLIST_KEY]);

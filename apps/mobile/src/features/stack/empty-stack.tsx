@@ -1,4 +1,4 @@
-import { stackEndpoints, type StackSuggestion } from '@onhand/core/contract/stack';
+import type { StackSuggestion } from '@onhand/core/contract/stack';
 import { useQuery } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -32,8 +32,7 @@ export function EmptyStack({ search }: { search: CompleteSearch }): ReactNode {
   const { t } = useTranslation('stack');
   const { data: suggestions } = useQuery({
     queryKey: ['stack-suggestions', search],
-    queryFn: ({ signal }) =>
-      callApi(stackEndpoints.listStackSuggestions, { query: search, signal }),
+    queryFn: ({ signal }) => callApi('GET /stack/suggestions', { query: search, signal }),
     select: ({ items }) => items,
     staleTime: 0,
   });

@@ -1,4 +1,4 @@
-import { savedSearchEndpoints, type SavedSearch } from '@onhand/core/contract/saved-search';
+import type { SavedSearch } from '@onhand/core/contract/saved-search';
 import { hashKey, queryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
@@ -8,18 +8,17 @@ import { parseSearch, type CompleteSearch, type StackSearch } from './stack-sear
 
 export const savedSearchesQuery = queryOptions({
   queryKey: ['saved-searches'],
-  queryFn: async ({ signal }) =>
-    (await callApi(savedSearchEndpoints.listSavedSearches, { signal })).items,
+  queryFn: async ({ signal }) => (await callApi('GET /me/saved-searches', { signal })).items,
   meta: { persist: true },
 });
 
 export async function saveSearch(search: CompleteSearch): Promise<void> {
-  await callApi(savedSearchEndpoints.saveSearch, { body: search });
+  await callApi('POST /me/saved-searches', { body: search });
   await refreshQueries(savedSearchesQuery.queryKey);
 }
 
 export async function deleteSavedSearch(id: string): Promise<void> {
-  await callApi(savedSearchEndpoints.deleteSavedSearch, { params: { id } });
+  await callApi('DELETE /me/saved-searches/:id', { params: { id } });
   await refreshQueries(savedSearchesQuery.queryKey);
 }
 

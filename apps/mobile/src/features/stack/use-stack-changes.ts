@@ -1,7 +1,6 @@
 import {
   MAX_POLLED_CARD_COUNT,
   STACK_PAGE_SIZE,
-  stackEndpoints,
   type LoadedCards,
   type StackChanges,
   type StackPage,
@@ -49,7 +48,7 @@ export function useStackChanges(
     queryKey: ['stack-changes', search, firstPage?.fetchedAt],
     queryFn: isCompleteSearch(search)
       ? ({ signal }) =>
-          callApi(stackEndpoints.getStackChanges, {
+          callApi('POST /stack/changes', {
             query: search,
             body: describeLoadedCards(pages),
             signal,

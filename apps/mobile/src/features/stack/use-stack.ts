@@ -1,5 +1,5 @@
 import { deduplicateBy } from '@onhand/core/collections';
-import { stackEndpoints, type Card, type StackChanges } from '@onhand/core/contract/stack';
+import type { Card, StackChanges } from '@onhand/core/contract/stack';
 import { skipToken, useInfiniteQuery, useMutation, type InfiniteData } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
@@ -38,7 +38,7 @@ async function fetchPage(
   signal?: AbortSignal,
 ): Promise<LoadedPage> {
   const query = { ...search, cursor: cursor ?? undefined };
-  const page = await callApi(stackEndpoints.getStack, { query, signal });
+  const page = await callApi('GET /stack', { query, signal });
   return { ...page, fetchedAt: Date.now() };
 }
 

@@ -1,7 +1,4 @@
-import {
-  verificationEndpoints,
-  type VerificationRequest,
-} from '@onhand/core/contract/verification';
+import type { VerificationRequest } from '@onhand/core/contract/verification';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
@@ -20,7 +17,7 @@ export function useVerificationRequest(
   return useQuery({
     queryKey: getQueryKey(companyName),
     queryFn: ({ signal }) =>
-      callApi(verificationEndpoints.getVerificationRequest, { signal }).catch((error: unknown) => {
+      callApi('GET /me/verification', { signal }).catch((error: unknown) => {
         if (hasErrorCode(error, 'not_found')) return null;
         throw error;
       }),
@@ -31,6 +28,6 @@ export function useVerificationRequest(
 export async function requestVerification(
   body: Pick<VerificationRequest, 'company_number' | 'website'>,
 ): Promise<void> {
-  const request = await callApi(verificationEndpoints.requestVerification, { body });
+  const request = await callApi('PUT /me/verification', { body });
   queryClient.setQueryData(getQueryKey(request.company_name), request);
 }

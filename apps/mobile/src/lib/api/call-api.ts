@@ -1,72 +1,37 @@
-import type { Endpoint, EndpointInput, EndpointResponse } from '@onhand/core/contract/endpoint';
-import { errorBodySchema } from '@onhand/core/contract/errors';
+import type { EndpointKey } from '@onhand/core/contract/all-endpoints';
 
 import { getLocale } from '../i18n/locale';
 import { credentials } from '../session/credentials';
 import { expireSession, getSessionGeneration } from '../session/session-store';
 import { buildApiUrl, type UrlValues } from './api-url';
-import { ApiError, NetworkError } from './errors';
+import type { ApiInput, ApiResponse, DownloadKey, JsonKey } from './call-types';
+import { NetworkError } from './errors';
+import { parseJson, toApiError } from './parse-response';
 import { sendRequest, type RawResponse, type RequestControls } from './send-request';
 
-/** Requires exactly the parts that `Target` declares. */
-type ApiInput<Target extends Endpoint> = {
-  [
-    Part in keyof Target & ('params' | 'query' | 'body') as undefined extends Target[Part]
-      ? never
-      : Part
-  ]: EndpointInput<Target, Part>;
-} & (Target extends { upload: object } ? { file: Blob } : unknown);
-
-type ApiArguments<Target extends Endpoint> =
-  Record<never, never> extends ApiInput<Target>
+type ApiArguments<Key extends EndpointKey> =
+  Record<never, never> extends ApiInput<Key>
     ? [options?: RequestControls]
-    : [options: ApiInput<Target> & RequestControls];
-
-type ApiResult<Target extends Endpoint> = Target extends { download: object }
-  ? Uint8Array<ArrayBuffer>
-  : EndpointResponse<Target>;
+    : [options: ApiInput<Key> & RequestControls];
 
 interface ApiOptions extends RequestControls {
   params?: UrlValues;
   query?: UrlValues;
   body?: unknown;
   file?: Blob;
+  isDownload?: boolean;
 }
 
-function parseJson({ body }: RawResponse): unknown {
-  try {
-    return typeof body === 'string' ? JSON.parse(body) : undefined;
-  } catch {
-    return undefined;
-  }
-}
-
-/** A proxy or a newer server may send a body outside the contract, which gets a generic code. */
-function toApiError(response: RawResponse): ApiError {
-  const { status, headers } = response;
-  const body = errorBodySchema.safeParse(parseJson(response)).data;
-  const genericCode = status >= 500 ? 'service_unavailable' : 'malformed_request';
-  return new ApiError(body?.code ?? genericCode, {
-    status,
-    fields: body?.fields,
-    retryAfterSeconds: Number(headers.get('Retry-After')) || undefined,
-  });
-}
-
-/** Calls an endpoint of the contract. Rejects with `ApiError` or `NetworkError`. */
-export function callApi<Target extends Endpoint>(
-  endpoint: Target,
-  ...options: ApiArguments<Target>
-): Promise<ApiResult<Target>>;
-export async function callApi(
-  endpoint: Endpoint,
-  { params, query, body, file, ...controls }: ApiOptions = {},
-): Promise<unknown> {
+async function requestEndpoint(
+  endpointKey: EndpointKey,
+  { params, query, body, file, isDownload = false, ...controls }: ApiOptions = {},
+): Promise<RawResponse> {
+  const [method = '', pathTemplate = ''] = endpointKey.split(' ');
   const sessionGeneration = getSessionGeneration();
   const response = await sendRequest(
-    buildApiUrl(endpoint.path, params, query),
+    buildApiUrl(pathTemplate, params, query),
     {
-      method: endpoint.method,
+      method,
       credentials: credentials.cookieMode,
       headers: {
         Accept: 'application/json',
@@ -76,7 +41,7 @@ export async function callApi(
         ...credentials.getHeaders(),
       },
       body: file ?? JSON.stringify(body),
-      isDownload: endpoint.download !== undefined,
+      isDownload,
     },
     controls,
   );
@@ -86,10 +51,32 @@ export async function callApi(
     await expireSession();
   }
   if (!response.ok) throw toApiError(response);
-  if (endpoint.download) return response.body;
-  if (!endpoint.response) return undefined;
+  return response;
+}
+
+/** Calls an endpoint of the contract. Rejects with `ApiError` or `NetworkError`. */
+export function callApi<Key extends JsonKey>(
+  endpointKey: Key,
+  ...options: ApiArguments<Key>
+): Promise<ApiResponse<Key>>;
+export async function callApi(endpointKey: JsonKey, options?: ApiOptions): Promise<unknown> {
+  const response = await requestEndpoint(endpointKey, options);
+  if (response.status === 204) return undefined;
 
   const responseBody = parseJson(response);
-  if (responseBody === undefined) throw new NetworkError(`${endpoint.path} did not return JSON`);
+  if (responseBody === undefined) throw new NetworkError(`${endpointKey} did not return JSON`);
   return responseBody;
+}
+
+/** Like `callApi`, for an endpoint whose response is a file. */
+export function downloadFile<Key extends DownloadKey>(
+  endpointKey: Key,
+  ...options: ApiArguments<Key>
+): Promise<Uint8Array<ArrayBuffer>>;
+export async function downloadFile(
+  endpointKey: DownloadKey,
+  options?: ApiOptions,
+): Promise<unknown> {
+  const { body } = await requestEndpoint(endpointKey, { ...options, isDownload: true });
+  return body;
 }

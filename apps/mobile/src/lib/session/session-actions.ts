@@ -1,7 +1,6 @@
-import { accountEndpoints, type User } from '@onhand/core/contract/account';
-import { authEndpoints } from '@onhand/core/contract/auth';
+import type { accountEndpoints, User } from '@onhand/core/contract/account';
 import type { EndpointInput } from '@onhand/core/contract/endpoint';
-import { securityEndpoints } from '@onhand/core/contract/security';
+import type { securityEndpoints } from '@onhand/core/contract/security';
 
 import { callApi } from '../api/call-api';
 import { hasErrorCode } from '../api/errors';
@@ -15,19 +14,19 @@ async function saveReturnedUser(request: Promise<User>): Promise<void> {
 }
 
 export function refreshUser(): Promise<void> {
-  return saveReturnedUser(callApi(accountEndpoints.getUser));
+  return saveReturnedUser(callApi('GET /me'));
 }
 
 export function updateSettings(
   body: EndpointInput<typeof accountEndpoints.updateSettings, 'body'>,
 ): Promise<void> {
-  return saveReturnedUser(callApi(accountEndpoints.updateSettings, { body }));
+  return saveReturnedUser(callApi('PUT /me/settings', { body }));
 }
 
 export function changeEmail(
   body: EndpointInput<typeof securityEndpoints.changeEmail, 'body'>,
 ): Promise<void> {
-  return saveReturnedUser(callApi(securityEndpoints.changeEmail, { body }));
+  return saveReturnedUser(callApi('PUT /me/email', { body }));
 }
 
 /** Rejects when the server is unreachable, since only it can end the cookie and the pushes. */
@@ -35,7 +34,7 @@ export async function signOut(): Promise<void> {
   const user = getUser();
   if (!user) return;
   try {
-    await callApi(authEndpoints.signOut);
+    await callApi('POST /auth/sign-out');
   } catch (error) {
     if (!hasErrorCode(error, 'unauthenticated')) throw error;
   }

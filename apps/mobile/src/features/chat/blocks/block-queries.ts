@@ -1,4 +1,4 @@
-import { blockEndpoints, type Block } from '@onhand/core/contract/block';
+import type { Block } from '@onhand/core/contract/block';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
@@ -9,18 +9,18 @@ import { chatKeys } from '../chat-queries';
 export function useBlocks(): UseQueryResult<Block[]> {
   return useQuery({
     queryKey: chatKeys.blocks,
-    queryFn: async ({ signal }) => (await callApi(blockEndpoints.listBlocks, { signal })).items,
+    queryFn: async ({ signal }) => (await callApi('GET /me/blocks', { signal })).items,
   });
 }
 
 // A block also changes CVs and calls, so both functions invalidate more than the chat's queries.
 
 export async function blockUser(userId: string): Promise<void> {
-  await callApi(blockEndpoints.blockUser, { params: { user_id: userId } });
+  await callApi('PUT /me/blocks/:user_id', { params: { user_id: userId } });
   void queryClient.invalidateQueries();
 }
 
 export async function unblockUser(userId: string): Promise<void> {
-  await callApi(blockEndpoints.unblockUser, { params: { user_id: userId } });
+  await callApi('DELETE /me/blocks/:user_id', { params: { user_id: userId } });
   await queryClient.invalidateQueries();
 }

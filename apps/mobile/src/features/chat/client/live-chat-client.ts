@@ -1,23 +1,14 @@
-import { chatEndpoints } from '@onhand/core/contract/chat';
-import type { Endpoint, EndpointInput, EndpointResponse } from '@onhand/core/contract/endpoint';
 import type { ServerFrame } from '@onhand/core/contract/events';
 
+import type { ApiInput, ApiResponse, JsonKey } from '../../../lib/api/call-types';
 import { CHAT_EVENT_TYPES, type ChatClient, type ChatEvent } from './chat-client';
-
-type EndpointCaller<Target extends Endpoint> = (
-  endpoint: Target,
-  input: { [Part in keyof Target & ('params' | 'query' | 'body')]: EndpointInput<Target, Part> },
-) => Promise<EndpointResponse<Target>>;
 
 /** Passed in, so that the client also runs outside React Native. */
 export interface ChatTransport {
-  callApi: EndpointCaller<typeof chatEndpoints.listConversations> &
-    EndpointCaller<typeof chatEndpoints.openConversation> &
-    EndpointCaller<typeof chatEndpoints.getConversation> &
-    EndpointCaller<typeof chatEndpoints.getUnreadCount> &
-    EndpointCaller<typeof chatEndpoints.listMessages> &
-    EndpointCaller<typeof chatEndpoints.sendMessage> &
-    EndpointCaller<typeof chatEndpoints.markRead>;
+  callApi: <Key extends JsonKey>(
+    endpointKey: Key,
+    input: ApiInput<Key>,
+  ) => Promise<ApiResponse<Key>>;
   events: { subscribe(listener: (frame: ServerFrame) => void): () => void };
 }
 
@@ -27,14 +18,15 @@ function isChatEvent(frame: ServerFrame): frame is ChatEvent {
 
 export function createLiveChatClient({ callApi, events }: ChatTransport): ChatClient {
   return {
-    listConversations: (cursor) => callApi(chatEndpoints.listConversations, { query: { cursor } }),
-    openConversation: (body) => callApi(chatEndpoints.openConversation, { body }),
-    getConversation: (id) => callApi(chatEndpoints.getConversation, { params: { id } }),
-    getUnreadCount: async () => (await callApi(chatEndpoints.getUnreadCount, {})).unread_count,
+    listConversations: (cursor) => callApi('GET /conversations', { query: { cursor } }),
+    openConversation: (body) => callApi('POST /conversations', { body }),
+    getConversation: (id) => callApi('GET /conversations/:id', { params: { id } }),
+    getUnreadCount: async () => (await callApi('GET /me/unread-count', {})).unread_count,
     listMessages: (id, query = {}) =>
-      callApi(chatEndpoints.listMessages, { params: { id }, query }),
-    send: (id, body) => callApi(chatEndpoints.sendMessage, { params: { id }, body }),
-    markRead: (id, seq) => callApi(chatEndpoints.markRead, { params: { id }, body: { seq } }),
+      callApi('GET /conversations/:id/messages', { params: { id }, query }),
+    send: (id, body) => callApi('POST /conversations/:id/messages', { params: { id }, body }),
+    markRead: (id, seq) =>
+      callApi('POST /conversations/:id/read', { params: { id }, body: { seq } }),
     subscribe: (listener) =>
       events.subscribe((frame) => {
         if (isChatEvent(frame)) listener(frame);

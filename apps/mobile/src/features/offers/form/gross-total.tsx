@@ -1,4 +1,3 @@
-import { availabilityEndpoints } from '@onhand/core/contract/availability';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,9 +19,7 @@ export function GrossTotal({ values }: { values: OfferValues }): ReactNode {
   // Only the server knows the city's clock changes.
   const { data: period } = useQuery({
     queryKey: ['offer-period', query],
-    queryFn: query
-      ? ({ signal }) => callApi(availabilityEndpoints.resolvePeriod, { query, signal })
-      : skipToken,
+    queryFn: query ? ({ signal }) => callApi('GET /period', { query, signal }) : skipToken,
   });
   if (!period || hourlyRate === undefined) return null;
 

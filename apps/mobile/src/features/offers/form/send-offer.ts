@@ -1,5 +1,4 @@
-import { availabilityEndpoints } from '@onhand/core/contract/availability';
-import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
+import type { Offer } from '@onhand/core/contract/offer';
 import type * as z from 'zod';
 
 import { callApi } from '@/lib/api/call-api';
@@ -13,10 +12,10 @@ export async function sendOffer(
   clientId: string,
   { date, start_time, end_time, ...fields }: z.output<typeof offerFormSchema>,
 ): Promise<Offer> {
-  const { starts_at, ends_at } = await callApi(availabilityEndpoints.resolvePeriod, {
+  const { starts_at, ends_at } = await callApi('GET /period', {
     query: { city_id: fields.city_id, date, start_time, end_time },
   });
-  const offer = await callApi(offerEndpoints.createOffer, {
+  const offer = await callApi('POST /offers', {
     body: { ...fields, starts_at, ends_at, client_id: clientId },
   });
   storeOffer(offer);
