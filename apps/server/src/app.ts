@@ -8,6 +8,7 @@ import { sendError } from './http/error-handler';
 import { registerNetworkLimits } from './http/network-limits';
 import { registerOverloadProtection } from './http/overload';
 import { registerRoutes } from './http/register-routes';
+import { RequestLogController } from './http/request-log';
 import { registerSecurityHeaders } from './http/security-headers';
 import { registerWebSocketSupport } from './http/websocket';
 import { ApiError } from './lib/api-error';
@@ -22,6 +23,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = services.logger;
   const app = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     genReqId: () => randomUUID(),
     trustProxy: services.config.trustedProxies,
     bodyLimit: MAX_JSON_BODY_BYTES,
@@ -42,7 +44,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     reply.header('x-request-id', request.id);
     done();
   });
-  await registerSecurityHeaders(app, services.config);
+  registerSecurityHeaders(app, services.config);
   await registerNetworkLimits(app);
   await registerOverloadProtection(app);
   await app.register(fastifyCookie);

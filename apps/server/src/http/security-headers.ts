@@ -1,12 +1,13 @@
-import fastifyHelmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from '../lib/config';
 
 const WELCOME_PAGE_URL = /^\/(\?|$)/;
 
 /** The policy set here allows nothing. Each HTML page replaces it with its own. */
-export async function registerSecurityHeaders(app: FastifyInstance, config: Config): Promise<void> {
-  await app.register(fastifyHelmet, {
+export function registerSecurityHeaders(app: FastifyInstance, config: Config): void {
+  // Built once. Fastify's helmet plugin would build it again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: { 'default-src': ["'none'"], 'frame-ancestors': ["'none'"] },
@@ -24,6 +25,6 @@ export async function registerSecurityHeaders(app: FastifyInstance, config: Conf
   // An allowlist, so that a new page or endpoint that shows a CV cannot be indexed by omission.
   app.addHook('onRequest', (request, reply, done) => {
     if (!WELCOME_PAGE_URL.test(request.url)) reply.header('x-robots-tag', 'noindex');
-    done();
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }

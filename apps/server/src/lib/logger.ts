@@ -1,8 +1,14 @@
 import type { FastifyRequest } from 'fastify';
 import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
 
+/** Saves a system call for each line. A killed process loses its last `periodicFlush` ms of lines. */
+const BUFFER_OPTIONS = { sync: false, minLength: 8192, periodicFlush: 100 };
+
 /** Serializers are allowlists: URLs and driver errors can hold tokens, phones and user text. */
-export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+export function createLogger(
+  level: LevelWithSilent,
+  destination: DestinationStream = pino.destination(BUFFER_OPTIONS),
+): Logger {
   const serializers = {
     req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }),
     err: (error: NodeJS.ErrnoException) => ({
