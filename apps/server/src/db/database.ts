@@ -11,6 +11,18 @@ export type Database = Kysely<Tables>;
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
+/** Returns a function that calls `create` once for each pool, such as for a batch loader. */
+export function createPerDatabaseCache<Value>(
+  create: (db: Database) => Value,
+): (db: Database) => Value {
+  const valuesByDatabase = new WeakMap<Database, Value>();
+  return (db) => {
+    const value = valuesByDatabase.get(db) ?? create(db);
+    valuesByDatabase.set(db, value);
+    return value;
+  };
+}
+
 export function createDatabase(
   databaseUrl: string,
   logger: Logger,

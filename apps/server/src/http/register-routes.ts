@@ -13,6 +13,8 @@ declare module 'fastify' {
   }
 }
 
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+
 interface RouteOptions {
   services: Services;
   findSession: (services: Services, request: FastifyRequest) => Promise<Session | null>;
@@ -84,7 +86,7 @@ function registerRoute(app: FastifyInstance, route: Route, options: RouteOptions
 
       const output = await route.handle({ services, session, params, query, body, request, reply });
 
-      if (output instanceof SerializedJson) return reply.type('application/json').send(output.text);
+      if (output instanceof SerializedJson) return reply.type(JSON_CONTENT_TYPE).send(output.bytes);
       if (endpoint.download) return reply.type(endpoint.download.contentType).send(output);
       return endpoint.response ? reply.send(output) : reply.code(204).send();
     },

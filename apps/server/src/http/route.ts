@@ -10,7 +10,11 @@ export interface Session {
 
 /** A response that is already JSON text, and is sent without being validated again. */
 export class SerializedJson {
-  constructor(readonly text: string) {}
+  readonly bytes: Buffer;
+
+  constructor(text: string) {
+    this.bytes = Buffer.from(text);
+  }
 }
 
 interface SessionByAccess {

@@ -11,6 +11,7 @@ import {
   runOnDatabase,
 } from '../../dev/postgres-server';
 import { buildApp } from '../../src/app';
+import { checkDerivedTables } from '../../src/cli/derived-tables';
 import { createDatabase } from '../../src/db/database';
 import { checkSchemaIsCurrent, migrateDatabase } from '../../src/db/migrate';
 import { signIn } from '../support/accounts';
@@ -68,5 +69,9 @@ test.each(readdirSync(RELEASES_URL))(
     expect((await seeker.get('/me/cv')).body).toMatchObject({ first_name: 'Théo', xp: 230 });
     expect((await seeker.get('/conversations')).body.items).not.toHaveLength(0);
     expect(await listStackIds({ ...server, anonymous: seeker })).toContain(seeker.id);
+    expect(await checkDerivedTables(db, { now: new Date(), shouldRebuild: false })).toEqual({
+      candidateIds: [],
+      countRowCount: 0,
+    });
   },
 );

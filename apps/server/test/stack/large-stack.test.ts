@@ -8,7 +8,10 @@ import { VILLEURBANNE } from './search-fixtures';
 
 const server = await setUpTestServer();
 
-/** Each has the skill "Latte art". Those stored last rank first, so a sample would miss them. */
+/** Only the second is suggested for waiters, so they are read through different indexes. */
+const SKILL_QUERIES = ['skill=latte+art', 'skill=table+service'];
+
+/** Each has both skills. Those stored last rank first, so a sample would miss them. */
 async function insertWaiters(count: number, cityIds: number[]) {
   await sql`
     insert into users (email, role, locale, created_at)
@@ -17,6 +20,7 @@ async function insertWaiters(count: number, cityIds: number[]) {
     insert into candidates (user_id, first_name, last_active_at, updated_at)
     select id, 'Inès', now() - rank() over (order by id desc) * interval '1 second', now() from users;
     insert into skills select id, 0, 'Latte art' from users;
+    insert into skills select id, 1, 'Table service' from users;
     insert into candidate_activities select id, 0, ${sql.lit(WAITER)} from users`.execute(
     server.db,
   );
@@ -36,9 +40,9 @@ async function getTotal(filterQuery: string) {
 test('only a filter or a radius caps the total', async () => {
   await insertWaiters(1001, [LYON]);
   const totals = await Promise.all(
-    ['', 'min_xp=10', 'skill=latte+art', 'radius_km=10'].map(getTotal),
+    ['', 'min_xp=10', ...SKILL_QUERIES, 'radius_km=10'].map(getTotal),
   );
-  expect(totals).toEqual([1001, '1000+', '1000+', '1000+']);
+  expect(totals).toEqual([1001, '1000+', '1000+', '1000+', '1000+']);
 });
 
 test('a radius counts a person once when the entries exceed the cap', async () => {
@@ -50,6 +54,8 @@ test('a radius counts a person once when the entries exceed the cap', async () =
 test('a skill with more matches than the cap keeps the order of the stack', async () => {
   await insertWaiters(1020, [LYON]);
   const expectedIds = await listStackIds(server);
-  expect(await listStackIds(server, 'skill=latte+art')).toEqual(expectedIds);
-  expect(await listStackIds(server, 'skill=latte+art&radius_km=10')).toEqual(expectedIds);
+  for (const skillQuery of SKILL_QUERIES) {
+    expect(await listStackIds(server, skillQuery)).toEqual(expectedIds);
+    expect(await listStackIds(server, `${skillQuery}&radius_km=10`)).toEqual(expectedIds);
+  }
 });

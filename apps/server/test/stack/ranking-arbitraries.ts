@@ -9,7 +9,7 @@ export const ACTIVITY_IDS = [1, 2];
 export const CITY_IDS = [LYON, PARIS];
 
 const contractTypes = fc.subarray(['long_term', 'freelance', 'seasonal']);
-const SKILLS = ['Crêpes', ' CREPES', 'Pâte  à choux', 'pate a choux', 'Flambage', 'Tranchage'];
+const SKILLS = ['Crêpes', ' CREPES', 'Pâte  à choux', 'pate a choux', 'Flambage', 'Table service'];
 const titles = fc.array(fc.constantFrom('A', 'a', 'B', 'C', 'D', 'E', 'F'), { maxLength: 9 });
 const weekdays = fc.subarray([0, 4, 6]);
 

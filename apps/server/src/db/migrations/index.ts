@@ -14,6 +14,8 @@ import { accountSecurityMigration } from './013-account-security';
 import { linkedEmailsMigration } from './014-linked-emails';
 import { jobHeartbeatsMigration } from './015-job-heartbeats';
 import { rateLimitLockMigration } from './016-rate-limit-lock';
+import { stackVersionsMigration } from './017-stack-versions';
+import { skillHashesMigration } from './018-skill-hashes';
 
 /** SQL scripts, applied in name order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -33,4 +35,6 @@ export const MIGRATIONS: Record<string, string> = {
   '014-linked-emails': linkedEmailsMigration,
   '015-job-heartbeats': jobHeartbeatsMigration,
   '016-rate-limit-lock': rateLimitLockMigration,
+  '017-stack-versions': stackVersionsMigration,
+  '018-skill-hashes': skillHashesMigration,
 };

@@ -30,7 +30,7 @@ export interface StackEntry extends FreeHoursColumns {
   weekday_mask: number;
   /** 0 without a salary, which passes every maximum. */
   comparable_salary: number;
-  skill_keys: string[];
+  skill_hashes: number[];
   card_json: string;
 }
 
@@ -39,4 +39,5 @@ export interface RankingTables {
   xp_events: XpEvent & { candidate_id: string; created_at: Date };
   stack_entries: StackEntry;
   stack_counts: { activity_id: number; city_id: number; xp: number; entry_count: number };
+  stack_versions: { activity_id: number; city_id: number; version: number };
 }

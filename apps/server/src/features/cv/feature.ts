@@ -23,6 +23,6 @@ export const cvFeature: Feature = {
     await lockCandidates(context.db, [user.id]);
     const { photoId } = await loadCandidate(context.db, user.id);
     if (photoId) await releasePhoto(context, photoId);
-    await replaceStackEntries(context.db, [user.id], []);
+    await replaceStackEntries(context.db, [user.id], [], context.now);
   },
 };

@@ -1,30 +1,20 @@
-import { sql } from 'kysely';
-import { type CompleteRow, selectJsonRows } from '../../db/bulk';
-import type { StackEntry } from '../../db/tables/ranking';
+import { type RawBuilder, sql } from 'kysely';
+import type { CompleteRow } from '../../db/bulk';
 import type { Transaction } from '../../db/transaction';
 
 // `stack_arrivals` records recently listed candidates, so that alerts need not read whole stacks.
 
-export type EntryKey = Pick<StackEntry, 'candidate_id' | 'activity_id' | 'city_id'>;
-
-export async function recordArrivals(
-  db: Transaction,
-  entryKeys: EntryKey[],
+/** Records an arrival for each entry that `entries` selects. */
+export function insertArrivals(
+  entries: RawBuilder<unknown>,
   kind: CompleteRow<'stack_arrivals'>['kind'],
   now: Date,
-): Promise<void> {
-  if (entryKeys.length === 0) return;
-  const rows = entryKeys.map(({ candidate_id, activity_id, city_id }) => ({
-    candidate_id,
-    activity_id,
-    city_id,
-    kind,
-    arrived_at: now,
-  }));
-  await sql`
-    insert into stack_arrivals ${selectJsonRows('stack_arrivals', rows)}
+): RawBuilder<unknown> {
+  return sql`
+    insert into stack_arrivals (candidate_id, activity_id, city_id, kind, arrived_at)
+    select candidate_id, activity_id, city_id, ${kind}, ${now} from (${entries}) as entries
     on conflict (candidate_id, activity_id, city_id, kind)
-      do update set arrived_at = excluded.arrived_at`.execute(db);
+      do update set arrived_at = excluded.arrived_at`;
 }
 
 /** New hours make a locked candidate new to the searches that have a period or weekdays. */
@@ -33,10 +23,6 @@ export async function recordNewHours(
   candidateId: string,
   now: Date,
 ): Promise<void> {
-  const entryKeys = await db
-    .selectFrom('stack_entries')
-    .select(['candidate_id', 'activity_id', 'city_id'])
-    .where('candidate_id', '=', candidateId)
-    .execute();
-  await recordArrivals(db, entryKeys, 'hours', now);
+  const entries = sql`select * from stack_entries where candidate_id = ${candidateId}`;
+  await insertArrivals(entries, 'hours', now).execute(db);
 }

@@ -1,10 +1,9 @@
-import { getSkillKey } from '@onhand/core/catalog/skills';
 import type { Card } from '@onhand/core/contract/stack';
 import { toComparableSalary } from '@onhand/core/cv/salary';
 import type { StackEntry } from '../../db/tables/ranking';
 import { type Candidate, getPhotoUrl, isCandidateVisible } from '../candidates/candidate';
 import { maskContactDetails } from '../candidates/mask-contact-details';
-import { toBitMask, toContractMask } from './entry-columns';
+import { hashSkill, toBitMask, toContractMask } from './entry-columns';
 import { buildFreeHoursColumns } from './free-hours';
 
 /** Returns one entry per activity and city, or none for a hidden candidate. */
@@ -33,7 +32,7 @@ export function buildStackEntries(candidate: Candidate): StackEntry[] {
     weekday_mask: toBitMask(content.slots.map((slot) => slot.weekday)),
     comparable_salary:
       salary_amount && salary_period ? toComparableSalary(salary_amount, salary_period) : 0,
-    skill_keys: content.skills.map(getSkillKey),
+    skill_hashes: content.skills.map(hashSkill),
     ...buildFreeHoursColumns(candidate),
   };
 

@@ -1,17 +1,32 @@
+import { hash } from 'node:crypto';
 import type { LoadedCards, SearchQuery, StackChanges } from '@onhand/core/contract/stack';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../db/bulk';
+import { SerializedJson } from '../../http/route';
 import type { Services } from '../../lib/services';
 import { countMatches } from './count-matches';
+import { getCurrentResponse, type StackResponse } from './response-cache';
 import { buildSearch, isInSearchArea } from './search';
 import { compareToCursor } from './stack-order';
 
-/** Matches after `next_cursor` are not counted as new, because paging will reach them. */
 export async function getStackChanges(
+  services: Services,
+  query: SearchQuery,
+  loadedCards: LoadedCards,
+): Promise<SerializedJson> {
+  const requestKey = hash('sha256', JSON.stringify([query, loadedCards]));
+  const { json } = await getCurrentResponse(services, { query, requestKey }, () =>
+    readChanges(services, query, loadedCards),
+  );
+  return json;
+}
+
+/** Matches after `next_cursor` are not counted as new, because paging will reach them. */
+async function readChanges(
   { db, clock }: Services,
   query: SearchQuery,
   { candidate_ids, next_cursor }: LoadedCards,
-): Promise<StackChanges> {
+): Promise<StackResponse> {
   const search = buildSearch(query, clock.now());
   const isLoaded = isAnyOf('candidate_id', candidate_ids);
   const isNew = sql<boolean>`${compareToCursor('<=', next_cursor)} and not ${isLoaded}`;
@@ -33,10 +48,11 @@ export async function getStackChanges(
     countMatches(db, search),
   ]);
   const matchingIds = new Set(loadedMatches.map((row) => row.candidate_id));
-  return {
+  const changes: StackChanges = {
     removed_ids: candidate_ids.filter((id) => !matchingIds.has(id)),
     new_count: newMatches.total,
     ...total,
     period: search.period,
   };
+  return { json: new SerializedJson(JSON.stringify(changes)), total: changes.total };
 }

@@ -2,7 +2,7 @@ import { FILTERED_TOTAL_CAP, type StackTotal } from '@onhand/core/contract/stack
 import { CV_LIMITS } from '@onhand/core/cv/limits';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { sampleMatches } from './sample-matches';
+import { sampleCityMatches, sampleMatches } from './sample-matches';
 import type { Search } from './search';
 
 export const COUNT_ABOVE_CAP = FILTERED_TOTAL_CAP + 1;
@@ -20,14 +20,13 @@ export function selectMatchCount(search: Search): RawBuilder<number> {
       select coalesce(sum(entry_count), 0) from stack_counts
       where activity_id = ${search.activityId} and city_id = ${search.center.id})`;
   }
-  if (!search.hasRadius) {
-    return sql`(select count(*) from ${sampleMatches(search, COUNT_ABOVE_CAP)} as sample)`;
-  }
+  const largestCitySample = sampleCityMatches(search, search.largestCityId, COUNT_ABOVE_CAP);
+  const largestCityCount = sql<number>`(select count(*) from ${largestCitySample} as sample)`;
+  if (!search.hasRadius) return largestCityCount;
 
   // A large city reaches the cap alone, and is much cheaper to count.
-  const centerCount = selectMatchCount({ ...search, hasRadius: false });
   return sql`case
-    when ${centerCount} > ${sql.lit(FILTERED_TOTAL_CAP)} then ${sql.lit(COUNT_ABOVE_CAP)}
+    when ${largestCityCount} > ${sql.lit(FILTERED_TOTAL_CAP)} then ${sql.lit(COUNT_ABOVE_CAP)}
     else (
       select count(distinct candidate_id)
       from ${sampleMatches(search, MAX_COUNTED_ENTRIES)} as sample

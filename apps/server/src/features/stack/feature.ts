@@ -4,12 +4,14 @@ import type { Feature } from '../../lib/feature';
 import { getStackChanges } from './changes';
 import { getPayRange } from './pay-range';
 import { listRanks } from './ranks';
-import { readStackPage } from './read-page';
+import { getStackPage } from './read-page';
 import { listSuggestions } from './suggestions';
 
 export const stackFeature: Feature = {
   routes: [
-    defineRoute(stackEndpoints.getStack, ({ services, query }) => readStackPage(services, query)),
+    defineRoute(stackEndpoints.getStack, ({ services, query, request }) =>
+      getStackPage(services, query, request.url),
+    ),
     defineRoute(stackEndpoints.listStackSuggestions, async ({ services, query }) => ({
       items: await listSuggestions(services, query),
       next_cursor: null,

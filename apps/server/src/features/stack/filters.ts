@@ -1,8 +1,7 @@
-import { getSkillKey } from '@onhand/core/catalog/skills';
 import type { SearchQuery } from '@onhand/core/contract/stack';
 import { toComparableSalary } from '@onhand/core/cv/salary';
 import { type Expression, sql, type SqlBool } from 'kysely';
-import { toBitMask, toContractMask } from './entry-columns';
+import { hashSkill, toBitMask, toContractMask } from './entry-columns';
 
 /** Returns one condition on `stack_entries` for each filter in use. */
 export function buildFilterConditions(query: SearchQuery): Expression<SqlBool>[] {
@@ -15,7 +14,7 @@ export function buildFilterConditions(query: SearchQuery): Expression<SqlBool>[]
     conditions.push(sql`weekday_mask & ${weekdayMask} = ${weekdayMask}`);
   }
   if (query.skill.length > 0) {
-    conditions.push(sql`skill_keys @> ${query.skill.map(getSkillKey)}`);
+    conditions.push(sql`skill_hashes @> ${query.skill.map(hashSkill)}`);
   }
   if (query.max_salary && query.salary_period) {
     const maxSalary = toComparableSalary(query.max_salary, query.salary_period);

@@ -2,10 +2,28 @@ import type { Rank } from '@onhand/core/contract/stack';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/database';
 
+const RANKED_TIME = sql`(extract(epoch from ranked.last_active_at) * -1000)::bigint`;
+const IS_IN_STACK = sql`activity_id = ranked.activity_id and city_id = ranked.city_id`;
+const TIED_ENTRIES = sql`stack_entries where ${IS_IN_STACK} and negated_xp = -ranked.xp`;
+
+function countTiedEntries(operator: '<' | '>='): RawBuilder<number> {
+  return sql`(
+    select count(*) from ${TIED_ENTRIES}
+      and (negated_active_ms, candidate_id) ${sql.raw(operator)} (${RANKED_TIME}, ranked.user_id))`;
+}
+
+/** A tie can hold thousands of entries, so it is counted from the end that is nearer in time. */
+const TIED_AHEAD_COUNT = sql`case
+  when 2 * ${RANKED_TIME}
+    > (select min(negated_active_ms) + max(negated_active_ms) from ${TIED_ENTRIES})
+  then (select entry_count from stack_counts where ${IS_IN_STACK} and xp = ranked.xp)
+    - ${countTiedEntries('>=')}
+  else ${countTiedEntries('<')} end`;
+
 /**
  * A lateral subquery that ranks a row named `ranked`: higher XP comes from `stack_counts`, and the
  * tie from the index. It needs no entry of the candidate's own, so it also ranks a hidden seeker,
- * or one with more XP than they have.
+ * or one with more XP than they have. OFFSET keeps the tie from being counted for each reference.
  */
 const RANK_SUBQUERY: RawBuilder<unknown> = sql`(
   select
@@ -14,17 +32,9 @@ const RANK_SUBQUERY: RawBuilder<unknown> = sql`(
   from (
     select coalesce(sum(entry_count), 0) as entry_count, min(xp) as lowest_xp
     from stack_counts
-    where activity_id = ranked.activity_id and city_id = ranked.city_id
-      and xp > ranked.xp and entry_count > 0
+    where ${IS_IN_STACK} and xp > ranked.xp and entry_count > 0
   ) as higher
-  cross join (
-    select count(*) as entry_count
-    from stack_entries
-    where activity_id = ranked.activity_id and city_id = ranked.city_id
-      and negated_xp = -ranked.xp
-      and (negated_active_ms, candidate_id)
-        < ((extract(epoch from ranked.last_active_at) * -1000)::bigint, ranked.user_id)
-  ) as tied
+  cross join (select ${TIED_AHEAD_COUNT} as entry_count offset 0) as tied
 )`;
 
 export async function listRanks(db: Database, candidateId: string): Promise<Rank[]> {

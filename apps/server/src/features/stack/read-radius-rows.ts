@@ -1,21 +1,19 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { readWithCards } from './read-with-cards';
-import { type Search, selectMatchesInAnyCity } from './search';
+import type { Search } from './search';
 import {
   compareToCursor,
   limitToPage,
   PAGE_ROW_COUNT,
   type PageRequest,
   type PageRow,
-  SORT_COLUMNS,
   SORT_KEY,
 } from './stack-order';
 
 /**
- * Merges the stacks of many cities. If the centre alone can fill the page, its last XP there is a
- * minimum for every city. It reads each city's first match, then reads on only in the cities whose
- * first match can reach the page. A candidate has the same sort key in every city, so DISTINCT ON
+ * Merges the stacks of many cities. If the largest city alone can fill the page, the others are
+ * read only up to its last row. A candidate has the same sort key in every city, so DISTINCT ON
  * keeps one entry, the nearest.
  */
 export function readRadiusRows(
@@ -24,32 +22,30 @@ export function readRadiusRows(
   { cursor, offset }: PageRequest,
   matchCount: RawBuilder<number>,
 ): Promise<PageRow[]> {
-  const lastPosition = offset + PAGE_ROW_COUNT;
-  const orderedMatches = selectMatchesInAnyCity(db, search)
-    .where(compareToCursor('>', cursor))
-    .orderBy(SORT_KEY);
-  const centerLastXp = orderedMatches
-    .where('city_id', '=', search.center.id)
-    .select('negated_xp')
-    .offset(lastPosition - 1)
-    .limit(sql.lit(1));
-  const cityMatches = orderedMatches
-    .where(sql<boolean>`city_id = city.id and negated_xp <= (table max_negated_xp)`)
-    .select(SORT_COLUMNS);
+  const { activityId, cityIds, largestCityId, conditions } = search;
+  const rowCount = offset > 0 ? offset + PAGE_ROW_COUNT : sql.lit(PAGE_ROW_COUNT);
+  const matches = sql`
+    select ${SORT_KEY}, city_id from stack_entries
+    where activity_id = ${activityId}
+      and ${sql.join([compareToCursor('>', cursor), ...conditions], sql` and `)}`;
 
   const pageQuery = sql<PageRow>`
-    with max_negated_xp as materialized (select coalesce(${centerLastXp}, 0)),
-    ranked_cities as (
-      select city.id, city.distance_rank, dense_rank() over (order by ${SORT_KEY}) as best_position
-      from unnest(${search.cityIds}::integer[]) with ordinality as city (id, distance_rank)
-      cross join lateral ${cityMatches.limit(sql.lit(1))} as first_match
+    with area as (select ${cityIds}::integer[]),
+    largest_city_rows as (
+      ${matches} and city_id = ${largestCityId} order by ${SORT_KEY} limit ${rowCount}
+    ),
+    last_row as (
+      (select negated_xp, negated_active_ms from largest_city_rows order by 1, 2 offset ${rowCount} - 1)
+      union all values (0, 0)
+      order by 1, 2 limit 1
+    ),
+    other_city_rows as (
+      ${matches} and city_id = any(array_remove((table area), ${largestCityId}))
+        and (negated_xp, negated_active_ms) <= (table last_row)
     )
-    select distinct on (${SORT_KEY})
-      ${SORT_KEY}, city.id as city_id, ${matchCount} as match_count
-    from ranked_cities as city
-    cross join lateral ${cityMatches.limit(lastPosition)} as matches
-    where city.best_position <= ${lastPosition}
-    order by ${SORT_KEY}, city.distance_rank
+    select distinct on (${SORT_KEY}) *, ${matchCount} as match_count
+    from (table largest_city_rows union all table other_city_rows) as merged
+    order by ${SORT_KEY}, array_position((table area), city_id)
     ${limitToPage(offset)}`;
   return readWithCards(db, search, pageQuery);
 }

@@ -20,8 +20,8 @@ const RADIUS_SAMPLE_SIZE = 1500;
 type SampleRow = PageRow & { entry_count: number };
 
 /**
- * Skills are not in the ordered index, so reading it for a rare skill would fetch a whole stack
- * from the table. The skill index is read first, and the ordered index only for common skills.
+ * For a rare skill, the ordered index would be read to its end. So an uncommon skill is looked up
+ * in the skill index first, and the ordered index is read only if that finds too many to sort.
  */
 export async function readRows(
   db: Database,
@@ -29,7 +29,7 @@ export async function readRows(
   page: PageRequest,
 ): Promise<PageRow[]> {
   const readOrderedRows = search.hasRadius ? readRadiusRows : readCityRows;
-  if (search.skillKeys.length > 0) {
+  if (search.uncommonSkillHashes.length > 0) {
     const sampleSize = search.hasRadius ? RADIUS_SAMPLE_SIZE : COUNT_ABOVE_CAP;
     const rows = await readSortedSample(db, search, page, sampleSize);
     const [firstRow] = rows;

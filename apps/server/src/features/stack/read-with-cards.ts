@@ -1,3 +1,4 @@
+import type { City } from '@onhand/core/catalog/cities';
 import { getDistanceKm } from '@onhand/core/catalog/geography';
 import type { Card } from '@onhand/core/contract/stack';
 import { type RawBuilder, sql } from 'kysely';
@@ -11,22 +12,20 @@ export async function readWithCards<Row extends PageRow>(
   search: Search,
   pageQuery: RawBuilder<Row>,
 ): Promise<Row[]> {
-  // A candidate's cards differ only in `city_id`, so the query reads any one entry.
+  // A card is the same for each activity. Naming one would let the planner scan its stack.
   const { rows } = await sql<Row & { city_id: number }>`
-    select *, (select card_json from stack_entries where candidate_id = page.candidate_id limit 1)
+    select *, (
+      select card_json from stack_entries
+      where candidate_id = page.candidate_id and city_id = page.city_id limit 1
+    )
     from (${pageQuery}) as page
     order by ${SORT_KEY}`.execute(db);
-  return rows.map((row) => ({
-    ...row,
-    card_json: setCardCity(row.card_json, row.city_id, search),
-  }));
+  if (!search.hasRadius) return rows;
+  return rows.map((row) => ({ ...row, card_json: addDistance(row.card_json, search.center) }));
 }
 
-function setCardCity(cardJson: string, cityId: number, { center, hasRadius }: Search): string {
+function addDistance(cardJson: string, center: City): string {
   const card = JSON.parse(cardJson) as Card;
-  card.city_id = cityId;
-  if (hasRadius) {
-    card.distance_km = Math.round(getDistanceKm(center, getRequestedCity(cityId)) * 10) / 10;
-  }
+  card.distance_km = Math.round(getDistanceKm(center, getRequestedCity(card.city_id)) * 10) / 10;
   return JSON.stringify(card);
 }

@@ -9,42 +9,58 @@ import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { createFieldError } from '../../lib/api-error';
 import { describePeriod, resolvePeriod, trimElapsedMinutes } from '../periods/resolve-period';
+import { hashSkill } from './entry-columns';
 import { buildFilterConditions } from './filters';
 import { buildFreeHoursCondition } from './free-hours';
-import { listNearbyCityIds } from './nearby-cities';
+import { findNearbyCities, type NearbyCities } from './nearby-cities';
 
 type EntryQuery = SelectQueryBuilder<Tables, 'stack_entries', object>;
 
-/** A validated query, in terms of `stack_entries`. */
-export interface Search {
+/** The stacks that a query reads. */
+export interface SearchArea extends NearbyCities {
   activityId: number;
   center: City;
   hasRadius: boolean;
-  /** Nearest to `center` first. */
-  cityIds: readonly number[];
+}
+
+/** A validated query, in terms of `stack_entries`. */
+export interface Search extends SearchArea {
   /** One for each filter in use, and one for the period. */
   conditions: Expression<SqlBool>[];
-  /** Also among `conditions`. */
-  skillKeys: string[];
+  /** The required skills that are not suggested for the activity. Also among `conditions`. */
+  uncommonSkillHashes: number[];
   period: ResolvedPeriod | undefined;
 }
 
-export function buildSearch(query: SearchQuery, now: Date): Search {
+export function getSearchArea(query: SearchQuery): SearchArea {
   const center = getStackCity(query);
+  return {
+    activityId: query.activity_id,
+    center,
+    hasRadius: Boolean(query.radius_km),
+    ...findNearbyCities(center, query.radius_km),
+  };
+}
+
+export function buildSearch(query: SearchQuery, now: Date): Search {
+  const area = getSearchArea(query);
+  const { center } = area;
   const requestedPeriod = resolvePeriod(query, center.timeZone, now);
   const period = requestedPeriod && trimElapsedMinutes(requestedPeriod, now);
   const conditions = buildFilterConditions(query);
   if (period) conditions.push(buildFreeHoursCondition(period, center.timeZone));
 
   return {
-    activityId: query.activity_id,
-    center,
-    hasRadius: Boolean(query.radius_km),
-    cityIds: query.radius_km ? listNearbyCityIds(center, query.radius_km) : [center.id],
+    ...area,
     conditions,
-    skillKeys: query.skill.map(getSkillKey),
+    uncommonSkillHashes: listUncommonSkills(query).map(hashSkill),
     period: period ? describePeriod(period, center.timeZone, now) : undefined,
   };
+}
+
+function listUncommonSkills({ activity_id, skill }: SearchQuery): string[] {
+  const suggestedKeys = new Set<string>(findActivity(activity_id)?.skillIds);
+  return skill.filter((label) => !suggestedKeys.has(getSkillKey(label)));
 }
 
 /** Validates both ids of a stack. */

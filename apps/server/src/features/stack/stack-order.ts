@@ -44,6 +44,6 @@ export function limitToPage(offset: number): RawBuilder<unknown> {
   return offset > 0 ? sql`${limit} offset ${offset}` : limit;
 }
 
-export function isFirstPage({ cursor, offset }: PageRequest): boolean {
-  return !cursor && offset === 0;
+export function isFirstPage({ cursor, offset }: Partial<PageRequest>): boolean {
+  return !cursor && !offset;
 }

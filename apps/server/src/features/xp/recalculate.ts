@@ -3,7 +3,6 @@ import type { XpEvent } from '../../db/tables/ranking';
 import type { Transaction } from '../../db/transaction';
 import { type Candidate, scoreCandidate } from '../candidates/candidate';
 import { loadCandidates } from '../candidates/load-candidates';
-import { recordArrivals } from '../stack/arrivals';
 import { buildStackEntries } from '../stack/build-entries';
 import { replaceStackEntries } from '../stack/replace-entries';
 import { loadXpRules } from './rules';
@@ -38,8 +37,7 @@ export async function recalculateLoadedCandidates(
   const candidates = changes.map(({ after }) => after);
   const candidateIds = candidates.map(({ id }) => id);
   const entries = candidates.flatMap(buildStackEntries);
-  const addedEntries = await replaceStackEntries(db, candidateIds, entries);
-  await recordArrivals(db, addedEntries, 'listing', now);
+  await replaceStackEntries(db, candidateIds, entries, now);
   return candidates;
 }
 

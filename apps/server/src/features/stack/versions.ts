@@ -1,0 +1,53 @@
+import DataLoader from 'dataloader';
+import { type RawBuilder, sql } from 'kysely';
+import { createPerDatabaseCache, type Database } from '../../db/database';
+import type { SearchArea } from './search';
+
+/**
+ * Gives a new version to each stack that `changedStacks` selects by `activity_id` and `city_id`.
+ * Every statement that writes `stack_entries` must include it. Versions are random, so that none
+ * recurs after a restore or a failover. Key order keeps concurrent upserts from deadlocking.
+ */
+export function renewVersions(changedStacks: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    insert into stack_versions (activity_id, city_id)
+    select distinct activity_id, city_id from (${changedStacks}) as changed
+    order by activity_id, city_id
+    on conflict (activity_id, city_id) do update set version = excluded.version`;
+}
+
+async function selectAreaVersions(db: Database, areas: readonly SearchArea[]): Promise<number[]> {
+  const records = areas.map((area) => ({ activity_id: area.activityId, city_ids: area.cityIds }));
+  const { rows } = await sql<{ version: number }>`
+    select (
+      select coalesce(bit_xor(version), 0) from stack_versions
+      where activity_id = area.activity_id and city_id = any(area.city_ids)
+    ) as version
+    from json_to_recordset(${JSON.stringify(records)})
+      as area (activity_id integer, city_ids integer[])`.execute(db);
+  return rows.map((row) => row.version);
+}
+
+const getVersionLoader = createPerDatabaseCache((db) => {
+  const loader: DataLoader<SearchArea, number, string> = new DataLoader(
+    (areas) => {
+      // A later request must not share this statement, which may miss a commit that precedes it.
+      loader.clearAll();
+      return selectAreaVersions(db, areas);
+    },
+    {
+      cacheKeyFn: ({ activityId, center, cityIds }) =>
+        `${activityId}:${center.id}:${cityIds.length}`,
+      batchScheduleFn: setImmediate,
+    },
+  );
+  return loader;
+});
+
+/**
+ * Returns a number that changes with every commit that alters an entry in `area`. The requests that
+ * arrive in one turn of the event loop share a statement.
+ */
+export function readAreaVersion(db: Database, area: SearchArea): Promise<number> {
+  return getVersionLoader(db).load(area);
+}
