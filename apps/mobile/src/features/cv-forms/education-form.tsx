@@ -4,10 +4,12 @@ import { educationInputSchema, sectionSchemas } from '@onhand/core/cv/section-sc
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 
 import type { EditableEducation } from '@/features/own-cv/editable-cv';
 import { summarizeEducation, type RowSummary } from '@/features/own-cv/row-summaries';
 
+import { createRowsSchema, hasNoText } from './blank-rows';
 import type { FieldsProps, SectionForm } from './form-types';
 import { RowListField } from './row-list-field';
 
@@ -16,6 +18,11 @@ type EducationRow = Record<keyof Education, string>;
 interface EducationValues {
   education: EducationRow[];
 }
+
+const educationFormSchema = z
+  .object({ education: createRowsSchema(educationInputSchema, hasNoText) })
+  .transform((values): z.input<typeof sectionSchemas.education> => values)
+  .pipe(sectionSchemas.education);
 
 function createBlankRow(): EducationRow {
   return { id: randomUUID(), title: '', school: '', year: '' };
@@ -70,7 +77,7 @@ function EducationFields({ form }: FieldsProps<EducationValues>): ReactNode {
 }
 
 export const educationForm: SectionForm<'education', EducationValues> = {
-  schema: sectionSchemas.education,
+  schema: educationFormSchema,
   toValues: ({ education }) => ({
     education: education.length === 0 ? [createBlankRow()] : education.map(toRow),
   }),

@@ -6,12 +6,14 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import * as z from 'zod';
 
 import type { EditableExperience } from '@/features/own-cv/editable-cv';
 import { summarizeExperience, type RowSummary } from '@/features/own-cv/row-summaries';
 import { useLocale } from '@/lib/i18n/locale';
 import { Banner } from '@/ui/banner';
 
+import { createRowsSchema, hasNoText } from './blank-rows';
 import type { FieldsProps, SectionForm } from './form-types';
 import { RowListField } from './row-list-field';
 
@@ -24,6 +26,11 @@ type ExperienceRow = Record<keyof Experience, string> &
 interface ExperiencesValues {
   experiences: ExperienceRow[];
 }
+
+const experiencesFormSchema = z
+  .object({ experiences: createRowsSchema(experienceInputSchema, hasNoText) })
+  .transform((values): z.input<typeof sectionSchemas.experiences> => values)
+  .pipe(sectionSchemas.experiences);
 
 function createBlankRow(): ExperienceRow {
   const id = randomUUID();
@@ -122,7 +129,7 @@ function ExperiencesFields({ form }: FieldsProps<ExperiencesValues>): ReactNode 
 }
 
 export const experiencesForm: SectionForm<'experiences', ExperiencesValues> = {
-  schema: sectionSchemas.experiences,
+  schema: experiencesFormSchema,
   toValues: ({ experiences }) => ({
     experiences: experiences.length === 0 ? [createBlankRow()] : experiences.map(toRow),
   }),

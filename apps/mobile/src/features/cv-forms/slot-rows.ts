@@ -8,6 +8,8 @@ import * as z from 'zod';
 
 import { getHoursKey, groupSlotsByHours, type WeeklyHours } from '@/features/own-cv/weekly-hours';
 
+import { createRowsSchema } from './blank-rows';
+
 export interface HoursRow extends WeeklyHours {
   id: string;
   /** A slot id for each weekday, by index, so that saving unchanged hours changes nothing. */
@@ -15,6 +17,7 @@ export interface HoursRow extends WeeklyHours {
 }
 
 const EVERY_DAY = [...WEEKDAYS];
+const BLANK_HOURS: WeeklyHours = { weekdays: [], start_time: '09:00', end_time: '17:00' };
 
 /** No two presets have the same hours, by which a saved preset is recognised. */
 export const SLOT_PRESETS = [
@@ -34,6 +37,14 @@ export function createHoursRow(hours: WeeklyHours, savedSlots: readonly Slot[] =
     (weekday) => matchingSlots.find((slot) => slot.weekday === weekday)?.id ?? randomUUID(),
   );
   return { id: randomUUID(), slotIds, weekdays, start_time, end_time };
+}
+
+export function createBlankRow(): HoursRow {
+  return createHoursRow(BLANK_HOURS);
+}
+
+function isBlankRow(row: HoursRow): boolean {
+  return row.weekdays.length === 0 && getHoursKey(row) === getHoursKey(BLANK_HOURS);
 }
 
 export function toHoursRows(slots: readonly Slot[]): HoursRow[] {
@@ -60,6 +71,6 @@ export const hoursRowSchema = z.object({
 
 /** The rows are named `slots`, so that the section's own errors appear below them. */
 export const slotsFormSchema = z
-  .object({ slots: z.array(hoursRowSchema) })
+  .object({ slots: createRowsSchema(hoursRowSchema, isBlankRow) })
   .transform(({ slots }): z.input<typeof sectionSchemas.slots> => ({ slots: toSlots(slots) }))
   .pipe(sectionSchemas.slots);

@@ -13,7 +13,7 @@ import type { FieldsProps, SectionForm } from './form-types';
 import { RowListField } from './row-list-field';
 import { SlotPresetChips } from './slot-preset-chips';
 import {
-  createHoursRow,
+  createBlankRow,
   hoursRowSchema,
   slotsFormSchema,
   toHoursRows,
@@ -23,10 +23,6 @@ import {
 
 interface SlotsValues {
   slots: HoursRow[];
-}
-
-function createBlankRow(): HoursRow {
-  return createHoursRow({ weekdays: [], start_time: '09:00', end_time: '17:00' });
 }
 
 function isOvernight(row: HoursRow | undefined): boolean {
