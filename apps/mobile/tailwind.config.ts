@@ -3,9 +3,7 @@ import type { Config } from 'tailwindcss';
 import defaultTheme from 'tailwindcss/defaultTheme';
 import plugin from 'tailwindcss/plugin';
 
-import { COLORS, FONT_FAMILIES, FONT_SIZES, MAX_WIDTHS, RADII } from './src/ui/tokens';
-
-const REM_PIXELS = 16;
+import { COLORS, FONT_FAMILIES, FONT_SIZES, MAX_WIDTHS, RADII, REM_PIXELS } from './src/ui/tokens';
 
 function mapValues<Input, Output>(
   record: Record<string, Input>,

@@ -4,8 +4,8 @@ import { recruiterEndpoints } from '@onhand/core/contract/recruiter';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { formatOfferTitle } from '@/features/offers/format-offer';
 import { calculateGrossPay } from '@/features/offers/offer-rules';
-import { formatOfferTitle } from '@/features/offers/offer-summary';
 import { ApiError, NetworkError } from '@/lib/api/errors';
 
 import { api } from './support/in-memory-api';

@@ -9,12 +9,13 @@ const MAX_DISPLAYED_COUNT = 99;
 export function CountBadge({ count }: { count: number }): ReactNode {
   if (count === 0) return null;
   return (
-    <View aria-hidden className="min-w-5 items-center rounded-full bg-brand px-1.5 py-0.5">
+    <View aria-hidden className="min-w-[18px] items-center rounded-full bg-brand px-1 py-px">
       <Text
         variant="captionStrong"
         color="on-brand"
-        maxFontSizeMultiplier={1.3}
-        className="web:text-[length:min(0.75rem,15px)] web:leading-[16px]"
+
+        // The badge overlaps an icon, which does not scale either.
+        maxFontSizeMultiplier={1}
       >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -29,12 +30,17 @@ export function KeyboardAvoidingLayout({ children }: { children: ReactNode }): R
   );
 }
 
+/** A view at the bottom of the window, which rises with the keyboard. */
+export function KeyboardStickyLayout(viewProps: ViewProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return <KeyboardStickyView offset={{ opened: insets.bottom }} {...viewProps} />;
+}
+
 /** Keeps `footer` above the keyboard, and scrolls the focused field above `footer`. */
 export function KeyboardScrollLayout({
   footer,
   ...scrollProps
 }: KeyboardScrollLayoutProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
@@ -44,12 +50,9 @@ export function KeyboardScrollLayout({
         contentContainerStyle={{ flexGrow: 1 }}
         {...scrollProps}
       />
-      <KeyboardStickyView
-        offset={{ opened: insets.bottom }}
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      >
+      <KeyboardStickyLayout onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
         {footer}
-      </KeyboardStickyView>
+      </KeyboardStickyLayout>
     </>
   );
 }

@@ -12,6 +12,8 @@ export function KeyboardAvoidingLayout({ children }: { children: ReactNode }): R
   return <View className="flex-1">{children}</View>;
 }
 
+export const KeyboardStickyLayout = View;
+
 export function KeyboardScrollLayout({
   footer,
   ...scrollProps

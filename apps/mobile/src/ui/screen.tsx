@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from './bottom-bar';
 import { DocumentTitle } from './document-title';
 import { KeyboardAvoidingLayout, KeyboardScrollLayout } from './keyboard';
+import { OfflineBanner } from './offline-banner';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useIsWide } from './use-is-wide';
 
@@ -39,12 +41,17 @@ export function Screen({
   const columnClasses = clsx('w-full self-center', WIDTH_CLASSES[width]);
 
   const bottomBar = (
-    <View
-      className={clsx('border-line', hasFixedFooter && 'border-t bg-surface')}
+    <BottomBar
+      className={hasFixedFooter ? 'bg-surface' : 'bg-transparent'}
       style={{ paddingBottom: insets.bottom }}
     >
-      {hasFixedFooter && <View className={clsx(columnClasses, 'gap-2 px-4 py-3')}>{footer}</View>}
-    </View>
+      {!isPane && <OfflineBanner />}
+      {hasFixedFooter && (
+        <View className="border-t border-line">
+          <View className={clsx(columnClasses, 'gap-2 px-4 py-3')}>{footer}</View>
+        </View>
+      )}
+    </BottomBar>
   );
 
   return (

@@ -7,7 +7,7 @@ import { IconButton } from './button';
 import { ConfirmHost } from './confirm';
 import { ModalFrame } from './modal-frame';
 import { Text } from './text';
-import { ToastHost } from './toast';
+import { SheetToastHost } from './toast';
 
 interface SheetProps {
   title: string;
@@ -24,7 +24,7 @@ export function Sheet({ title, footer, children, ...frameProps }: SheetProps): R
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const hosts = (
     <>
-      <ToastHost />
+      <SheetToastHost />
       <ConfirmHost onOpenChange={setIsConfirmOpen} />
     </>
   );
@@ -37,12 +37,7 @@ export function Sheet({ title, footer, children, ...frameProps }: SheetProps): R
       overlay={frameProps.isOpen && hosts}
     >
       <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2 pt-3">
-        <Text
-          variant="subtitle"
-          headingLevel={2}
-          maxFontSizeMultiplier={1.5}
-          className="min-w-0 flex-1"
-        >
+        <Text variant="subtitle" headingLevel={2} className="min-w-0 flex-1">
           {title}
         </Text>
         <IconButton icon={X} label={t('close')} onPress={frameProps.onClose} />

@@ -9,8 +9,12 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { getErrorMessage } from '@/lib/i18n/error-messages';
 
+import { useBottomBarsHeight } from './bottom-bar';
 import { Icon } from './icon';
+import { KeyboardStickyLayout } from './keyboard';
 import { Text } from './text';
+
+const TOAST_MARGIN = 12;
 
 const VARIANTS = {
   success: { icon: CircleCheck, frameClasses: 'border-ink bg-ink', color: 'surface' },
@@ -25,13 +29,16 @@ function renderToast(variant: ToastVariant, params: ToastConfigParams<unknown>):
   if (!params.isVisible) return null;
   const { icon, frameClasses, color } = VARIANTS[variant];
   return (
-    <View className="w-full max-w-dialog px-4">
+    <View className="pointer-events-none w-full max-w-dialog items-center px-4">
       <View
         role="alert"
-        className={clsx('flex-row items-center gap-2.5 rounded-control border p-3.5', frameClasses)}
+        className={clsx(
+          'max-w-full flex-row items-center gap-2.5 rounded-control border px-4 py-3',
+          frameClasses,
+        )}
       >
         <Icon icon={icon} color={color} />
-        <Text variant="bodyStrong" color={color} className="flex-1">
+        <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={1.5} className="shrink">
           {params.text1}
         </Text>
       </View>
@@ -45,10 +52,24 @@ const toastConfig: ToastConfig = {
   error: (params) => renderToast('error', params),
 };
 
+/** Shows toasts above the bottom bars and the keyboard, and follows them while one is visible. */
 export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
-  // The offset clears the header, so a toast never covers the back button.
-  return <Toast config={toastConfig} topOffset={insets.top + 64} />;
+  const bottom = Math.max(useBottomBarsHeight(), useSafeAreaInsets().bottom);
+  return (
+    <KeyboardStickyLayout style={{ position: 'absolute', left: 0, right: 0, bottom }}>
+      <Toast
+        config={toastConfig}
+        position="bottom"
+        bottomOffset={TOAST_MARGIN}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyLayout>
+  );
+}
+
+/** Replaces `ToastHost` while a sheet covers it, and shows toasts on the backdrop. */
+export function SheetToastHost(): ReactNode {
+  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + TOAST_MARGIN} />;
 }
 
 export function showToast(message: string, variant: ToastVariant = 'success'): void {

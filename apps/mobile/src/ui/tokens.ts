@@ -55,6 +55,8 @@ export const FONT_FAMILIES = {
   extrabold: 'Figtree_800ExtraBold',
 };
 
+export const REM_PIXELS = 16;
+
 export const FONT_SIZES = {
   xs: { size: 12, lineHeight: 16 },
   sm: { size: 14, lineHeight: 20 },
@@ -65,6 +67,8 @@ export const FONT_SIZES = {
   '3xl': { size: 36, lineHeight: 40 },
   '4xl': { size: 56, lineHeight: 60 },
 };
+
+export type FontSizeName = keyof typeof FONT_SIZES;
 
 export const RADII = { tag: 8, control: 14, card: 20, sheet: 28 };
 

@@ -1,8 +1,10 @@
 import { SECOND_MS } from '@onhand/core/durations';
 import { screen } from '@testing-library/react-native';
 
-import { sendMessagesAs } from '../support/chat';
+import { CONVERSATION_ID, sendMessagesAs } from '../support/chat';
 import { api } from '../support/in-memory-api';
+import { chat } from '../support/in-memory-chat';
+import { createOffer, serveOffers } from '../support/offers';
 import { advanceTime, pressControl, renderApp, terminateApp } from '../support/render-app';
 import { recruiter, seeker } from '../support/users';
 
@@ -23,6 +25,18 @@ test('the tab counts messages until they are read', async () => {
   await screen.findByText('Hello');
   await pressControl('Back');
   expect(await screen.findByLabelText('Messages')).toBeOnTheScreen();
+});
+
+test("an offer is summarised in the reader's language", async () => {
+  const offer = createOffer();
+  serveOffers([offer]);
+  const { last_message } = await chat.createClient(seeker).getConversation(CONVERSATION_ID);
+  chat.conversationOverrides = {
+    last_message: { ...last_message!, kind: 'offer', offer_id: offer.id, text: 'Serveur · Lyon' },
+  };
+  await sendMessagesAs(recruiter, 'Serveur · Lyon');
+  const expectedLine = 'Shift offer: Waiter, Fri 8 Mar · 18:00 – 01:00 next day';
+  expect(await screen.findByText(expectedLine)).toBeOnTheScreen();
 });
 
 test('a failed message is flagged in the list', async () => {

@@ -8,7 +8,6 @@ import { queryClient } from '@/lib/query/query-client';
 import { Button } from '@/ui/button';
 import { confirmAction } from '@/ui/confirm';
 import { ListGroup } from '@/ui/list';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { QueryPlaceholder } from '@/ui/query-placeholder';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -75,7 +74,6 @@ export function DevicesScreen(): ReactNode {
   });
   return (
     <Screen title={t('devices.title')} backFallback="/settings">
-      <OfflineBanner />
       {sessionsQuery.data ? (
         <DeviceList sessions={sessionsQuery.data.items} />
       ) : (

@@ -25,7 +25,7 @@ export function StepLayout({
   return (
     <Screen title={title} backFallback="/" width="narrow" footer={footer}>
       <View className="gap-2 py-2">
-        <Text variant="title" headingLevel={2} maxFontSizeMultiplier={1.5}>
+        <Text variant="title" headingLevel={2}>
           {heading}
         </Text>
         <Text color="muted">{message}</Text>

@@ -18,12 +18,7 @@ interface SlotsProps {
 
 function GridLabel({ text, className }: { text: string; className: string }): ReactNode {
   return (
-    <Text
-      variant="caption"
-      color="muted"
-      maxFontSizeMultiplier={1.15}
-      className={clsx('web:text-[length:min(0.75rem,14px)]', className)}
-    >
+    <Text variant="caption" color="muted" maxFontSizeMultiplier={1.15} className={className}>
       {text}
     </Text>
   );

@@ -6,7 +6,6 @@ import { ContactActions } from '@/features/contact/contact-actions';
 import { navigateBack } from '@/lib/navigation/navigate-back';
 import { useUser } from '@/lib/session/session-store';
 import { Button } from '@/ui/button';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 
 import { CvHeaderActions, type CvActionsSlot } from './cv-actions';
@@ -28,7 +27,6 @@ export function CvDetailScreen({ renderCvActions }: CvActionsSlot): ReactNode {
       headerActions={cv && <CvHeaderActions cv={cv} renderCvActions={renderCvActions} />}
       footer={cv && !isSeeker && <ContactActions candidateId={cv.id} canCall={cv.can_call} />}
     >
-      <OfflineBanner />
       <CvContent
         cvQuery={cvQuery}
         card={getCachedCard(id)}

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { ContactActions } from '@/features/contact/contact-actions';
 import { useUser } from '@/lib/session/session-store';
+import { BottomBar } from '@/ui/bottom-bar';
 
 import { CvHeaderActions, type CvActionsSlot } from './cv-actions';
 import { CvContent } from './cv-content';
@@ -37,11 +38,11 @@ export function CvPane({ candidateId, card, renderCvActions }: CvPaneProps): Rea
         </View>
       </ScrollView>
       {cv && !isSeeker && (
-        <View className="border-t border-line bg-surface">
+        <BottomBar className="border-t border-line bg-surface">
           <View className="w-full max-w-readable self-center px-4 py-3">
             <ContactActions candidateId={cv.id} canCall={cv.can_call} />
           </View>
-        </View>
+        </BottomBar>
       )}
     </View>
   );

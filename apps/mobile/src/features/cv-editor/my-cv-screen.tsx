@@ -14,7 +14,6 @@ import { useOwnCv } from '@/features/own-cv/use-own-cv';
 import { useRefreshOnFocus } from '@/features/own-cv/use-refresh-on-focus';
 import { XpCard } from '@/features/own-cv/xp-card';
 import { ListGroup, ListRow } from '@/ui/list';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 
@@ -57,7 +56,6 @@ export function MyCvScreen(): ReactNode {
   useRefreshOnFocus();
   return (
     <Screen title={t('tabs.my-cv')}>
-      <OfflineBanner />
       {cv ? <CvOverview cv={cv} entries={entries} /> : <LoadingState error={error} />}
     </Screen>
   );

@@ -12,7 +12,6 @@ import { saveSections } from '@/features/own-cv/save-sections';
 import { confirmDiscard, useLeaveGuard } from '@/lib/form/use-leave-guard';
 import { navigateBack } from '@/lib/navigation/navigate-back';
 import { Button } from '@/ui/button';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { showErrorToast } from '@/ui/toast';
@@ -68,7 +67,6 @@ export function SectionFormScreen({
       backFallback="/my-cv"
       footer={<Button label={t('common:save')} isLoading={isSubmitting} onPress={submit} />}
     >
-      <OfflineBanner />
       {refusal && (
         <RefusalBanner
           refusal={refusal}

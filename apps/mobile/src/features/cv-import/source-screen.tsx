@@ -10,7 +10,6 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ErrorBanner } from '@/ui/error-banner';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
@@ -63,7 +62,6 @@ export function SourceScreen({ cv, onDraft }: SourceScreenProps): ReactNode {
 
   return (
     <Screen width="narrow" title={t('title')} backFallback="/my-cv" footer={footer}>
-      <OfflineBanner />
       <Card className="gap-2">
         <Text variant="subtitle" headingLevel={2}>
           {t('heading')}

@@ -44,7 +44,7 @@ function RankPanel({ xp }: { xp: number }): ReactNode {
       <Text color="on-hero" className="text-center">
         {t(rank.is_visible ? 'visible' : 'hidden')}
       </Text>
-      <Text variant="hero" color="on-hero" maxFontSizeMultiplier={1.2}>
+      <Text variant="hero" color="on-hero">
         {t('position', { position: rank.position })}
       </Text>
       <Text variant="lead" color="on-hero" className="text-center">

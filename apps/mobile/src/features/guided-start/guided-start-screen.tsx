@@ -23,7 +23,7 @@ export function GuidedStartScreen(): ReactNode {
   const { cv, error } = useOwnCv();
   // Loads the cities during the first two steps.
   useCityCatalog();
-  // A toast would cover the next step, and the last screen shows the XP earned.
+  // The last screen shows the XP earned, so a toast at each step would only distract.
   useEffect(() => suspendSaveToasts(), []);
 
   if (cv) return <GuidedSteps cv={cv} />;

@@ -18,7 +18,6 @@ import { navigateBack } from '@/lib/navigation/navigate-back';
 import { useHardwareBack } from '@/lib/navigation/use-hardware-back';
 import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -99,7 +98,6 @@ export function StepScreen({ cv, section, onSectionChange }: StepScreenProps): R
           {stepLabel}
         </Text>
       </View>
-      <OfflineBanner />
       {fields}
       {stepIndex === 0 && (
         <Button

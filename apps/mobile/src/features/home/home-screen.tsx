@@ -15,7 +15,6 @@ import { useOwnCv } from '@/features/own-cv/use-own-cv';
 import { useRefreshOnFocus } from '@/features/own-cv/use-refresh-on-focus';
 import { XpCard } from '@/features/own-cv/xp-card';
 import { Avatar } from '@/ui/avatar';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Touchable } from '@/ui/touchable';
 
@@ -56,7 +55,6 @@ export function HomeScreen(): ReactNode {
         <RefreshControl refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} />
       }
     >
-      <OfflineBanner />
       <SyncBanners entries={entries} />
       {cv ? (
         <>

@@ -63,7 +63,7 @@ export function LargeSwitch({ title, subtitle, isOn, onPress }: LargeSwitchProps
       )}
     >
       <View className="shrink grow basis-[9rem]">
-        <Text variant="subtitle" color={isOn ? 'on-hero' : 'ink'} maxFontSizeMultiplier={1.5}>
+        <Text variant="subtitle" color={isOn ? 'on-hero' : 'ink'}>
           {title}
         </Text>
         <Text variant="small" color={isOn ? 'on-hero' : 'muted'}>

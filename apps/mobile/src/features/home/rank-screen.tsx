@@ -11,7 +11,6 @@ import { ranksQuery } from '@/features/own-cv/queries';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
@@ -44,7 +43,6 @@ export function RankScreen(): ReactNode {
   const { data: ranks, error } = useQuery(ranksQuery);
   return (
     <Screen title={t('rank.title')} backFallback="/home">
-      <OfflineBanner />
       {ranks ? <RankOverview ranks={ranks} /> : <LoadingState error={error} />}
       <Button
         variant="ghost"

@@ -8,7 +8,6 @@ import { CvBody } from '@/features/cv-detail/cv-body';
 import { LoadingState } from '@/features/own-cv/loading-state';
 import { useOwnCv } from '@/features/own-cv/use-own-cv';
 import { Banner } from '@/ui/banner';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 
 import { cvPreviewQuery } from './queries';
@@ -20,7 +19,6 @@ export function CvPreviewScreen(): ReactNode {
 
   return (
     <Screen title={t('title')} backFallback="/my-cv">
-      <OfflineBanner />
       {cv && (
         <Banner
           icon={cv.is_visible ? Eye : EyeOff}

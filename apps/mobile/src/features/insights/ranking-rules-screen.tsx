@@ -13,7 +13,6 @@ import { LoadingState } from '@/features/own-cv/loading-state';
 import { serverCvQuery, xpRulesQuery } from '@/features/own-cv/queries';
 import { joinDetails } from '@/lib/i18n/format';
 import { ListGroup, ListRow } from '@/ui/list';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -85,7 +84,6 @@ export function RankingRulesScreen(): ReactNode {
 
   return (
     <Screen title={t('title')} backFallback="/home">
-      <OfflineBanner />
       <ListGroup>
         {PRINCIPLES.map(({ name, icon }) => (
           <ListRow key={name} icon={icon} title={t(`${name}.title`)} subtitle={t(`${name}.text`)} />

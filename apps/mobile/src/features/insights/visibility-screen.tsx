@@ -13,7 +13,6 @@ import { useLocale } from '@/lib/i18n/locale';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ListGroup, ListRow } from '@/ui/list';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -56,7 +55,6 @@ export function VisibilityScreen(): ReactNode {
 
   return (
     <Screen title={t('title')} backFallback="/home">
-      <OfflineBanner />
       {views && reveals ? (
         <>
           <Card className="gap-3">

@@ -10,7 +10,7 @@ export const offerKeys = {
   latest: ['offers', 'latest'],
   lists: ['offers', 'list'],
   list: (period: OfferPeriod): QueryKey => ['offers', 'list', period],
-  offer: (offerId: string): QueryKey => ['offers', 'offer', offerId],
+  offer: (offerId: string | undefined): QueryKey => ['offers', 'offer', offerId],
 };
 
 /** Refetches an offer, and the lists that may hold it. */

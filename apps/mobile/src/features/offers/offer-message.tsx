@@ -16,7 +16,7 @@ interface OfferMessageProps {
   message: Message;
 }
 
-/** An offer in a thread. The message's own summary stands in until the offer is loaded. */
+/** An offer in a thread. If it fails to load, the summary in the sender's language is shown. */
 export function OfferMessage({ offerId, message }: OfferMessageProps): ReactNode {
   const { t } = useTranslation('offers');
   const { data: offer, error, refetch } = useOffer(offerId);
@@ -24,7 +24,7 @@ export function OfferMessage({ offerId, message }: OfferMessageProps): ReactNode
   if (!offer) {
     return (
       <Card className="gap-3">
-        <Text>{t('preview', { text: message.text })}</Text>
+        <Text>{error ? t('preview', { text: message.text }) : t('shiftOffer')}</Text>
         {error ? (
           <ErrorBanner error={error} onRetry={() => void refetch()} />
         ) : (

@@ -3,12 +3,14 @@ import type { Offer } from '@onhand/core/contract/offer';
 import { MINUTE_MS } from '@onhand/core/durations';
 import {
   queryOptions,
+  skipToken,
   useInfiniteQuery,
   useMutation,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
@@ -24,13 +26,22 @@ import { offerKeys, refreshOffer, type OfferPeriod } from './offer-cache';
 /** The end of a shift is the only change that has no event. */
 const POLL_INTERVAL_MS = MINUTE_MS;
 
+/** Requests nothing without `id`. */
+export function getOfferQuery(id: string | undefined): UseQueryOptions<Offer> {
+  return {
+    queryKey: offerKeys.offer(id),
+    queryFn: id
+      ? ({ signal }) => callApi('GET /offers/:id', { params: { id }, signal })
+      : skipToken,
+    meta: { persist: true },
+  };
+}
+
 export function useOffer(id: string): UseQueryResult<Offer> {
   return useQuery({
-    queryKey: offerKeys.offer(id),
-    queryFn: ({ signal }) => callApi('GET /offers/:id', { params: { id }, signal }),
+    ...getOfferQuery(id),
     subscribed: useIsFocused(),
     refetchInterval: ({ state }) => state.data?.has_ended === false && POLL_INTERVAL_MS,
-    meta: { persist: true },
   });
 }
 

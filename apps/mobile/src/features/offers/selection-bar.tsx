@@ -10,13 +10,14 @@ import { getErrorMessage } from '@/lib/i18n/error-messages';
 import { useLocale } from '@/lib/i18n/locale';
 import { useHardwareBack } from '@/lib/navigation/use-hardware-back';
 import { useUser } from '@/lib/session/session-store';
+import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 
+import { formatOfferTitle } from './format-offer';
 import { openOfferForm, type OfferPrefill } from './offer-prefill';
 import { useOfferMutation } from './offer-queries';
-import { formatOfferTitle } from './offer-summary';
 import type { Recipient } from './recipients';
 import { describeRefusal, listUnavailableRecipients } from './refusals';
 import {
@@ -76,13 +77,13 @@ export function SelectionBar({ prefill, hasCandidates }: SelectionBarProps): Rea
   if (!purpose) {
     if (isSeeker || !hasCandidates) return null;
     return (
-      <View className="absolute bottom-3 right-4 z-10 max-w-[90%]">
+      <BottomBar className="absolute bottom-0 right-4 z-10 max-w-[90%] pb-3">
         <Button
           icon={CalendarPlus}
           label={t('offerShift')}
           onPress={() => startSelection({ type: 'new' })}
         />
-      </View>
+      </BottomBar>
     );
   }
 
@@ -92,7 +93,7 @@ export function SelectionBar({ prefill, hasCandidates }: SelectionBarProps): Rea
       ? t('selection.inviteHint', { title: formatOfferTitle(purpose.offer, locale) })
       : t('selection.hint');
   return (
-    <View className="gap-2 border-t border-line bg-surface px-4 pb-3 pt-2">
+    <BottomBar className="gap-2 border-t border-line bg-surface px-4 pb-3 pt-2">
       <Text role="status" variant="small" color="muted" numberOfLines={2}>
         {count > 0 ? recipients.map(({ first_name }) => first_name).join(', ') : hint}
       </Text>
@@ -109,6 +110,6 @@ export function SelectionBar({ prefill, hasCandidates }: SelectionBarProps): Rea
           />
         )}
       </View>
-    </View>
+    </BottomBar>
   );
 }

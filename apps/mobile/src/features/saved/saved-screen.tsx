@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { savedSearchesQuery } from '@/features/stack/saved-searches';
 import { ListPlaceholder } from '@/ui/list-placeholder';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
 
@@ -40,9 +39,8 @@ export function SavedScreen(): ReactNode {
 
   return (
     <Screen title={title} isScrollable={false}>
-      <View className="gap-2 px-4 pb-3">
+      <View className="px-4 pb-3">
         <SegmentedControl label={title} options={options} value={segment} onChange={setSegment} />
-        <OfflineBanner />
       </View>
       {renderList()}
     </Screen>

@@ -9,7 +9,6 @@ import { BusinessSection } from '@/features/contact/business-section';
 import { AboutSection } from '@/features/legal/about-section';
 import { NotificationsSection } from '@/features/notifications/notifications-section';
 import { useUser } from '@/lib/session/session-store';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 
 import { AccountSection } from './account-section';
@@ -21,7 +20,6 @@ export function SettingsScreen(): ReactNode {
   const user = useUser();
   return (
     <Screen title={t('title')}>
-      <OfflineBanner />
       <AccountSection />
       {user?.role === 'recruiter' && <BusinessSection />}
       {user && <NotificationsSection />}

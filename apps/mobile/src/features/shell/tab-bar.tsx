@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useUser } from '@/lib/session/session-store';
+import { BottomBar } from '@/ui/bottom-bar';
 import { Logo } from '@/ui/logo';
 import { useIsWide } from '@/ui/use-is-wide';
 
@@ -41,8 +42,9 @@ export function TabBar({ state, navigation, insets, badgeCounts }: TabBarProps):
     </View>
   );
 
+  const Frame = isWide ? View : BottomBar;
   return (
-    <View
+    <Frame
       role="navigation"
       aria-label={t('tabs.label')}
       className={isWide ? 'border-r border-line bg-surface' : 'border-t border-line bg-surface'}
@@ -57,6 +59,6 @@ export function TabBar({ state, navigation, insets, badgeCounts }: TabBarProps):
         </View>
       )}
       {tabList}
-    </View>
+    </Frame>
   );
 }

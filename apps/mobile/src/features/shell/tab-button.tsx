@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CountBadge } from '@/ui/count-badge';
 import { Icon } from '@/ui/icon';
@@ -10,6 +10,10 @@ import { Touchable } from '@/ui/touchable';
 import { useIsWide } from '@/ui/use-is-wide';
 
 import { TAB_ICONS, type TabName } from './tabs';
+
+/** The window width in which five labels just fit at their normal size. */
+const MIN_BAR_WIDTH = 320;
+const MAX_LABEL_SCALE = 1.3;
 
 interface TabButtonProps {
   name: TabName;
@@ -21,6 +25,8 @@ interface TabButtonProps {
 export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const { width } = useWindowDimensions();
+  const maxLabelScale = Math.min(Math.max(width / MIN_BAR_WIDTH, 1), MAX_LABEL_SCALE);
   const label = t(`tabs.${name}`);
   const color = isSelected ? 'brand' : 'muted';
 
@@ -41,8 +47,8 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
         variant={isWide ? 'bodyStrong' : 'captionStrong'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        className={isWide ? 'flex-1' : 'web:text-[length:min(0.75rem,15px)]'}
+        maxFontSizeMultiplier={maxLabelScale}
+        className={isWide ? 'flex-1' : undefined}
       >
         {label}
       </Text>

@@ -7,7 +7,6 @@ import { useOffer } from '@/features/offers/offer-queries';
 import { hasErrorCode } from '@/lib/api/errors';
 import { EmptyState } from '@/ui/empty-state';
 import { ListPlaceholder } from '@/ui/list-placeholder';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 
 import { InviteMoreButton, RecruiterShift } from './recruiter-shift';
@@ -43,7 +42,6 @@ export function ShiftScreen(): ReactNode {
       backFallback="/shifts"
       footer={!invitation && offer.status === 'open' && <InviteMoreButton offer={offer} />}
     >
-      <OfflineBanner />
       {invitation ? (
         <SeekerShift offer={offer} invitation={invitation} />
       ) : (

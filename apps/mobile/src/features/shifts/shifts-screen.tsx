@@ -16,7 +16,6 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorBanner } from '@/ui/error-banner';
 import { ListPlaceholder } from '@/ui/list-placeholder';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
 
@@ -94,9 +93,8 @@ export function ShiftsScreen(): ReactNode {
 
   return (
     <Screen title={title} isScrollable={false}>
-      <View className="gap-2 px-4 pb-3">
+      <View className="px-4 pb-3">
         <SegmentedControl label={title} options={options} value={period} onChange={setPeriod} />
-        <OfflineBanner />
       </View>
       <ShiftList key={period} period={period} />
     </Screen>

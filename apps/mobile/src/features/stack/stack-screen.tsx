@@ -12,7 +12,6 @@ import { openCvScreen } from '@/features/cv-detail/cv-queries';
 import { SelectionBar } from '@/features/offers/selection-bar';
 import { toggleRecipient, useSelectionStore } from '@/features/offers/selection-store';
 import { EmptyState } from '@/ui/empty-state';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { useIsWide } from '@/ui/use-is-wide';
@@ -63,9 +62,6 @@ export function StackScreen({ renderCvActions }: CvActionsSlot): ReactNode {
         <View className={isWide ? 'w-1/2 max-w-[440px]' : 'flex-1'}>
           {height / fontScale >= MIN_SCALED_HEIGHT_FOR_TITLE && <ScreenHeader title={t('title')} />}
           <SearchControls search={search} resolvedPeriod={stack.changes?.period} />
-          <View className="px-4">
-            <OfflineBanner />
-          </View>
           {/* The bar is first in source order, because the Tab key never gets past an endless list. */}
           <View className="flex-1 flex-col-reverse">
             <SelectionBar prefill={offerPrefill} hasCandidates={stack.cards.length > 0} />

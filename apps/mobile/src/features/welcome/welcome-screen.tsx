@@ -66,11 +66,7 @@ export function WelcomeScreen(): ReactNode {
           <View className="w-full max-w-dialog gap-2.5">
             {isWide && <Logo />}
             <View className={isWide ? 'gap-4 py-7' : 'gap-2 px-1 py-2'}>
-              <Text
-                variant={isWide ? 'hero' : phoneHeadlineVariant}
-                headingLevel={1}
-                maxFontSizeMultiplier={1.4}
-              >
+              <Text variant={isWide ? 'hero' : phoneHeadlineVariant} headingLevel={1}>
                 {t('headline')}
               </Text>
               <Text color="muted">{t('tagline')}</Text>

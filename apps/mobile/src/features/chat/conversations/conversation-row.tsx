@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useOfferPreview } from '@/features/offers/use-offer-preview';
 import { useVerifiedLabel } from '@/features/verification/verified-mark';
 import { useLocale } from '@/lib/i18n/locale';
 import { useUser } from '@/lib/session/session-store';
@@ -20,11 +21,12 @@ import { getThreadStore } from '../thread/thread-store';
 
 /** What most needs attention: a failed message, then an unread one, then a draft, then the last. */
 function usePreview(conversation: Conversation): { text: string; color: TextColor } {
-  const { t } = useTranslation(['chat', 'offers']);
+  const { t } = useTranslation('chat');
   const ownRole = useUser()?.role;
   const { draft, pendingMessages } = useStore(getThreadStore(conversation.id));
   const failedMessage = pendingMessages.findLast(({ status }) => status === 'failed');
   const lastMessage = pendingMessages.at(-1) ?? conversation.last_message;
+  const offerPreview = useOfferPreview(conversation.last_message?.offer_id);
   const hasUnread = conversation.unread_count > 0;
   const color = hasUnread ? 'ink' : 'muted';
 
@@ -33,8 +35,8 @@ function usePreview(conversation: Conversation): { text: string; color: TextColo
   }
   if (draft.trim() && !hasUnread) return { text: t('preview.draft', { text: draft }), color };
   if (!lastMessage) return { text: t('preview.empty'), color };
+  if (isOfferMessage(lastMessage)) return { text: offerPreview, color };
   const { sender_role, text } = lastMessage;
-  if (isOfferMessage(lastMessage)) return { text: t('offers:preview', { text }), color };
   return { text: sender_role === ownRole ? t('preview.own', { text }) : text, color };
 }
 

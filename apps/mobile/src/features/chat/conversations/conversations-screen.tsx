@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { EmptyState } from '@/ui/empty-state';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/use-is-wide';
 
@@ -26,8 +25,7 @@ export function ConversationsScreen(): ReactNode {
 
   const listScreen = (
     <Screen title={t('title')} isScrollable={false}>
-      <View className="gap-2 px-4 pb-1">
-        <OfflineBanner />
+      <View className="px-4 pb-1">
         <PushPrompt />
       </View>
       <ConversationList

@@ -4,7 +4,7 @@ import { useIsFocused, type Href } from 'expo-router';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { CallButton } from '@/features/call/call-button';
 import { requestPushPermissionOnce } from '@/features/notifications/push-permission';
@@ -13,7 +13,6 @@ import { hasErrorCode } from '@/lib/api/errors';
 import { useUser } from '@/lib/session/session-store';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorState } from '@/ui/error-state';
-import { OfflineBanner } from '@/ui/offline-banner';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
@@ -85,9 +84,6 @@ function LoadedThread({
       isScrollable={false}
       footer={conversation.is_closed ? closedNotice : <Composer store={store} onSend={sendText} />}
     >
-      <View className="px-4">
-        <OfflineBanner />
-      </View>
       {hasLayout && (
         <ThreadBody conversation={conversation} store={store} ownRole={ownRole} onSend={sendText} />
       )}
