@@ -71,7 +71,10 @@ test('an activity found by search can become the main one', async () => {
 
 test('suggested activities are disabled at five', async () => {
   await openSection(page, 'Activities');
-  const suggestion = page.getByRole('group', { name: 'Related jobs' }).getByRole('button').first();
+  const suggestion = page
+    .getByRole('group', { name: 'Related activities' })
+    .getByRole('button')
+    .first();
   for (let addedCount = 0; addedCount < 4; addedCount++) await suggestion.click();
   await expect(suggestion).toBeDisabled();
 });

@@ -69,21 +69,21 @@ test('names what a hidden CV is missing', async () => {
 
 test('switching off marks the ranks as hypothetical', async () => {
   await openHome();
-  await pressControl(/I'm available/, 'switch');
+  await pressControl(/I’m available/, 'switch');
   expect(await screen.findByText('Would be #4 Waiter · Lyon')).toBeOnTheScreen();
 });
 
 test('the switch gives haptic feedback', async () => {
   jest.mocked(impactAsync).mockClear();
   await openHome();
-  await pressControl(/I'm available/, 'switch');
+  await pressControl(/I’m available/, 'switch');
   expect(impactAsync).toHaveBeenCalledTimes(1);
 });
 
 test('switching off while offline says that the CV is still visible', async () => {
   await openHome();
   api.connection = 'unreachable';
-  await pressControl(/I'm available/, 'switch');
+  await pressControl(/I’m available/, 'switch');
   expect(await screen.findByText('Your CV is still visible to recruiters')).toBeOnTheScreen();
   expect(screen.getByRole('switch')).toBeChecked();
 });
@@ -158,7 +158,7 @@ describe('guided start', () => {
   test('an empty step says what it needs', async () => {
     await resumeGuidedStart({ activity_ids: [] });
     await pressControl('Continue');
-    expect(screen.getByText('Choose at least one job to continue.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose at least one activity to continue.')).toBeOnTheScreen();
   });
 
   test('leaving keeps the finished steps', async () => {

@@ -12,24 +12,27 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 
 interface SuggestionProps {
+  ownRole: Role;
   onSend: (text: string) => void;
 }
 
 /** Fills an empty thread with first messages that one tap sends. */
 export function ThreadStarters({
   kind,
+  ownRole,
   onSend,
 }: SuggestionProps & Pick<Conversation, 'kind'>): ReactNode {
   const { t } = useTranslation('chat');
-  const starters = Object.values<string>(t(`starters.${kind}.texts`, { returnObjects: true }));
+  const topic = kind === 'hire' ? kind : (`${ownRole}Support` as const);
+  const starters = Object.values<string>(t(`starters.${topic}.texts`, { returnObjects: true }));
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow justify-end p-4"
     >
-      <Section title={t(`starters.${kind}.title`)}>
+      <Section title={t(`starters.${topic}.title`)}>
         <Text color="muted" className="pb-1">
-          {t(`starters.${kind}.message`)}
+          {t(`starters.${topic}.message`)}
         </Text>
         <ListGroup>
           {starters.map((text) => (
@@ -46,7 +49,7 @@ export function ThreadStarters({
   );
 }
 
-export function QuickReplies({ ownRole, onSend }: SuggestionProps & { ownRole: Role }): ReactNode {
+export function QuickReplies({ ownRole, onSend }: SuggestionProps): ReactNode {
   const { t } = useTranslation('chat');
   const replies = Object.values<string>(t(`quickReplies.${ownRole}`, { returnObjects: true }));
   return (

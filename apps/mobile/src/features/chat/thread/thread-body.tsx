@@ -58,7 +58,9 @@ export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyP
   useAnnouncement(lastUnreadMessage?.text);
 
   if (rows.length === 0) {
-    if (history.data) return !is_closed && <ThreadStarters kind={kind} onSend={onSend} />;
+    if (history.data) {
+      return !is_closed && <ThreadStarters kind={kind} ownRole={ownRole} onSend={onSend} />;
+    }
     if (!history.error) return <ThreadSkeleton />;
     return <ErrorState error={history.error} onRetry={() => void history.refetch()} />;
   }

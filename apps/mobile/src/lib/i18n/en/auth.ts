@@ -35,7 +35,7 @@ export const auth = {
     title: 'Change email',
     heading: 'What’s your new email?',
     message:
-      'You now sign in with {{email}}. We’ll send a code there, and another to the new address.',
+      'You currently sign in with {{email}}. We’ll send a code there, and another to the new address.',
     unchanged: 'This is already your email address.',
     codesMessage:
       'We sent a code to each address. They last {{minutes}} minutes. Check your spam folders too.',

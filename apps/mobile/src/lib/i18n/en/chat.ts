@@ -11,11 +11,11 @@ export const chat = {
   empty: {
     title: 'No messages yet',
     seeker: {
-      message: 'Recruiters will write to you here. A fuller CV is seen first.',
+      message: 'Recruiters will write to you here. Complete CVs are seen first.',
       action: 'Improve my CV',
     },
     recruiter: {
-      message: 'Open a CV and tap Message to start a conversation.',
+      message: 'Open a CV and tap “Message” to start a conversation.',
       action: 'Find someone',
     },
   },
@@ -67,7 +67,7 @@ export const chat = {
         interview: 'Hello, we liked your CV. Can we meet?',
       },
     },
-    support: {
+    seekerSupport: {
       title: 'How can we help?',
       message:
         'A member of the team will answer here. Tap a question to send it, or write your own.',
@@ -75,6 +75,16 @@ export const chat = {
         advice: 'How can I find work faster?',
         cv: 'Can you help me write my CV?',
         interview: 'Which interview questions should I prepare for?',
+      },
+    },
+    recruiterSupport: {
+      title: 'How can we help you hire?',
+      message:
+        'A member of the team will answer here. Tap a question to send it, or write your own.',
+      texts: {
+        urgent: 'How do I find someone for tonight?',
+        verification: 'How do I get my business verified?',
+        paperwork: 'What paperwork do I need before a shift?',
       },
     },
   },

@@ -3,8 +3,8 @@ export const home = {
   greetingWithoutName: 'Hello',
   editIdentity: 'Edit your name and photo',
   availability: {
-    on: "I'm available",
-    off: "I'm not available",
+    on: 'I’m available',
+    off: 'I’m not available',
     updating: 'Updating…',
     visible_one: 'Recruiters see you in {{count}} stack',
     visible_other: 'Recruiters see you in {{count}} stacks',
@@ -49,7 +49,7 @@ export const home = {
   },
   steps: {
     identity: { title: 'Add a photo', hint: 'Put a face to your name' },
-    activities: { title: 'Choose an activity', hint: 'The jobs you can do' },
+    activities: { title: 'Choose an activity', hint: 'The work you can do' },
     locations: { title: 'Choose a city', hint: 'Where you can work' },
     contracts: { title: 'Choose contract types', hint: 'One tap is enough' },
     salary: { title: 'State your salary', hint: 'Per hour, month or year' },

@@ -27,17 +27,17 @@ export const insights = {
     title: 'How ranking works',
     order: {
       title: 'The most XP comes first',
-      text: 'Each job and city has its own stack, with only the people who are available.',
+      text: 'Each activity and city has its own stack, with only the people who are available.',
     },
     ties: {
-      title: 'Ties go to the last active',
+      title: 'Recent activity breaks ties',
       text: 'With equal XP, whoever used the app last comes first. After that, a random account number decides.',
     },
     fairness: {
       title: 'Rank cannot be bought',
       text: 'There is no paid boost. The rules below are the same for everyone.',
     },
-    points: 'Your points',
+    points: 'Your XP',
     perItem: '{{xp, number}} XP each, up to {{maxAwardCount}}',
     streak: 'Streak rewards',
     streakRule: '{{xp, number}} XP for {{dayCount}} days in a row, up to {{maxAwardCount}} times',

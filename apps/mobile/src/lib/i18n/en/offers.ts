@@ -49,9 +49,9 @@ export const offers = {
     unavailable_other:
       'Nothing was sent: {{names}} are no longer available, and have been taken off the list.',
     threadLimit_one:
-      'Nothing was sent: you can start only {{count}} more conversation today. Keep fewer new people.',
+      'Nothing was sent: you can start only {{count}} more conversation today. Remove some of the people you haven’t written to yet.',
     threadLimit_other:
-      'Nothing was sent: you can start only {{count}} more conversations today. Keep fewer new people.',
+      'Nothing was sent: you can start only {{count}} more conversations today. Remove some of the people you haven’t written to yet.',
     noThreadLeft:
       'Nothing was sent: you have no new conversations left today. Keep only people you have already written to.',
     invitationLimit:
@@ -119,7 +119,8 @@ export const offers = {
     message: 'Send a message',
     addToCalendar: 'Add to calendar',
     paperworkTitle: 'Before the shift starts',
-    paperwork: 'The contract and the pre-hire declaration (DPAE, to Urssaf) are yours to do.',
+    paperwork:
+      'You are responsible for the contract and the pre-hire declaration (DPAE) to Urssaf.',
     missingTitle: 'This shift is not available',
     missingMessage: 'It was removed, or it belongs to another account.',
   },

@@ -13,7 +13,7 @@ export const onboarding = {
   import: 'I already have a CV',
   required: {
     identity: 'Enter your first name to continue.',
-    activities: 'Choose at least one job to continue.',
+    activities: 'Choose at least one activity to continue.',
     locations: 'Choose at least one city to continue.',
   },
   rank: {
@@ -25,6 +25,6 @@ export const onboarding = {
   },
   slots: {
     hint: 'Without hours, a search for tonight won’t find you. You can fine-tune them later.',
-    full: 'That is more hours than a CV holds. Unselect one choice first.',
+    full: 'A CV can’t hold that many slots. Remove one choice first.',
   },
 } as const;

@@ -1,5 +1,5 @@
 export const saved = {
-  browse: 'Browse profiles',
+  browse: 'Find someone',
   marks: { contacted: 'Contacted', shortlisted: 'Shortlisted' },
   shortlist: {
     title: 'Shortlist',

@@ -49,8 +49,8 @@ export const trust = {
       thread: 'Report this conversation',
       offer: 'Report this offer',
     },
-    introduction: 'Our team will review it. We never say who reported.',
-    threadIntroduction: 'Our team will read this conversation. We never say who reported.',
+    introduction: 'Our team will review it. We never reveal who made a report.',
+    threadIntroduction: 'Our team will read this conversation. We never reveal who made a report.',
     reason: 'Reason',
     reasons: {
       scam: 'Scam or request for money',

@@ -29,9 +29,9 @@ export const account: Translation<'account'> = {
     confirmTitle: 'Supprimer votre compte\u00a0?',
     erased: {
       seeker:
-        'Votre CV, votre photo et vos XP sont effacés immédiatement, et les recruteurs ne vous voient plus. C’est définitif.',
+        'Votre CV, votre photo et vos XP seront effacés immédiatement, et les recruteurs ne vous verront plus. C’est définitif.',
       recruiter:
-        'Votre établissement et tout ce que vous avez enregistré sont effacés immédiatement. C’est définitif.',
+        'La fiche de votre établissement et tout ce que vous avez enregistré seront effacés immédiatement. C’est définitif.',
     },
     kept: 'Vos interlocuteurs pourront lire vos échanges encore 30 jours, sans votre nom.',
     confirm: 'Supprimer définitivement',

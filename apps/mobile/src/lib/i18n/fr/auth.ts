@@ -29,7 +29,7 @@ export const auth: Translation<'auth'> = {
     heading: 'Que souhaitez-vous faire\u00a0?',
     message: 'Une dernière étape pour créer votre compte.',
     label: 'Type de compte',
-    seekerDescription: 'Publiez votre CV et recevez des propositions',
+    seekerDescription: 'Publiez votre CV et recevez des offres',
     recruiterDescription: 'Écrivez aux candidats et appelez-les',
     warning: 'Ce choix est définitif. Pour faire les deux, utilisez une seconde adresse e-mail.',
     submit: 'Créer mon compte',

@@ -18,7 +18,7 @@ export const availability: Translation<'availability'> = {
   },
   hints: {
     away: 'Votre CV est masqué dès maintenant et revient le jour choisi.',
-    blocked: 'Les recherches pour ce moment vous ignorent. Votre CV reste visible.',
+    blocked: 'Vous n’apparaissez pas dans les recherches sur ce créneau. Votre CV reste visible.',
     free: 'S’ajoute à vos horaires habituels, pour ce jour seulement.',
   },
   dateLabels: {

@@ -13,11 +13,11 @@ export const chat: Translation<'chat'> = {
   empty: {
     title: 'Pas encore de message',
     seeker: {
-      message: 'Les recruteurs vous écriront ici. Un CV plus complet est vu en premier.',
-      action: 'Compléter mon CV',
+      message: 'Les recruteurs vous écriront ici. Les CV complets sont vus en premier.',
+      action: 'Améliorer mon CV',
     },
     recruiter: {
-      message: 'Ouvrez un CV et touchez Écrire pour lancer une conversation.',
+      message: 'Ouvrez un CV et touchez «\u00a0Écrire\u00a0» pour lancer une conversation.',
       action: 'Trouver quelqu’un',
     },
   },
@@ -69,7 +69,7 @@ export const chat: Translation<'chat'> = {
         interview: 'Bonjour, votre CV nous plaît. Pouvons-nous nous rencontrer\u00a0?',
       },
     },
-    support: {
+    seekerSupport: {
       title: 'Comment vous aider\u00a0?',
       message:
         'Un membre de l’équipe vous répondra ici. Touchez une question pour l’envoyer, ou écrivez la vôtre.',
@@ -77,6 +77,16 @@ export const chat: Translation<'chat'> = {
         advice: 'Comment trouver du travail plus vite\u00a0?',
         cv: 'Pouvez-vous m’aider à rédiger mon CV\u00a0?',
         interview: 'À quelles questions d’entretien me préparer\u00a0?',
+      },
+    },
+    recruiterSupport: {
+      title: 'Comment vous aider à recruter\u00a0?',
+      message:
+        'Un membre de l’équipe vous répondra ici. Touchez une question pour l’envoyer, ou écrivez la vôtre.',
+      texts: {
+        urgent: 'Comment trouver quelqu’un pour ce soir\u00a0?',
+        verification: 'Comment faire vérifier mon établissement\u00a0?',
+        paperwork: 'Quelles sont les formalités avant une mission\u00a0?',
       },
     },
   },
@@ -103,7 +113,7 @@ export const chat: Translation<'chat'> = {
     blockName: 'Bloquer {{name}}',
     confirmTitle: 'Bloquer {{name}}\u00a0?',
     confirmMessage:
-      'Cette conversation sera masquée et vous ne pourrez plus vous contacter. Vous pourrez revenir sur ce choix dans les Réglages.',
+      'Cette conversation sera masquée et vous ne pourrez plus vous contacter. Vous pourrez revenir sur ce choix dans les réglages.',
     confirm: 'Bloquer',
     unblock: 'Débloquer',
     unblockName: 'Débloquer {{name}}',

@@ -12,11 +12,11 @@ export const common: Translation<'common'> = {
   loading: 'Chargement',
   loadFailed: 'Chargement impossible',
   removeItem: 'Retirer {{label}}',
-  xp: '{{xp, number}} XP',
-  xpGain: '+{{xp, number}} XP',
+  xp: '{{xp, number}}\u00a0XP',
+  xpGain: '+{{xp, number}}\u00a0XP',
   offline: {
     title: 'Hors ligne',
-    message: 'Ces informations peuvent dater.',
+    message: 'L’affichage n’est peut-être pas à jour.',
   },
   discard: {
     title: 'Abandonner vos modifications\u00a0?',

@@ -16,10 +16,10 @@ export const documents: Translation<'documents'> = {
     title: 'Vérifiez le brouillon',
     description:
       'Rien n’est encore enregistré. Corrigez ce qui a été mal lu et désactivez ce que vous ne voulez pas.',
-    adds: 'Ajoute',
-    wouldAdd: 'Ajouterait',
-    replaces: 'Remplace',
-    wouldReplace: 'Remplacerait',
+    adds: 'Sera ajouté',
+    wouldAdd: 'Serait ajouté',
+    replaces: 'Sera remplacé',
+    wouldReplace: 'Serait remplacé',
     skipped: 'Aucun changement',
     edit: 'Corriger\u00a0: {{section}}',
     check: 'Vérifier\u00a0: {{section}}',
@@ -27,7 +27,7 @@ export const documents: Translation<'documents'> = {
     save_other: 'Enregistrer {{count}} rubriques',
     issues: {
       incomplete: 'Il manque des informations. Complétez-les ou retirez les lignes concernées.',
-      tooMany: 'C’est trop pour cette rubrique. Choisissez quoi garder.',
+      tooMany: 'C’est trop pour cette rubrique. Choisissez ce que vous gardez.',
       approximateDates:
         'Certaines dates n’ont pas de mois dans votre document. Merci de les vérifier.',
     },

@@ -34,14 +34,14 @@ export const home: Translation<'home'> = {
     position: 'N°\u00a0{{position, number}} {{stack}}',
     wouldBePosition: 'Vous seriez n°\u00a0{{position, number}} {{stack}}',
     top: 'En tête de liste',
-    behind: 'À {{xp, number}} XP du n°\u00a0{{position, number}}',
+    behind: 'À {{xp, number}}\u00a0XP du n°\u00a0{{position, number}}',
     tied: 'Autant d’XP que le n°\u00a0{{position, number}}',
     seeAll: 'Voir vos {{rankCount}} classements',
     explanation:
       'Les recruteurs voient d’abord les CV qui ont le plus d’XP. À égalité, la dernière personne active passe devant.',
     hidden: 'Votre CV est masqué. Voici le classement que vous auriez s’il était visible.',
     emptyTitle: 'Pas encore de classement',
-    emptyMessage: 'Choisissez un métier et une ville pour connaître votre rang.',
+    emptyMessage: 'Choisissez un métier et une ville pour connaître votre classement.',
     editCv: 'Améliorer mon CV',
   },
   nextSteps: {

@@ -30,22 +30,22 @@ export const insights: Translation<'insights'> = {
   ranking: {
     title: 'Les règles du classement',
     order: {
-      title: 'Le plus d’XP passe devant',
+      title: 'Les XP décident de l’ordre',
       text: 'Chaque métier a sa liste dans chaque ville, avec les seules personnes disponibles.',
     },
     ties: {
-      title: 'À égalité, l’activité départage',
+      title: 'À égalité, la dernière visite compte',
       text: 'La dernière personne à avoir utilisé l’application passe devant. Ensuite, un numéro de compte tiré au hasard décide.',
     },
     fairness: {
       title: 'Le classement ne s’achète pas',
       text: 'Aucune mise en avant payante. Les règles ci-dessous sont les mêmes pour tous.',
     },
-    points: 'Vos points',
-    perItem: '{{xp, number}} XP chacune, jusqu’à {{maxAwardCount}}',
+    points: 'Vos XP',
+    perItem: '{{xp, number}}\u00a0XP chacune, jusqu’à {{maxAwardCount}}',
     streak: 'Récompenses de série',
     streakRule:
-      '{{xp, number}} XP pour {{dayCount}} jours d’affilée, jusqu’à {{maxAwardCount}} fois',
+      '{{xp, number}}\u00a0XP pour {{dayCount}} jours d’affilée, jusqu’à {{maxAwardCount}} fois',
     bonus: 'Autres récompenses',
     bonusRule: 'Accordées par notre équipe, jamais vendues',
     note: 'Vider une rubrique retire ses XP. Si les règles changent, tous les CV sont recalculés et les récompenses restent acquises.',

@@ -7,7 +7,7 @@ export const notifications: Translation<'notifications'> = {
   byEmail: 'Par e-mail, quand un message reste non lu',
   byPushAndEmail: 'Sur ce téléphone, puis par e-mail si un message reste non lu',
   prompt: {
-    message: 'Sachez tout de suite quand on vous écrit.',
+    message: 'Ne manquez aucun message.',
     action: 'Autoriser les notifications',
   },
   denied: {

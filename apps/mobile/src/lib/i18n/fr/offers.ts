@@ -35,8 +35,8 @@ export const offers: Translation<'offers'> = {
     hourlyRate: 'Taux horaire brut',
     address: 'Adresse',
     places: 'Places',
-    placesHint_one: 'La première personne qui accepte a la mission.',
-    placesHint_other: 'Les {{count}} premières personnes qui acceptent ont la mission.',
+    placesHint_one: 'La première personne qui accepte est retenue.',
+    placesHint_other: 'Les {{count}} premières personnes qui acceptent sont retenues.',
     addPlace: 'Une place de plus',
     removePlace: 'Une place de moins',
     note: 'Précisions (facultatif)',
@@ -51,9 +51,9 @@ export const offers: Translation<'offers'> = {
     unavailable_other:
       'Rien n’a été envoyé\u00a0: {{names}} ne sont plus disponibles et ne figurent plus dans la liste.',
     threadLimit_one:
-      'Rien n’a été envoyé\u00a0: il ne vous reste que {{count}} nouvelle conversation aujourd’hui. Retirez de nouveaux contacts.',
+      'Rien n’a été envoyé\u00a0: il ne vous reste que {{count}} nouvelle conversation aujourd’hui. Retirez des personnes à qui vous n’avez jamais écrit.',
     threadLimit_other:
-      'Rien n’a été envoyé\u00a0: il ne vous reste que {{count}} nouvelles conversations aujourd’hui. Retirez de nouveaux contacts.',
+      'Rien n’a été envoyé\u00a0: il ne vous reste que {{count}} nouvelles conversations aujourd’hui. Retirez des personnes à qui vous n’avez jamais écrit.',
     noThreadLeft:
       'Rien n’a été envoyé\u00a0: vous ne pouvez plus ouvrir de conversation aujourd’hui. Ne gardez que les personnes à qui vous avez déjà écrit.',
     invitationLimit:
@@ -96,7 +96,7 @@ export const offers: Translation<'offers'> = {
     confirmed_one: '{{count}} confirmé sur {{places}}',
     confirmed_other: '{{count}} confirmés sur {{places}}',
     pending: '{{count}} en attente',
-    nobodyPending: 'Plus de réponse attendue',
+    nobodyPending: 'Aucune réponse en attente',
     filled: 'Pourvue',
     expired: 'Expirée',
     cancelled: 'Offre annulée',
@@ -111,7 +111,7 @@ export const offers: Translation<'offers'> = {
       recruiter:
         'Choisissez quelques personnes et envoyez-leur une offre. Les premières à accepter sont retenues.',
       seeker:
-        'Les offres des entreprises arrivent ici. Gardez vos disponibilités à jour pour en recevoir.',
+        'Les offres des recruteurs arrivent ici. Gardez vos disponibilités à jour pour en recevoir.',
     },
     emptyAction: { recruiter: 'Trouver quelqu’un', seeker: 'Vérifier mes disponibilités' },
   },
@@ -141,7 +141,7 @@ export const offers: Translation<'offers'> = {
     inviteeMessage: '{{name}} verra que la mission est annulée. Rien ne change pour les autres.',
     ownTitle: 'Annuler ma mission',
     ownMessage:
-      'L’entreprise sera prévenue aussitôt, et votre place pourra aller à quelqu’un d’autre.',
+      'L’établissement sera prévenu aussitôt, et votre place pourra aller à quelqu’un d’autre.',
     confirm: 'Oui, annuler',
     keep: 'Conserver',
   },

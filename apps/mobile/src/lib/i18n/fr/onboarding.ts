@@ -21,13 +21,13 @@ export const onboarding: Translation<'onboarding'> = {
   rank: {
     title: 'Bravo {{name}}',
     visible: 'Les recruteurs peuvent vous trouver',
-    hidden: 'Votre rang dès que votre CV sera visible',
+    hidden: 'Votre classement dès que votre CV sera visible',
     position: 'N°\u00a0{{position, number}}',
     unsynced:
-      'Vos réponses sont enregistrées sur cet appareil. Votre rang s’affichera après leur envoi.',
+      'Vos réponses sont enregistrées sur cet appareil. Votre classement s’affichera après leur envoi.',
   },
   slots: {
-    hint: 'Sans horaires, une recherche pour ce soir ne vous trouve pas. Vous pourrez les ajuster plus tard.',
+    hint: 'Sans horaires, vous n’apparaissez pas dans les recherches pour ce soir. Vous pourrez les ajuster plus tard.',
     full: 'Un CV ne peut pas contenir autant de créneaux. Retirez d’abord un choix.',
   },
 };

@@ -1,8 +1,8 @@
 import type { Translation } from '../translation';
 
 export const saved: Translation<'saved'> = {
-  browse: 'Parcourir les profils',
-  marks: { contacted: 'Contacté(e)', shortlisted: 'Favori' },
+  browse: 'Trouver quelqu’un',
+  marks: { contacted: 'Contacté', shortlisted: 'Favori' },
   shortlist: {
     title: 'Profils',
     availableCount_one: '{{count}} disponible sur {{total}}',

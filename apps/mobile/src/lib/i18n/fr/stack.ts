@@ -25,7 +25,7 @@ export const stack: Translation<'stack'> = {
     order: 'classés par XP',
   },
   empty: {
-    title: 'Aucun profil disponible ici pour l’instant — élargissez les filtres',
+    title: 'Aucun profil disponible ici pour l’instant\u00a0: élargissez les filtres',
     noSuggestion:
       'Personne ne propose ce métier dans les environs. Essayez un métier proche ou une autre ville.',
   },
@@ -52,7 +52,7 @@ export const stack: Translation<'stack'> = {
     tomorrow: 'Demain',
     today: 'Aujourd’hui',
     otherDate: 'Autre date',
-    anyTime: 'Chercher sans horaire',
+    anyTime: 'Peu importe l’horaire',
     change: '{{description}}. Modifier les horaires',
     date: 'Date',
     start_time: 'Début',

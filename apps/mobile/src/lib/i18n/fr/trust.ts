@@ -16,7 +16,7 @@ export const trust: Translation<'trust'> = {
   },
   verification: {
     none: {
-      title: 'Faites-vous vérifier',
+      title: 'Faites vérifier votre établissement',
       message:
         'Les candidats voient la mention «\u00a0vérifié\u00a0» avec votre nom. C’est gratuit et facultatif.',
       action: 'Demander la vérification',
@@ -54,9 +54,9 @@ export const trust: Translation<'trust'> = {
       thread: 'Signaler cette conversation',
       offer: 'Signaler cette offre',
     },
-    introduction: 'Notre équipe va l’examiner. Nous ne disons jamais qui a signalé.',
+    introduction: 'Notre équipe va l’examiner. Votre signalement reste confidentiel.',
     threadIntroduction:
-      'Notre équipe lira cette conversation. Nous ne disons jamais qui a signalé.',
+      'Notre équipe lira cette conversation. Votre signalement reste confidentiel.',
     reason: 'Motif',
     reasons: {
       scam: 'Arnaque ou demande d’argent',
