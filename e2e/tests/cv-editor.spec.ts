@@ -141,7 +141,7 @@ test('an overlong motivation is refused and kept', async () => {
 test('hours past midnight on two weekdays become two overnight slots', async () => {
   await openSection(page, 'Availability slots');
   await page.getByRole('button', { name: 'Add other hours' }).click();
-  await fillFields({ From: '19:00', Until: '02:00' });
+  await fillFields({ Start: '19:00', End: '02:00' });
   await expectSaveRefused('This is required');
   await page.getByRole('checkbox', { name: 'Saturday' }).click();
   await page.getByRole('checkbox', { name: 'Friday' }).click();

@@ -6,6 +6,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { formatOfferTitle } from '@/features/offers/format-offer';
 import { calculateGrossPay } from '@/features/offers/offer-rules';
+import { roundHours } from '@/features/offers/round-hours';
 import { ApiError, NetworkError } from '@/lib/api/errors';
 
 import { api } from './support/in-memory-api';
@@ -271,3 +272,18 @@ test('gross pay is rounded to the cent', () => {
   const period = { starts_at: '2030-03-08T17:00:00Z', ends_at: '2030-03-08T20:20:00Z' };
   expect(calculateGrossPay(period, 12.02)).toBe(40.07);
 });
+
+test.each([
+  ['19:03', '23:00', '19:15', '23:00'],
+  ['23:10', '01:10', '23:15', '01:00'],
+  ['22:50', '23:00', '22:50', '23:00'],
+  ['23:50', '01:50', '23:50', '01:50'],
+])(
+  'a search from %s to %s prefills %s to %s',
+  (start_time, end_time, expectedStart, expectedEnd) => {
+    expect(roundHours({ start_time, end_time })).toEqual({
+      start_time: expectedStart,
+      end_time: expectedEnd,
+    });
+  },
+);

@@ -206,3 +206,9 @@ test('Support Chat opens from Settings with starters', async () => {
     'Can you help me write my CV?',
   ]);
 });
+
+test("a recruiter's Support Chat suggests hiring questions", async () => {
+  await renderApp({ url: '/settings', user: recruiter });
+  await pressControl(/Support Chat/);
+  expect(await screen.findByText('How do I find someone for tonight?')).toBeOnTheScreen();
+});

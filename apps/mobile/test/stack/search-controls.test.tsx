@@ -76,7 +76,7 @@ describe('period', () => {
   test("tomorrow's hours are changed with the system picker", async () => {
     await renderApp({ url: `${WAITER_LYON_URL}&when=tomorrow` });
     await pressControl(/Change/);
-    await pickTime(/^Until/, new Date(2001, 0, 15, 1, 30));
+    await pickTime(/^End/, new Date(2001, 0, 15, 1, 30));
     await pressControl('Apply');
 
     expect(getLatestQuery()).toMatchObject({

@@ -21,12 +21,12 @@ export function PrivacySection(): ReactNode {
         <ListRow
           icon={Ban}
           title={t('chat:blocks.title')}
-          onPress={() => router.push('/blocked')}
+          onPress={() => router.navigate('/blocked')}
         />
         <ListRow
           icon={Flag}
           title={t('trust:reports.title')}
-          onPress={() => router.push('/my-reports')}
+          onPress={() => router.navigate('/my-reports')}
         />
         <ListRow
           icon={Download}

@@ -15,12 +15,12 @@ export function SecuritySection(): ReactNode {
         <ListRow
           icon={Mail}
           title={t('auth:emailChange.title')}
-          onPress={() => router.push('/change-email')}
+          onPress={() => router.navigate('/change-email')}
         />
         <ListRow
           icon={MonitorSmartphone}
           title={t('devices.title')}
-          onPress={() => router.push('/my-devices')}
+          onPress={() => router.navigate('/my-devices')}
         />
       </ListGroup>
     </Section>

@@ -8,7 +8,6 @@ import { useStore } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as z from 'zod';
 
 import { useAppForm } from '@/lib/form/use-app-form';
@@ -18,6 +17,7 @@ import { Button } from '@/ui/button';
 import { Chip, ChipGroup } from '@/ui/chip';
 import { DateField } from '@/ui/date-field';
 import { Field } from '@/ui/field';
+import { FieldRow } from '@/ui/field-row';
 
 import { addDays, WHOLE_DAY } from './exception-presets';
 import { saveException } from './exception-queries';
@@ -147,15 +147,13 @@ export function ExceptionForm({ today, onSaved }: ExceptionFormProps): ReactNode
         </form.AppField>
       )}
       {hasHours(values) && (
-        <View className="flex-row flex-wrap gap-3">
+        <FieldRow>
           {(['start', 'end'] as const).map((bound) => (
-            <View key={bound} className="grow basis-32">
-              <form.AppField name={`${bound}_time`}>
-                {(field) => <field.TimeField label={t(`editor:slots.${bound}`)} />}
-              </form.AppField>
-            </View>
+            <form.AppField key={bound} name={`${bound}_time`}>
+              {(field) => <field.TimeField label={t(`editor:slots.${bound}`)} />}
+            </form.AppField>
           ))}
-        </View>
+        </FieldRow>
       )}
       {errorBanner}
       {isDateFieldShown ? dateField : dateChips}

@@ -1,23 +1,14 @@
-import type { RecruiterProfile, RecruiterProfileInput } from '@onhand/core/contract/recruiter';
+import type { RecruiterProfileInput } from '@onhand/core/contract/recruiter';
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
-import { hasErrorCode } from '@/lib/api/errors';
+import { ignoreNotFound } from '@/lib/api/errors';
 import { queryClient } from '@/lib/query/query-client';
 
-/** Resolves to null before the first save. */
-async function fetchRecruiterProfile(): Promise<RecruiterProfile | null> {
-  try {
-    return await callApi('GET /me/recruiter-profile');
-  } catch (error) {
-    if (hasErrorCode(error, 'not_found')) return null;
-    throw error;
-  }
-}
-
+/** The data is null before the first save. */
 export const recruiterProfileQuery = queryOptions({
   queryKey: ['recruiter-profile'],
-  queryFn: fetchRecruiterProfile,
+  queryFn: () => callApi('GET /me/recruiter-profile').catch(ignoreNotFound),
   meta: { persist: true },
 });
 

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatMonth, joinDetails } from '@/lib/i18n/format';
+import { formatMonthRange, joinDetails } from '@/lib/i18n/format';
 import { useLocale } from '@/lib/i18n/locale';
 import { Card } from '@/ui/card';
 import { ListGroup, ListRow } from '@/ui/list';
@@ -19,14 +19,12 @@ import { AvailabilityCard } from './availability-card';
 import { CvHeader } from './cv-header';
 
 function ExperienceRow({ experience }: { experience: Experience }): ReactNode {
-  const { t } = useTranslation('cvDetail');
   const locale = useLocale();
   const { title, employer, start_month, end_month, description } = experience;
-  const start = formatMonth(start_month, locale);
-  const end = end_month ? formatMonth(end_month, locale) : t('currentJob');
+  const period = formatMonthRange(start_month, end_month, locale);
   return (
     <>
-      <ListRow title={title} subtitle={joinDetails([employer, `${start} – ${end}`])} />
+      <ListRow title={title} subtitle={joinDetails([employer, period])} />
       {description !== '' && (
         <Text variant="small" className="-mt-2 pb-3">
           {description}

@@ -1,13 +1,15 @@
-import { CONTRACT_TYPES, type SectionContents } from '@onhand/core/cv/content';
+import type { SectionContents } from '@onhand/core/cv/content';
 import { sectionSchemas } from '@onhand/core/cv/section-schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCvOptions } from '@/lib/form/use-cv-options';
+
 import type { FieldsProps, SectionForm } from './form-types';
 
 function ContractsFields({ form }: FieldsProps<SectionContents['contracts']>): ReactNode {
-  const { t } = useTranslation(['editor', 'cv']);
-  const options = CONTRACT_TYPES.map((value) => ({ value, label: t(`cv:contractTypes.${value}`) }));
+  const { t } = useTranslation('editor');
+  const options = useCvOptions().contractTypes;
   return (
     <form.AppField name="contract_types">
       {(field) => (

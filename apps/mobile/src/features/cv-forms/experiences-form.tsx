@@ -5,13 +5,13 @@ import dayjs from 'dayjs';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as z from 'zod';
 
 import type { EditableExperience } from '@/features/own-cv/editable-cv';
 import { summarizeExperience, type RowSummary } from '@/features/own-cv/row-summaries';
 import { useLocale } from '@/lib/i18n/locale';
 import { Banner } from '@/ui/banner';
+import { FieldRow } from '@/ui/field-row';
 
 import { createRowsSchema, hasNoText } from './blank-rows';
 import type { FieldsProps, SectionForm } from './form-types';
@@ -76,30 +76,26 @@ function ExperiencesFields({ form }: FieldsProps<ExperiencesValues>): ReactNode 
         )}
       </form.AppField>
       {row.has_approximate_dates && <Banner message={t('experiences.approximateDates')} />}
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <form.AppField name={`experiences[${index}].start_month`}>
-            {(field) => (
-              <field.TextField
-                keyboardType={MONTH_KEYBOARD}
-                label={t('experiences.start')}
-                hint={t('experiences.startHint')}
-              />
-            )}
-          </form.AppField>
-        </View>
-        <View className="flex-1">
-          <form.AppField name={`experiences[${index}].end_month`}>
-            {(field) => (
-              <field.TextField
-                keyboardType={MONTH_KEYBOARD}
-                label={t('experiences.end')}
-                hint={t('experiences.endHint')}
-              />
-            )}
-          </form.AppField>
-        </View>
-      </View>
+      <FieldRow>
+        <form.AppField name={`experiences[${index}].start_month`}>
+          {(field) => (
+            <field.TextField
+              keyboardType={MONTH_KEYBOARD}
+              label={t('experiences.start')}
+              hint={t('experiences.startHint')}
+            />
+          )}
+        </form.AppField>
+        <form.AppField name={`experiences[${index}].end_month`}>
+          {(field) => (
+            <field.TextField
+              keyboardType={MONTH_KEYBOARD}
+              label={t('experiences.end')}
+              hint={t('experiences.endHint')}
+            />
+          )}
+        </form.AppField>
+      </FieldRow>
       <form.AppField name={`experiences[${index}].description`}>
         {(field) => (
           <field.TextField

@@ -1,13 +1,12 @@
 import { CV_LIMITS } from '@onhand/core/cv/limits';
-import { WEEKDAYS } from '@onhand/core/cv/slots';
 import { useStore } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { summarizeHours, type RowSummary } from '@/features/own-cv/row-summaries';
-import { formatWeekday } from '@/lib/i18n/format';
+import { useCvOptions } from '@/lib/form/use-cv-options';
 import { useLocale } from '@/lib/i18n/locale';
+import { FieldRow } from '@/ui/field-row';
 
 import type { FieldsProps, SectionForm } from './form-types';
 import { RowListField } from './row-list-field';
@@ -34,11 +33,7 @@ function SlotsFields({ form }: FieldsProps<SlotsValues>): ReactNode {
   const { t } = useTranslation('editor');
   const locale = useLocale();
   const rows = useStore(form.store, (state) => state.values.slots);
-  const weekdayOptions = WEEKDAYS.map((weekday) => ({
-    value: weekday,
-    label: formatWeekday(weekday, locale, 'short'),
-    accessibilityLabel: formatWeekday(weekday, locale),
-  }));
+  const weekdayOptions = useCvOptions().weekdays;
 
   function summarizeRow(row: HoursRow): RowSummary | undefined {
     const hours = hoursRowSchema.safeParse(row).data;
@@ -50,23 +45,19 @@ function SlotsFields({ form }: FieldsProps<SlotsValues>): ReactNode {
       <form.AppField name={`slots[${index}].weekdays`}>
         {(field) => <field.CheckboxChips label={t('slots.weekdays')} options={weekdayOptions} />}
       </form.AppField>
-      <View className="flex-row flex-wrap gap-3">
-        <View className="grow basis-32">
-          <form.AppField name={`slots[${index}].start_time`}>
-            {(field) => <field.TimeField label={t('slots.start')} />}
-          </form.AppField>
-        </View>
-        <View className="grow basis-32">
-          <form.AppField name={`slots[${index}].end_time`}>
-            {(field) => (
-              <field.TimeField
-                label={t('slots.end')}
-                hint={isOvernight(rows[index]) ? t('slots.nextDay') : undefined}
-              />
-            )}
-          </form.AppField>
-        </View>
-      </View>
+      <FieldRow>
+        <form.AppField name={`slots[${index}].start_time`}>
+          {(field) => <field.TimeField label={t('slots.start')} />}
+        </form.AppField>
+        <form.AppField name={`slots[${index}].end_time`}>
+          {(field) => (
+            <field.TimeField
+              label={t('slots.end')}
+              hint={isOvernight(rows[index]) ? t('slots.nextDay') : undefined}
+            />
+          )}
+        </form.AppField>
+      </FieldRow>
     </>
   );
 

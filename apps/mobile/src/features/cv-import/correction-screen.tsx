@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSectionForm } from '@/features/cv-forms/use-section-form';
 import type { EditableCv } from '@/features/own-cv/editable-cv';
-import { confirmDiscard } from '@/lib/form/use-leave-guard';
+import { guardClose } from '@/lib/form/confirm-discard';
 import { useHardwareBack } from '@/lib/navigation/use-hardware-back';
 import { Button, IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
@@ -34,22 +34,15 @@ export function CorrectionScreen({
     },
   });
 
-  async function cancelCorrection(): Promise<void> {
-    if (!hasChanges || (await confirmDiscard())) onClose();
-  }
+  const cancelCorrection = guardClose(hasChanges, onClose);
 
-  useHardwareBack(() => void cancelCorrection());
+  useHardwareBack(cancelCorrection);
 
   return (
     <Screen
       title={t(`editor:sections.${section}`)}
       headerActions={
-        <IconButton
-          icon={X}
-          label={t('cancel')}
-          onPress={() => void cancelCorrection()}
-          className="-mr-2"
-        />
+        <IconButton icon={X} label={t('cancel')} onPress={cancelCorrection} className="-mr-2" />
       }
       footer={<Button label={t('done')} onPress={submit} />}
     >

@@ -13,7 +13,8 @@ import {
   type RequiredSection,
 } from '@/features/own-cv/required-sections';
 import { saveSections } from '@/features/own-cv/save-sections';
-import { confirmDiscard, useLeaveGuard } from '@/lib/form/use-leave-guard';
+import { guardClose } from '@/lib/form/confirm-discard';
+import { useLeaveGuard } from '@/lib/form/use-leave-guard';
 import { navigateBack } from '@/lib/navigation/navigate-back';
 import { useHardwareBack } from '@/lib/navigation/use-hardware-back';
 import { Banner } from '@/ui/banner';
@@ -55,18 +56,18 @@ export function StepScreen({ cv, section, onSectionChange }: StepScreenProps): R
   });
   useLeaveGuard(hasChanges);
 
-  async function openPreviousStep(): Promise<void> {
-    if (!hasChanges || (await confirmDiscard())) onSectionChange(REQUIRED_SECTIONS[stepIndex - 1]);
-  }
+  const openPreviousStep = guardClose(hasChanges, () =>
+    onSectionChange(REQUIRED_SECTIONS[stepIndex - 1]),
+  );
 
-  useHardwareBack(() => void openPreviousStep(), stepIndex > 0);
+  useHardwareBack(openPreviousStep, stepIndex > 0);
 
   const footer = (
     <>
       {wasSubmittedEmpty && <Banner tone="danger" message={t(`required.${section}`)} />}
       <View className="flex-row flex-wrap gap-2">
         {stepIndex > 0 && (
-          <Button variant="soft" label={t('common:back')} onPress={() => void openPreviousStep()} />
+          <Button variant="soft" label={t('common:back')} onPress={openPreviousStep} />
         )}
         <Button
           label={t('common:continue')}

@@ -22,7 +22,7 @@ export function AboutSection(): ReactNode {
             key={documentName}
             icon={DOCUMENT_ICONS[documentName]}
             title={t(`titles.${documentName}`)}
-            onPress={() => router.push(`/about/${documentName}`)}
+            onPress={() => router.navigate(`/about/${documentName}`)}
           />
         ))}
       </ListGroup>

@@ -1,18 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState } from '@/ui/error-state';
-import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
+import { QueryPlaceholder } from '@/ui/query-placeholder';
 
 import { refreshOwnCv } from './queries';
 
-/** What a seeker's screen shows without data: skeletons, or `error` once the request has failed. */
+/** The placeholder of a seeker's screen. Its retry button refetches all of the CV's queries. */
 export function LoadingState({ error }: { error: Error | null }): ReactNode {
-  if (error) return <ErrorState error={error} onRetry={() => void refreshOwnCv()} />;
-  return (
-    <SkeletonGroup className="gap-3">
-      <Skeleton className="h-24" />
-      <Skeleton className="h-32" />
-      <Skeleton className="h-32" />
-    </SkeletonGroup>
-  );
+  return <QueryPlaceholder query={{ error, refetch: refreshOwnCv }} />;
 }

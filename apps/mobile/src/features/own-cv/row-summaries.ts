@@ -1,7 +1,7 @@
 import { WEEKDAYS } from '@onhand/core/cv/slots';
 import type { Locale } from '@onhand/core/locale';
 
-import { formatHours, formatMonth, formatWeekdays, joinDetails } from '@/lib/i18n/format';
+import { formatHours, formatMonthRange, formatWeekdays, joinDetails } from '@/lib/i18n/format';
 import { i18n } from '@/lib/i18n/i18n';
 
 import type { EditableEducation, EditableExperience } from './editable-cv';
@@ -14,9 +14,7 @@ export interface RowSummary {
 
 export function summarizeExperience(experience: EditableExperience, locale: Locale): RowSummary {
   const { title, employer, start_month, end_month } = experience;
-  const t = i18n.getFixedT(locale, 'editor');
-  const end = end_month ? formatMonth(end_month, locale) : t('experiences.now');
-  const period = start_month ? `${formatMonth(start_month, locale)} – ${end}` : undefined;
+  const period = start_month ? formatMonthRange(start_month, end_month, locale) : undefined;
   return { title, subtitle: joinDetails([employer, period]) };
 }
 

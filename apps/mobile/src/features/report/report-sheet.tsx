@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { callApi } from '@/lib/api/call-api';
+import { confirmDiscard } from '@/lib/form/confirm-discard';
 import { useAppForm } from '@/lib/form/use-app-form';
-import { confirmDiscard } from '@/lib/form/use-leave-guard';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';

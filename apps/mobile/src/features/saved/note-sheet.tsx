@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { saveShortlistEntry } from '@/features/shortlist/shortlist-queries';
+import { guardClose } from '@/lib/form/confirm-discard';
 import { useAppForm } from '@/lib/form/use-app-form';
-import { confirmDiscard } from '@/lib/form/use-leave-guard';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 
@@ -28,15 +28,13 @@ export function NoteSheet({ entry, onClose }: NoteSheetProps): ReactNode {
     },
   });
 
-  async function requestClose(): Promise<void> {
-    if (!hasChanges || (await confirmDiscard())) onClose();
-  }
+  const requestClose = guardClose(hasChanges, onClose);
 
   return (
     <Sheet
       isOpen
       title={entry.candidate.first_name}
-      onClose={() => void requestClose()}
+      onClose={requestClose}
       footer={<Button label={t('common:save')} isLoading={isSubmitting} onPress={submit} />}
     >
       {errorBanner}

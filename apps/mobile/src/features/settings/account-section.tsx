@@ -26,7 +26,7 @@ export function AccountSection(): ReactNode {
             icon={LogIn}
             title={t('account.signIn')}
             subtitle={t('account.signInHint')}
-            onPress={() => router.push(getSignInHref())}
+            onPress={() => router.navigate(getSignInHref())}
           />
         )}
       </ListGroup>

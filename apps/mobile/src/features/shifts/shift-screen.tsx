@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOffer } from '@/features/offers/offer-queries';
-import { hasErrorCode } from '@/lib/api/errors';
+import { isUnknownIdError } from '@/lib/api/errors';
 import { EmptyState } from '@/ui/empty-state';
 import { ListPlaceholder } from '@/ui/list-placeholder';
 import { Screen } from '@/ui/screen';
@@ -17,7 +17,7 @@ export function ShiftScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const offerQuery = useOffer(id);
   const { data: offer, error } = offerQuery;
-  const isMissing = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed');
+  const isMissing = isUnknownIdError(error);
 
   if (!offer || isMissing) {
     return (

@@ -1,14 +1,11 @@
-import { CONTRACT_TYPES } from '@onhand/core/cv/content';
-import { SALARY_PERIODS } from '@onhand/core/cv/salary';
-import { WEEKDAYS } from '@onhand/core/cv/slots';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppForm } from '@/lib/form/use-app-form';
+import { useCvOptions } from '@/lib/form/use-cv-options';
 import { useLeaveGuard } from '@/lib/form/use-leave-guard';
-import { formatWeekday } from '@/lib/i18n/format';
 import { useLocale } from '@/lib/i18n/locale';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
@@ -19,8 +16,9 @@ import { getSearchHref, NO_FILTERS } from './stack-search';
 import { useStackSearch } from './use-stack-search';
 
 export function FiltersScreen(): ReactNode {
-  const { t } = useTranslation(['stack', 'cv']);
+  const { t } = useTranslation('stack');
   const locale = useLocale();
+  const options = useCvOptions();
   const search = useStackSearch();
   const { form, submit, hasChanges, errorBanner } = useAppForm({
     schema: filterFormSchema,
@@ -35,20 +33,6 @@ export function FiltersScreen(): ReactNode {
   function resetFilters(): void {
     form.reset(toFilterValues(NO_FILTERS, locale), { keepDefaultValues: true });
   }
-
-  const contractOptions = CONTRACT_TYPES.map((value) => ({
-    value,
-    label: t(`cv:contractTypes.${value}`),
-  }));
-  const salaryPeriodOptions = SALARY_PERIODS.map((value) => ({
-    value,
-    label: t(`cv:salaryPeriods.${value}`),
-  }));
-  const weekdayOptions = WEEKDAYS.map((value) => ({
-    value,
-    label: formatWeekday(value, locale, 'short'),
-    accessibilityLabel: formatWeekday(value, locale),
-  }));
 
   return (
     <Screen
@@ -72,15 +56,14 @@ export function FiltersScreen(): ReactNode {
           <field.CheckboxChips
             label={t('filters.contractTypes')}
             hint={t('filters.contractTypesHint')}
-            options={contractOptions}
+            options={options.contractTypes}
           />
         )}
       </form.AppField>
       <View className="gap-2">
         <form.AppField name="max_salary">
           {(field) => (
-            <field.TextField
-              inputMode="decimal"
+            <field.MoneyField
               label={t('filters.maxSalary')}
               placeholder={t('filters.noMaximum')}
               onSubmitEditing={submit}
@@ -93,7 +76,7 @@ export function FiltersScreen(): ReactNode {
               isLabelHidden
               label={t('filters.salaryPeriod')}
               hint={t('filters.maxSalaryHint')}
-              options={salaryPeriodOptions}
+              options={options.salaryPeriods}
             />
           )}
         </form.AppField>
@@ -116,7 +99,7 @@ export function FiltersScreen(): ReactNode {
           <field.CheckboxChips
             label={t('filters.weekdays')}
             hint={t('filters.weekdaysHint')}
-            options={weekdayOptions}
+            options={options.weekdays}
           />
         )}
       </form.AppField>

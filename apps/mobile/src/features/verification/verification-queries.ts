@@ -2,7 +2,7 @@ import type { VerificationRequest } from '@onhand/core/contract/verification';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
-import { hasErrorCode } from '@/lib/api/errors';
+import { ignoreNotFound } from '@/lib/api/errors';
 import { queryClient } from '@/lib/query/query-client';
 
 /** A request holds for one name, since renaming the business deletes it. */
@@ -16,11 +16,7 @@ export function useVerificationRequest(
 ): UseQueryResult<VerificationRequest | null> {
   return useQuery({
     queryKey: getQueryKey(companyName),
-    queryFn: ({ signal }) =>
-      callApi('GET /me/verification', { signal }).catch((error: unknown) => {
-        if (hasErrorCode(error, 'not_found')) return null;
-        throw error;
-      }),
+    queryFn: ({ signal }) => callApi('GET /me/verification', { signal }).catch(ignoreNotFound),
     staleTime: 0,
   });
 }

@@ -5,8 +5,8 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { guardClose } from '@/lib/form/confirm-discard';
 import { useAppForm } from '@/lib/form/use-app-form';
-import { confirmDiscard } from '@/lib/form/use-leave-guard';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -34,15 +34,13 @@ export function VerificationSheet({
     onSubmit: (body) => requestVerification(body).then(onClose),
   });
 
-  async function requestClose(): Promise<void> {
-    if (!hasChanges || (await confirmDiscard())) onClose();
-  }
+  const requestClose = guardClose(hasChanges, onClose);
 
   return (
     <Sheet
       isOpen
       title={t('title')}
-      onClose={() => void requestClose()}
+      onClose={requestClose}
       footer={<Button label={t('submit')} isLoading={isSubmitting} onPress={submit} />}
     >
       <Text color="muted">{t('message', { name: companyName })}</Text>

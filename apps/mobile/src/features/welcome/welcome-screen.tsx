@@ -71,10 +71,10 @@ export function WelcomeScreen(): ReactNode {
               </Text>
               <Text color="muted">{t('tagline')}</Text>
             </View>
-            <RoleChoice isPrimary role="recruiter" onPress={() => router.push('/search')} />
+            <RoleChoice isPrimary role="recruiter" onPress={() => router.navigate('/search')} />
             <RoleChoice
               role="seeker"
-              onPress={() => router.push(getSignInHref({ role: 'seeker' }))}
+              onPress={() => router.navigate(getSignInHref({ role: 'seeker' }))}
             />
           </View>
         </View>

@@ -33,6 +33,17 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** For `catch`: turns a `not_found` rejection into null, and rethrows any other `error`. */
+export function ignoreNotFound(error: unknown): null {
+  if (hasErrorCode(error, 'not_found')) return null;
+  throw error;
+}
+
+/** Whether the id in a request's path, which any link can set, is unknown or malformed. */
+export function isUnknownIdError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed');
+}
+
 /** Whether the connection or the server failed, so that the same request may succeed later. */
 export function isTransientError(error: unknown): boolean {
   return error instanceof NetworkError || (error instanceof ApiError && error.status >= 500);

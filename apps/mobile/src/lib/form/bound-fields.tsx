@@ -1,24 +1,31 @@
 import type { ReactNode } from 'react';
 
+import { getCurrencySymbol } from '@/lib/i18n/format';
+import { useLocale } from '@/lib/i18n/locale';
 import { Chip, ChipGroup } from '@/ui/chip';
 import { Field, type FieldProps } from '@/ui/field';
 import { ListGroup } from '@/ui/list';
 import { RadioGroup, type RadioOption } from '@/ui/radio-group';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { SwitchRow } from '@/ui/switch-row';
+import { Text } from '@/ui/text';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 import { TimeField } from '@/ui/time-field';
 
 import { useBoundField } from './form-context';
 
 type LabelProps = Omit<FieldProps, 'error'>;
+type BoundTextProps = Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>;
 type ChoiceProps = LabelProps & { options: readonly RadioOption<string>[] };
 
-function BoundTextField(
-  props: Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>,
-): ReactNode {
+function BoundTextField(props: BoundTextProps): ReactNode {
   const { value, error, onChange } = useBoundField<string>();
   return <TextField {...props} value={value} error={error} onChangeText={onChange} />;
+}
+
+function BoundMoneyField(props: BoundTextProps): ReactNode {
+  const symbol = <Text color="muted">{getCurrencySymbol(useLocale())}</Text>;
+  return <BoundTextField inputMode="decimal" trailing={symbol} {...props} />;
 }
 
 function BoundSwitch({ label, hint }: LabelProps): ReactNode {
@@ -54,7 +61,7 @@ function BoundTimeField(labelProps: LabelProps): ReactNode {
   return <TimeField {...labelProps} {...useBoundField<string>()} />;
 }
 
-interface ChipOption {
+export interface ChipOption {
   value: string | number;
   label: string;
   accessibilityLabel?: string;
@@ -89,6 +96,7 @@ function BoundCheckboxChips({
 
 export const fieldComponents = {
   TextField: BoundTextField,
+  MoneyField: BoundMoneyField,
   TimeField: BoundTimeField,
   CheckboxChips: BoundCheckboxChips,
   Switch: BoundSwitch,

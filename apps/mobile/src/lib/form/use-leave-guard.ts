@@ -2,21 +2,8 @@ import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef } from 'react';
 
-import { confirmAction } from '@/ui/confirm';
-
-import { i18n } from '../i18n/i18n';
 import { guardBrowserNavigation } from './browser-leave-guard';
-
-/** Asks whether to drop unsaved changes. A form inside a `Sheet` calls it before closing. */
-export function confirmDiscard(): Promise<boolean> {
-  return confirmAction({
-    title: i18n.t('discard.title'),
-    message: i18n.t('discard.message'),
-    confirmLabel: i18n.t('discard.confirm'),
-    cancelLabel: i18n.t('discard.cancel'),
-    isDestructive: true,
-  });
-}
+import { confirmDiscard } from './confirm-discard';
 
 /**
  * While `hasChanges`, asks before the screen is removed or the browser tab is closed.

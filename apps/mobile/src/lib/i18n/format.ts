@@ -15,9 +15,13 @@ type WeekdayWidth = keyof typeof WEEKDAY_TEMPLATES;
 // Constructing a NumberFormat is slow on Hermes, and every card in a list formats an amount.
 const moneyFormats = new Map<string, Intl.NumberFormat>();
 
+function countDecimals(amount: number): number {
+  return Number.isInteger(amount) ? 0 : 2;
+}
+
 /** "€14.50" or "14,50 €". A whole amount has no decimals. */
 export function formatMoney(amount: number, locale: Locale): string {
-  const minimumFractionDigits = Number.isInteger(amount) ? 0 : 2;
+  const minimumFractionDigits = countDecimals(amount);
   const cacheKey = `${locale}:${minimumFractionDigits}`;
   const moneyFormat =
     moneyFormats.get(cacheKey) ??
@@ -28,6 +32,18 @@ export function formatMoney(amount: number, locale: Locale): string {
     });
   moneyFormats.set(cacheKey, moneyFormat);
   return moneyFormat.format(amount);
+}
+
+/** "12,50" or "1800": the amount as a person would type it, or an empty field's value. */
+export function formatAmountInput(amount: number | null | undefined, locale: Locale): string {
+  if (!amount) return '';
+  const minimumFractionDigits = countDecimals(amount);
+  return amount.toLocaleString(locale, { minimumFractionDigits, useGrouping: false });
+}
+
+/** Avoids `formatToParts`, which Hermes lacks on iOS. */
+export function getCurrencySymbol(locale: Locale): string {
+  return formatMoney(0, locale).replace(/[\d\s]/g, '');
 }
 
 /** "€14.50/h" or "2 100 €/mois". */
@@ -58,6 +74,16 @@ export function formatTimeAgo(instant: string, locale: Locale, now = new Date())
 /** "Jun 2025" or "juin 2025", for a `month` written YYYY-MM. */
 export function formatMonth(month: string, locale: Locale): string {
   return dayjs(month).locale(locale).format('MMM YYYY');
+}
+
+/** "Jun 2025 – now". A null `endMonth` means that the period is ongoing. */
+export function formatMonthRange(
+  startMonth: string,
+  endMonth: string | null,
+  locale: Locale,
+): string {
+  const end = endMonth ? formatMonth(endMonth, locale) : i18n.getFixedT(locale, 'cv')('ongoing');
+  return `${formatMonth(startMonth, locale)} – ${end}`;
 }
 
 /** "Monday, Friday" or "Lundi, vendredi". Weekday 0 is Monday. */

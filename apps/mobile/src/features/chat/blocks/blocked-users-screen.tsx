@@ -9,9 +9,8 @@ import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState } from '@/ui/error-state';
+import { ListPlaceholder } from '@/ui/list-placeholder';
 import { Screen } from '@/ui/screen';
-import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 import { showErrorToast, showToast } from '@/ui/toast';
 
@@ -45,16 +44,10 @@ function BlockRow({ block }: { block: Block }): ReactNode {
 
 function BlockList(): ReactNode {
   const { t } = useTranslation('chat');
-  const { data: blocks, error, refetch } = useBlocks();
+  const blocksQuery = useBlocks();
+  const blocks = blocksQuery.data;
 
-  if (!blocks) {
-    if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-    return (
-      <SkeletonGroup className="px-4 py-1">
-        <Skeleton className="h-20" />
-      </SkeletonGroup>
-    );
-  }
+  if (!blocks) return <ListPlaceholder query={blocksQuery} />;
   if (blocks.length === 0) {
     return (
       <EmptyState icon={Ban} title={t('blocks.emptyTitle')} message={t('blocks.emptyMessage')} />

@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '@/lib/session/session-store';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState } from '@/ui/error-state';
-import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
+import { ListPlaceholder } from '@/ui/list-placeholder';
 
 import { useConversations } from '../chat-queries';
 import { ConversationRow } from './conversation-row';
@@ -36,18 +35,10 @@ interface ConversationListProps {
 }
 
 export function ConversationList({ selectedId, onSelect }: ConversationListProps): ReactNode {
-  const { data: conversations, error, refetch, hasNextPage, fetchNextPage } = useConversations();
+  const conversationsQuery = useConversations();
+  const { data: conversations, hasNextPage, fetchNextPage } = conversationsQuery;
 
-  if (!conversations) {
-    if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-    return (
-      <SkeletonGroup className="gap-2 px-4 py-1">
-        <Skeleton className="h-20" />
-        <Skeleton className="h-20" />
-        <Skeleton className="h-20" />
-      </SkeletonGroup>
-    );
-  }
+  if (!conversations) return <ListPlaceholder query={conversationsQuery} />;
   if (conversations.length === 0) return <NoConversations />;
 
   return (

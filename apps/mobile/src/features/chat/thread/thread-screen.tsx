@@ -9,7 +9,7 @@ import { Platform } from 'react-native';
 import { CallButton } from '@/features/call/call-button';
 import { requestPushPermissionOnce } from '@/features/notifications/push-permission';
 import { ReportButton } from '@/features/report/report-button';
-import { hasErrorCode } from '@/lib/api/errors';
+import { isUnknownIdError } from '@/lib/api/errors';
 import { useUser } from '@/lib/session/session-store';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorState } from '@/ui/error-state';
@@ -98,7 +98,7 @@ export function ThreadScreen({
   const { t } = useTranslation('chat');
   const ownRole = useUser()?.role;
   const { data: conversation, error, refetch } = useConversation(conversationId);
-  const isMissing = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed');
+  const isMissing = isUnknownIdError(error);
 
   if (conversation && ownRole && !isMissing) {
     return (

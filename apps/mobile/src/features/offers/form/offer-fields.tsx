@@ -57,7 +57,7 @@ export function CatalogSelectField({ kind }: { kind: keyof typeof PICKERS }): Re
   }
 
   return (
-    <View className="min-w-40 flex-1">
+    <>
       <SelectField
         label={t(`${kind}.title`)}
         placeholder={t(`${kind}.title`)}
@@ -71,7 +71,7 @@ export function CatalogSelectField({ kind }: { kind: keyof typeof PICKERS }): Re
         selectedIds={selectedId ? [selectedId] : []}
         onChange={([id]) => onChange(id)}
       />
-    </View>
+    </>
   );
 }
 

@@ -4,7 +4,6 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { requestPushPermissionOnce } from '@/features/notifications/push-permission';
 import { useAppForm } from '@/lib/form/use-app-form';
@@ -12,6 +11,7 @@ import { useLeaveGuard } from '@/lib/form/use-leave-guard';
 import { getLocale } from '@/lib/i18n/locale';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { FieldRow } from '@/ui/field-row';
 import { Screen } from '@/ui/screen';
 import { showToast } from '@/ui/toast';
 
@@ -82,24 +82,22 @@ export function OfferForm({ params, template }: OfferFormProps): ReactNode {
       <form.AppField name="candidate_ids">
         {() => <RecipientsField recipients={recipients} />}
       </form.AppField>
-      <View className="flex-row flex-wrap gap-3">
+      <FieldRow>
         <form.AppField name="activity_id">
           {() => <CatalogSelectField kind="activity" />}
         </form.AppField>
         <form.AppField name="city_id">{() => <CatalogSelectField kind="city" />}</form.AppField>
-      </View>
+      </FieldRow>
       <form.AppField name="date">{() => <ShiftDateField />}</form.AppField>
-      <View className="flex-row gap-3">
+      <FieldRow>
         {TIME_FIELD_NAMES.map((name) => (
-          <View key={name} className="flex-1">
-            <form.AppField name={name}>
-              {(field) => <field.TimeField label={t(`form.${name}`)} />}
-            </form.AppField>
-          </View>
+          <form.AppField key={name} name={name}>
+            {(field) => <field.TimeField label={t(`form.${name}`)} />}
+          </form.AppField>
         ))}
-      </View>
+      </FieldRow>
       <form.AppField name="hourly_rate">
-        {(field) => <field.TextField inputMode="decimal" label={t('form.hourlyRate')} />}
+        {(field) => <field.MoneyField label={t('form.hourlyRate')} />}
       </form.AppField>
       <form.AppField name="address">
         {(field) => <field.TextField autoComplete="street-address" label={t('form.address')} />}

@@ -6,6 +6,8 @@ import { timeOfDaySchema } from '@onhand/core/validation/time-of-day';
 import dayjs from 'dayjs';
 import * as z from 'zod';
 
+import { formatAmountInput } from '@/lib/i18n/format';
+
 /** The fields of `POST /offers`, with local hours in place of instants. */
 export const offerFormSchema = offerEndpoints.createOffer.body
   .omit({ client_id: true, starts_at: true, ends_at: true })
@@ -71,7 +73,7 @@ export function getDefaultValues(
     date: params.date ?? getNextDate(start_time),
     start_time,
     end_time: params.end_time ?? defaultHours.end_time,
-    hourly_rate: template?.hourly_rate.toLocaleString(locale) ?? '',
+    hourly_rate: formatAmountInput(template?.hourly_rate, locale),
     address: template && template.city_id === city_id ? template.address : '',
     note: repeatedOffer?.note ?? '',
     places: params.places ?? repeatedOffer?.places ?? 1,

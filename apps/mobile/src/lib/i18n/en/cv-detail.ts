@@ -3,7 +3,6 @@ export const cvDetail = {
   available: 'Available',
   noLongerAvailable: 'No longer available',
   lastActive: 'active {{timeAgo}}',
-  currentJob: 'now',
   verifiedShifts_one: '{{count}} shift confirmed by a verified business',
   verifiedShifts_other: '{{count, number}} shifts confirmed by verified businesses',
   share: 'Share this CV',

@@ -6,6 +6,7 @@ export const cv = {
     seasonal: 'Seasonal',
     internship: 'Internship',
   },
+  ongoing: 'now',
   hours: '{{start}} – {{end}}',
   hoursOvernight: '{{start}} – {{end}} next day',
   salary: {

@@ -138,7 +138,6 @@ export const editor = {
     startHint: 'For example 06/2024',
     endHint: 'Empty if ongoing',
     description: 'What you did (optional)',
-    now: 'now',
     approximateDates: 'Your document gives no exact months for this one. Please check them.',
   },
   education: {

@@ -50,7 +50,7 @@ export const stack = {
     tomorrow: 'Tomorrow',
     today: 'Today',
     otherDate: 'Pick a date',
-    anyTime: 'Any time',
+    anyTime: 'Search at any time',
     change: '{{description}}. Change the hours',
     date: 'Date',
     start_time: 'Start',

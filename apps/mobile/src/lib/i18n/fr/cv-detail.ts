@@ -5,7 +5,6 @@ export const cvDetail: Translation<'cvDetail'> = {
   available: 'Disponible',
   noLongerAvailable: 'N’est plus disponible',
   lastActive: 'en ligne {{timeAgo}}',
-  currentJob: 'aujourd’hui',
   verifiedShifts_one: '{{count}} mission confirmée par un établissement vérifié',
   verifiedShifts_other: '{{count, number}} missions confirmées par des établissements vérifiés',
   share: 'Partager ce CV',

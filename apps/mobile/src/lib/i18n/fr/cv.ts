@@ -8,6 +8,7 @@ export const cv: Translation<'cv'> = {
     seasonal: 'Saisonnier',
     internship: 'Stage',
   },
+  ongoing: 'aujourd’hui',
   hours: '{{start}} – {{end}}',
   hoursOvernight: '{{start}} – {{end}} le lendemain',
   salary: {

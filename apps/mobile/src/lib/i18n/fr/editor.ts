@@ -148,7 +148,6 @@ export const editor: Translation<'editor'> = {
     startHint: 'Par ex. 06/2024',
     endHint: 'Vide si en cours',
     description: 'Vos tâches (facultatif)',
-    now: 'aujourd’hui',
     approximateDates: 'Votre document ne précise pas les mois. Merci de les vérifier.',
   },
   education: {

@@ -52,7 +52,7 @@ export const stack: Translation<'stack'> = {
     tomorrow: 'Demain',
     today: 'Aujourd’hui',
     otherDate: 'Autre date',
-    anyTime: 'Peu importe l’horaire',
+    anyTime: 'Rechercher sans horaire',
     change: '{{description}}. Modifier les horaires',
     date: 'Date',
     start_time: 'Début',
