@@ -1,10 +1,10 @@
+import { sql } from 'kysely';
 import { runTransaction, type TransactionContext } from '../../db/transaction';
 import type { Services } from '../../lib/services';
-import { type Candidate, isLastActiveStale } from '../candidates/candidate';
+import type { Candidate } from '../candidates/candidate';
 import { loadCandidate, lockCandidates } from '../candidates/load-candidates';
-import { updateCandidateRow } from '../candidates/update-candidate';
 import { recalculateLoadedCandidates } from '../xp/recalculate';
-import { getNextStreak, recordStreakDay } from '../xp/streak';
+import { isUseRecorded, recordUse } from './record-use';
 
 /** Runs a seeker's own change under their row lock, counts it as use, then recalculates. */
 export function editCandidate(
@@ -25,12 +25,8 @@ async function recordUseAndRecalculate(
   candidateId: string,
 ): Promise<Candidate> {
   const { db, now } = context;
-  let candidate = await recordStreakDay(context, await loadCandidate(db, candidateId));
-  if (isLastActiveStale(candidate, now)) {
-    await updateCandidateRow(db, candidateId, { last_active_at: now });
-    candidate = { ...candidate, lastActiveAt: now };
-  }
-
+  const storedCandidate = await loadCandidate(db, candidateId);
+  const candidate = await recordUse(context, storedCandidate);
   const [editedCandidate] = await recalculateLoadedCandidates(db, [candidate], now);
   if (!editedCandidate) throw new Error(`Candidate ${candidateId} was not recalculated.`);
   return editedCandidate;
@@ -38,9 +34,7 @@ async function recordUseAndRecalculate(
 
 export async function recordAppUse(services: Services, candidateId: string): Promise<Candidate> {
   const candidate = await loadCandidate(services.db, candidateId);
-  const now = services.clock.now();
-  const needsWrite = isLastActiveStale(candidate, now) || getNextStreak(candidate, now) !== null;
-  if (!needsWrite) return candidate;
+  if (isUseRecorded(candidate, services.clock.now())) return candidate;
   return runTransaction(services, async (context) => {
     await lockCandidates(context.db, [candidateId]);
     return recordUseAndRecalculate(context, candidateId);
@@ -65,15 +59,12 @@ export async function writeAvailability(
   candidateId: string,
   isAvailable: boolean,
 ): Promise<void> {
-  await updateCandidateRow(db, candidateId, {
-    is_available: isAvailable,
-    is_off_for_idleness: false,
-    updated_at: now,
-  });
-  if (!isAvailable) return;
-  await db
-    .deleteFrom('availability_exceptions')
-    .where('candidate_id', '=', candidateId)
-    .where('kind', '=', 'away')
-    .execute();
+  await sql`
+    with cancelled_exception as (
+      delete from availability_exceptions
+      where ${isAvailable} and candidate_id = ${candidateId} and kind = 'away'
+    )
+    update candidates
+    set is_available = ${isAvailable}, is_off_for_idleness = false, updated_at = ${now}
+    where user_id = ${candidateId}`.execute(db);
 }

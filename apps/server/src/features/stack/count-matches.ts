@@ -1,36 +1,28 @@
 import { FILTERED_TOTAL_CAP, type StackTotal } from '@onhand/core/contract/stack';
-import { CV_LIMITS } from '@onhand/core/cv/limits';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { sampleCityMatches, sampleMatches } from './sample-matches';
+import { sampleMatches } from './sample-matches';
 import type { Search } from './search';
 
 export const COUNT_ABOVE_CAP = FILTERED_TOTAL_CAP + 1;
-/** DISTINCT before LIMIT would read every match. This many entries always exceed the cap. */
-const MAX_COUNTED_ENTRIES = FILTERED_TOTAL_CAP * CV_LIMITS.cityCount + 1;
 
 function isWholeStack(search: Search): boolean {
   return !search.hasRadius && search.conditions.length === 0;
 }
 
-/** A scalar expression. Except for a whole stack, it stops counting somewhere above the cap. */
+/** A scalar expression. Except for a whole stack, it stops counting one above the cap. */
 export function selectMatchCount(search: Search): RawBuilder<number> {
-  if (isWholeStack(search)) {
-    return sql`(
-      select coalesce(sum(entry_count), 0) from stack_counts
-      where activity_id = ${search.activityId} and city_id = ${search.center.id})`;
-  }
-  const largestCitySample = sampleCityMatches(search, search.largestCityId, COUNT_ABOVE_CAP);
-  const largestCityCount = sql<number>`(select count(*) from ${largestCitySample} as sample)`;
-  if (!search.hasRadius) return largestCityCount;
+  const largestStackSize = sql<number>`(
+    select coalesce(sum(entry_count), 0) from stack_counts
+    where activity_id = ${search.activityId} and city_id = ${search.largestCityId})`;
+  if (isWholeStack(search)) return largestStackSize;
 
-  // A large city reaches the cap alone, and is much cheaper to count.
+  const sample = sampleMatches(search, COUNT_ABOVE_CAP);
+  const sampleSize = sql<number>`(select count(*) from ${sample} as sample)`;
+  if (search.conditions.length > 0) return sampleSize;
   return sql`case
-    when ${largestCityCount} > ${sql.lit(FILTERED_TOTAL_CAP)} then ${sql.lit(COUNT_ABOVE_CAP)}
-    else (
-      select count(distinct candidate_id)
-      from ${sampleMatches(search, MAX_COUNTED_ENTRIES)} as sample
-    ) end`;
+    when ${largestStackSize} > ${sql.lit(FILTERED_TOTAL_CAP)} then ${sql.lit(COUNT_ABOVE_CAP)}
+    else ${sampleSize} end`;
 }
 
 export function toStackTotal(search: Search, matchCount: number): StackTotal {

@@ -6,6 +6,10 @@ const RANKED_TIME = sql`(extract(epoch from ranked.last_active_at) * -1000)::big
 const IS_IN_STACK = sql`activity_id = ranked.activity_id and city_id = ranked.city_id`;
 const TIED_ENTRIES = sql`stack_entries where ${IS_IN_STACK} and negated_xp = -ranked.xp`;
 
+function selectFirstTiedTime(direction: 'asc' | 'desc'): RawBuilder<number> {
+  return sql`(select negated_active_ms from ${TIED_ENTRIES} order by 1 ${sql.raw(direction)} limit 1)`;
+}
+
 function countTiedEntries(operator: '<' | '>='): RawBuilder<number> {
   return sql`(
     select count(*) from ${TIED_ENTRIES}
@@ -14,8 +18,7 @@ function countTiedEntries(operator: '<' | '>='): RawBuilder<number> {
 
 /** A tie can hold thousands of entries, so it is counted from the end that is nearer in time. */
 const TIED_AHEAD_COUNT = sql`case
-  when 2 * ${RANKED_TIME}
-    > (select min(negated_active_ms) + max(negated_active_ms) from ${TIED_ENTRIES})
+  when 2 * ${RANKED_TIME} > ${selectFirstTiedTime('asc')} + ${selectFirstTiedTime('desc')}
   then (select entry_count from stack_counts where ${IS_IN_STACK} and xp = ranked.xp)
     - ${countTiedEntries('>=')}
   else ${countTiedEntries('<')} end`;

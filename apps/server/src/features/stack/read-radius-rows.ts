@@ -13,8 +13,8 @@ import {
 
 /**
  * Merges the stacks of many cities. If the largest city alone can fill the page, the others are
- * read only up to its last row. A candidate has the same sort key in every city, so DISTINCT ON
- * keeps one entry, the nearest.
+ * read only up to its last row. A candidate has the same sort key in every city, so UNION keeps
+ * one row for each.
  */
 export function readRadiusRows(
   db: Database,
@@ -23,15 +23,15 @@ export function readRadiusRows(
   matchCount: RawBuilder<number>,
 ): Promise<PageRow[]> {
   const { activityId, cityIds, largestCityId, conditions } = search;
+  const otherCityIds = cityIds.filter((cityId) => cityId !== largestCityId);
   const rowCount = offset > 0 ? offset + PAGE_ROW_COUNT : sql.lit(PAGE_ROW_COUNT);
   const matches = sql`
-    select ${SORT_KEY}, city_id from stack_entries
+    select ${SORT_KEY} from stack_entries
     where activity_id = ${activityId}
       and ${sql.join([compareToCursor('>', cursor), ...conditions], sql` and `)}`;
 
-  const pageQuery = sql<PageRow>`
-    with area as (select ${cityIds}::integer[]),
-    largest_city_rows as (
+  const pageQuery = sql`
+    with largest_city_rows as (
       ${matches} and city_id = ${largestCityId} order by ${SORT_KEY} limit ${rowCount}
     ),
     last_row as (
@@ -40,12 +40,12 @@ export function readRadiusRows(
       order by 1, 2 limit 1
     ),
     other_city_rows as (
-      ${matches} and city_id = any(array_remove((table area), ${largestCityId}))
+      ${matches} and city_id = any(${otherCityIds})
         and (negated_xp, negated_active_ms) <= (table last_row)
     )
-    select distinct on (${SORT_KEY}) *, ${matchCount} as match_count
-    from (table largest_city_rows union all table other_city_rows) as merged
-    order by ${SORT_KEY}, array_position((table area), city_id)
+    select *, ${matchCount} as match_count
+    from (table largest_city_rows union table other_city_rows) as merged
+    order by ${SORT_KEY}
     ${limitToPage(offset)}`;
   return readWithCards(db, search, pageQuery);
 }

@@ -6,22 +6,26 @@ import type { Database } from '../../db/database';
 import { getRequestedCity, type Search } from './search';
 import { type PageRow, SORT_KEY } from './stack-order';
 
-/** Runs `pageQuery`, which selects `city_id` instead of `card_json`, and adds each row's card. */
-export async function readWithCards<Row extends PageRow>(
+/** Runs `pageQuery`, which selects no `card_json`, and adds each candidate's nearest card. */
+export async function readWithCards(
   db: Database,
-  search: Search,
-  pageQuery: RawBuilder<Row>,
-): Promise<Row[]> {
+  { hasRadius, center, cityIds }: Search,
+  pageQuery: RawBuilder<unknown>,
+): Promise<PageRow[]> {
+  // A city outside the area has no position, so it sorts last.
+  const nearestCity = hasRadius
+    ? sql`order by array_position(${cityIds}::integer[], city_id)`
+    : sql`and city_id = ${center.id}`;
   // A card is the same for each activity. Naming one would let the planner scan its stack.
-  const { rows } = await sql<Row & { city_id: number }>`
+  const { rows } = await sql<PageRow>`
     select *, (
       select card_json from stack_entries
-      where candidate_id = page.candidate_id and city_id = page.city_id limit 1
+      where candidate_id = page.candidate_id ${nearestCity} limit 1
     )
     from (${pageQuery}) as page
     order by ${SORT_KEY}`.execute(db);
-  if (!search.hasRadius) return rows;
-  return rows.map((row) => ({ ...row, card_json: addDistance(row.card_json, search.center) }));
+  if (!hasRadius) return rows;
+  return rows.map((row) => ({ ...row, card_json: addDistance(row.card_json, center) }));
 }
 
 function addDistance(cardJson: string, center: City): string {

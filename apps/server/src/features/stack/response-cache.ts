@@ -42,6 +42,6 @@ export async function getCurrentResponse(
   if (cached?.areaVersion === areaVersion && cached.minute === minute) return cached;
 
   const response = await buildResponse();
-  responsesByRequest.set(requestKey, { ...response, areaVersion, minute });
+  responsesByRequest.set(requestKey, { areaVersion, minute, ...response });
   return response;
 }

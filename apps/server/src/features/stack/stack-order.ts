@@ -6,7 +6,7 @@ import type { StackEntry } from '../../db/tables/ranking';
 import { decodeCursor, encodeCursor } from '../../lib/cursor';
 
 /** Stack order. XP and time are negated so that every key ascends and a cursor is one comparison. */
-export const SORT_COLUMNS = ['negated_xp', 'negated_active_ms', 'candidate_id'] as const;
+const SORT_COLUMNS = ['negated_xp', 'negated_active_ms', 'candidate_id'] as const;
 export const SORT_KEY = sql.raw(SORT_COLUMNS.join(', '));
 
 export interface PageRow extends Pick<StackEntry, (typeof SORT_COLUMNS)[number] | 'card_json'> {

@@ -5,11 +5,12 @@ import {
   type SearchQuery,
   type StackSuggestion,
 } from '@onhand/core/contract/stack';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Services } from '../../lib/services';
 import { countMatches } from './count-matches';
 import { buildFilterConditions } from './filters';
-import { sampleMatches } from './sample-matches';
+import { sampleEntriesByCity } from './sample-matches';
 import { buildSearch, getRequestedCity } from './search';
 
 type Change = StackSuggestion['change'];
@@ -69,7 +70,8 @@ async function findSmallestRadiusKm(
   now: Date,
 ): Promise<number | undefined> {
   const search = buildSearch({ ...query, radius_km: Math.max(...radiiKm) }, now);
-  const [nearestMatch] = (await sampleMatches(search, 1).execute(db)).rows;
+  const nearestEntry = sql<{ city_id: number }>`${sampleEntriesByCity(search, 1)} limit 1`;
+  const [nearestMatch] = (await nearestEntry.execute(db)).rows;
   if (!nearestMatch) return undefined;
   const distanceKm = getDistanceKm(search.center, getRequestedCity(nearestMatch.city_id));
   return radiiKm.find((radiusKm) => radiusKm >= distanceKm);

@@ -9,7 +9,6 @@ import {
 import type { XpEvent } from '../../db/tables/ranking';
 import type { TransactionContext } from '../../db/transaction';
 import { type Candidate, getHomeTimeZone } from '../candidates/candidate';
-import { updateCandidateRow } from '../candidates/update-candidate';
 import { getLocalDateTime } from '../periods/local-time';
 import { loadXpRules } from './rules';
 
@@ -28,25 +27,15 @@ export function getNextStreak(candidate: Candidate, now: Date): Streak | null {
   return advanceStreak(candidate.streak, getLocalDate(candidate, now));
 }
 
-/**
- * Counts today for the locked candidate, and grants the reward that completes a run. Returns the
- * candidate with both.
- */
-export async function recordStreakDay(
+/** Call once for each new day of the streak. Returns the candidate with the reward, if one is due. */
+export async function grantStreakReward(
   { db, now }: TransactionContext,
   candidate: Candidate,
 ): Promise<Candidate> {
-  const streak = getNextStreak(candidate, now);
-  if (!streak) return candidate;
-  await updateCandidateRow(db, candidate.id, {
-    streak_day_count: streak.dayCount,
-    streak_last_date: streak.lastDate,
-  });
-
   const rewardCount = countStreakRewards(candidate);
-  if (streak.dayCount % STREAK_RUN_DAYS !== 0 || rewardCount >= MAX_STREAK_REWARD_COUNT) {
-    return { ...candidate, streak };
-  }
+  const isRunComplete = candidate.streak.dayCount % STREAK_RUN_DAYS === 0;
+  if (!isRunComplete || rewardCount >= MAX_STREAK_REWARD_COUNT) return candidate;
+
   const rules = await loadXpRules(db);
   const key = `${REWARD_KEY_PREFIX}${rewardCount + 1}`;
   const reward: XpEvent = { reason: 'reward', key, points: rules.streak };
@@ -54,7 +43,7 @@ export async function recordStreakDay(
     .insertInto('xp_events')
     .values({ ...reward, candidate_id: candidate.id, created_at: now })
     .execute();
-  return { ...candidate, streak, xpEvents: [...candidate.xpEvents, reward] };
+  return { ...candidate, xpEvents: [...candidate.xpEvents, reward] };
 }
 
 export function describeStreak(candidate: Candidate, now: Date): OwnCv['streak'] {
