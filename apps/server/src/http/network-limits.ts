@@ -26,21 +26,19 @@ export async function registerNetworkLimits(app: FastifyInstance): Promise<void>
     global: false,
     timeWindow: MINUTE_MS,
     keyGenerator: getClientNetwork,
+    errorResponseBuilder: () => new ApiError('rate_limited'),
   });
 
-  const createLimiter = (max: number): ReturnType<FastifyInstance['createRateLimit']> =>
-    app.createRateLimit({ max, cache: MAX_TRACKED_NETWORK_COUNT });
+  const createLimiter = (max: number): ReturnType<FastifyInstance['rateLimit']> =>
+    app.rateLimit({ max, cache: MAX_TRACKED_NETWORK_COUNT });
   const defaultLimiter = createLimiter(OTHER_REQUESTS_PER_MINUTE);
   const limitersByPath = new Map(
     Object.entries(REQUESTS_PER_MINUTE_BY_PATH).map(([path, max]) => [path, createLimiter(max)]),
   );
 
   // The plugin's own per-route hook would run after the session lookup.
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', (request, reply) => {
     const limiter = limitersByPath.get(request.routeOptions.url ?? '') ?? defaultLimiter;
-    const usage = await limiter(request);
-    if (!usage.isAllowed && usage.isExceeded) {
-      throw new ApiError('rate_limited', { retryAfterSeconds: usage.ttlInSeconds });
-    }
+    return limiter.call(app, request, reply);
   });
 }
