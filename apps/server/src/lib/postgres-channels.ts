@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { SECOND_MS } from '@onhand/core/durations';
 import { sql } from 'kysely';
 import pg from 'pg';
-import type { Database } from '../db/database';
+import { createPerDatabaseCache } from '../db/database';
 import type { TransactionContext } from '../db/transaction';
 import { createBatcher } from './batcher';
 import type { Services } from './services';
@@ -11,10 +11,6 @@ const DEFAULT_PROBE_INTERVAL_MS = 5 * SECOND_MS;
 const RECONNECT_DELAY_MS = 500;
 /** Each NOTIFY statement wakes every listener, so a busy process sends them in batches. */
 const NOTIFY_INTERVAL_MS = 10;
-
-type Notifier = (notification: { channel: string; payload: object }) => Promise<void>;
-
-const notifiersByPool = new WeakMap<Database, Notifier>();
 
 interface ListenerOptions {
   /** Payload handlers, keyed by channel name. */
@@ -29,19 +25,14 @@ export interface Listener {
   stop(): Promise<void>;
 }
 
-function getNotifier(pool: Database): Notifier {
-  let notifier = notifiersByPool.get(pool);
-  if (!notifier) {
-    notifier = createBatcher(NOTIFY_INTERVAL_MS, async (notifications) => {
-      await sql`
-        select count(pg_notify(channel, payload::text))
-        from json_to_recordset(${JSON.stringify(notifications)})
-          as notification (channel text, payload json)`.execute(pool);
-    });
-    notifiersByPool.set(pool, notifier);
-  }
-  return notifier;
-}
+const getNotifier = createPerDatabaseCache((db) =>
+  createBatcher<{ channel: string; payload: object }>(NOTIFY_INTERVAL_MS, async (notifications) => {
+    await sql`
+      select count(pg_notify(channel, payload::text))
+      from json_to_recordset(${JSON.stringify(notifications)})
+        as notification (channel text, payload json)`.execute(db);
+  }),
+);
 
 /** NOTIFY inside the transaction would serialise commits. `payload` must be under 8,000 bytes. */
 export function notifyAfterCommit(
