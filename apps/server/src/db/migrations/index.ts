@@ -16,6 +16,7 @@ import { jobHeartbeatsMigration } from './015-job-heartbeats';
 import { rateLimitLockMigration } from './016-rate-limit-lock';
 import { stackVersionsMigration } from './017-stack-versions';
 import { skillHashesMigration } from './018-skill-hashes';
+import { coveringArrivalsIndexMigration } from './019-covering-arrivals-index';
 
 /** SQL scripts, applied in name order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -37,4 +38,5 @@ export const MIGRATIONS: Record<string, string> = {
   '016-rate-limit-lock': rateLimitLockMigration,
   '017-stack-versions': stackVersionsMigration,
   '018-skill-hashes': skillHashesMigration,
+  '019-covering-arrivals-index': coveringArrivalsIndexMigration,
 };

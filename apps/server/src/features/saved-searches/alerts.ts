@@ -1,8 +1,9 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { deduplicateBy } from '@onhand/core/collections';
 import { findActivity } from '@onhand/core/catalog/activities';
 import { getCityName } from '@onhand/core/catalog/cities';
 import { SAVED_SEARCH_LIMITS } from '@onhand/core/contract/saved-search';
-import { addMilliseconds, DAY_MS } from '@onhand/core/durations';
+import { addMilliseconds, DAY_MS, SECOND_MS } from '@onhand/core/durations';
 import type { Locale } from '@onhand/core/locale';
 import { sql } from 'kysely';
 import PQueue from 'p-queue';
@@ -14,8 +15,12 @@ import { type Notification, notifyUsers } from '../notifications/notify-user';
 import { getRequestedCity } from '../stack/search';
 import { recordNewMatches } from './record-matches';
 
-const BATCH_SIZE = 200;
+/** Small enough that building a batch's notifications never holds up this process's requests. */
+const BATCH_SIZE = 50;
 const CONCURRENCY = 2;
+/** Leaves CPU time to requests, and stays under the push service's limit of 600 a second. */
+const MAX_ALERTS_PER_SECOND = 500;
+const MIN_PARTITION_MS_PER_ALERT = (CONCURRENCY * SECOND_MS) / MAX_ALERTS_PER_SECOND;
 /** The first digit of `query_hash`, so that equal queries fall in one partition. */
 const PARTITIONS = Array.from('0123456789abcdef');
 /** A week, so that "tonight" is tested against each weekly slot of a new candidate. */
@@ -44,15 +49,18 @@ async function deleteExpiredRows({ db, clock }: Services): Promise<void> {
 }
 
 async function alertPartition(services: Services, partition: string): Promise<void> {
-  let batch: SearchRow[] = [];
-  do {
-    const previousSearch = batch.at(-1);
-    batch = await runTransaction(services, async (context) => {
-      const searches = await lockDueSearches(context, partition, previousSearch);
-      await alertSearches(context, searches);
-      return searches;
+  let previousSearch: SearchRow | undefined;
+  for (;;) {
+    const startTime = performance.now();
+    const { searches, alertCount } = await runTransaction(services, async (context) => {
+      const dueSearches = await lockDueSearches(context, partition, previousSearch);
+      return { searches: dueSearches, alertCount: await alertSearches(context, dueSearches) };
     });
-  } while (batch.length === BATCH_SIZE);
+    const waitMs = startTime + alertCount * MIN_PARTITION_MS_PER_ALERT - performance.now();
+    if (waitMs > 0) await delay(waitMs);
+    if (searches.length < BATCH_SIZE) return;
+    previousSearch = searches.at(-1);
+  }
 }
 
 /** Skips what another run or an account deletion holds. The next run covers it. */
@@ -81,7 +89,8 @@ function lockDueSearches(
     .execute();
 }
 
-async function alertSearches(context: TransactionContext, searches: SearchRow[]): Promise<void> {
+/** Returns the number of alerts. */
+async function alertSearches(context: TransactionContext, searches: SearchRow[]): Promise<number> {
   const alertedIds: string[] = [];
   const alerts: Notification[] = [];
   for (const { query, query_hash } of deduplicateBy(searches, (search) => search.query_hash)) {
@@ -102,6 +111,7 @@ async function alertSearches(context: TransactionContext, searches: SearchRow[])
     .where(isAnyOf('id', alertedIds))
     .execute();
   await notifyUsers(context, alerts, 'low');
+  return alerts.length;
 }
 
 function createAlert({ recruiter_id, query }: SearchRow, matchCount: number): Notification {

@@ -1,11 +1,11 @@
 import { SAVED_SEARCH_LIMITS } from '@onhand/core/contract/saved-search';
 import type { SearchQuery } from '@onhand/core/contract/stack';
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { isAnyOf } from '../../db/bulk';
 import type { TransactionContext } from '../../db/transaction';
 import { ApiError } from '../../lib/api-error';
 import { getLocalDateTime } from '../periods/local-time';
-import { buildSearch, isInSearchArea, type Search, selectMatchesInAnyCity } from '../stack/search';
+import { buildSearch, isInSearchArea, type Search } from '../stack/search';
 
 /** Local to the search's city. */
 const ALERT_HOURS = { start: '08:00', end: '22:00' };
@@ -25,15 +25,19 @@ export async function recordNewMatches(
   if (!search || !isWithinAlertHours(search, now)) return new Map();
 
   const kinds = search.period || query.weekday.length > 0 ? ['listing', 'hours'] : ['listing'];
-  const matchingEntry = selectMatchesInAnyCity(db, search)
-    .select('negated_xp')
-    .where(sql<boolean>`(candidate_id, city_id) = (arrival.candidate_id, arrival.city_id)`)
-    .limit(1);
+  // With an equality on activity_id, the planner can scan a whole stack for each arrival.
+  const matchingEntry = sql`(
+    select negated_xp from stack_entries
+    where (candidate_id, city_id) = (arrival.candidate_id, arrival.city_id)
+      and activity_id is not distinct from ${search.activityId}
+      and ${expressionBuilder().and(search.conditions)}
+    limit 1
+  )`;
   const { rows } = await sql<{ saved_search_id: string; match_count: number }>`
     with matching_arrivals as (
       select arrival.candidate_id, arrived_at, negated_xp
       from (
-        select * from stack_arrivals
+        select candidate_id, city_id, arrived_at from stack_arrivals
         where activity_id = ${search.activityId} and ${isInSearchArea(search)}
           and ${isAnyOf('kind', kinds)}
         order by arrived_at desc
