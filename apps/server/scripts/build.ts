@@ -14,8 +14,9 @@ async function bundleServer(): Promise<void> {
     entryPoints: {
       main: 'src/main.ts',
       admin: 'src/cli/admin.ts',
-      // run-parser.ts forks this file by name, from the directory that it is in itself.
+      // run-parser.ts and run-renderer.ts fork these files by name, from their own directory.
       'parser-process': 'src/features/cv-import/parser-process.ts',
+      'renderer-process': 'src/features/cv-export/renderer-process.ts',
     },
     outdir: OUTPUT_DIRECTORY,
     bundle: true,

@@ -1,11 +1,16 @@
 import jsonResume from '@jsonresume/schema';
 import { CV_SECTIONS, pickSection } from '@onhand/core/cv/content';
 import { extractLinks, extractText } from 'unpdf';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { PDF_LIMITS } from '../../src/features/cv-export/limits';
+import { rendererQueue, runRenderer } from '../../src/features/cv-export/run-renderer';
 import { type Account, createVisibleSeeker, signIn } from '../support/accounts';
 import { createImage } from '../support/photos';
 import { setUpTestServer } from '../support/test-server';
 import { TYPICAL_CV } from './sample-cvs';
+
+// Vitest compiles TypeScript in its own process only. The renderer process inherits this loader.
+process.execArgv = ['--import', 'tsx'];
 
 const server = await setUpTestServer();
 
@@ -81,6 +86,38 @@ test('the file name is plain ASCII, whatever the first name holds', async () => 
     'content-type': 'application/pdf',
     'content-disposition': 'attachment; filename="cv-lukasz-e.pdf"',
   });
+});
+
+test('concurrent exports each get their own CV', async () => {
+  const seekers = [await signIn(server, 'seeker'), await signIn(server, 'seeker')];
+  const documents = await Promise.all(
+    seekers.map(async (seeker) => extractLinks(await downloadPdf(seeker))),
+  );
+  expect(documents).toMatchObject(
+    seekers.map(({ id }) => ({ links: [`https://onhand.test/cv/${id}`] })),
+  );
+});
+
+test('a PDF is refused while the queue is full', async () => {
+  const seeker = await signIn(server, 'seeker');
+  rendererQueue.pause();
+  onTestFinished(() => rendererQueue.start().onIdle());
+  void rendererQueue.addAll(Array(PDF_LIMITS.queueLength).fill(() => {}));
+  expect(await seeker.get('/me/cv/pdf')).toMatchObject({
+    status: 503,
+    headers: { 'retry-after': '5' },
+  });
+});
+
+test('a renderer that was stopped at its timeout is replaced', async () => {
+  const request = {
+    cv: TYPICAL_CV,
+    cvUrl: 'https://onhand.test',
+    locale: 'en',
+    photo: null,
+  } as const;
+  await expect(runRenderer(request, 1)).rejects.toMatchObject({ signal: 'SIGKILL' });
+  expect(await readPdfText(await createTypicalSeeker())).toContain('Waiter · Bartender');
 });
 
 test.each([

@@ -1,5 +1,4 @@
 import { cvDocumentEndpoints } from '@onhand/core/contract/cv-document';
-import { HOUR_MS } from '@onhand/core/durations';
 import { foldText } from '@onhand/core/text/fold';
 import type { FastifyReply } from 'fastify';
 import { runTransaction } from '../../db/transaction';
@@ -8,11 +7,11 @@ import type { Feature } from '../../lib/feature';
 import type { Services } from '../../lib/services';
 import { loadCandidate } from '../candidates/load-candidates';
 import { readPhoto } from '../photos/photo-files';
-import { consumeRateLimits, type RateLimit } from '../rate-limits/rate-limits';
+import { refuseForFullQueue } from '../rate-limits/full-queue';
+import { consumeRateLimits } from '../rate-limits/rate-limits';
 import { toJsonResume } from './json-resume';
-import { renderCvPdf } from './pdf/render-cv-pdf';
-
-const PDF_RATE_LIMIT: RateLimit = { name: 'cv_pdf_exports', maxCount: 60, windowMs: HOUR_MS };
+import { PDF_LIMITS, PDF_RATE_LIMIT } from './limits';
+import { rendererQueue, runRenderer } from './run-renderer';
 
 function getCvUrl({ config }: Services, candidateId: string): string {
   return new URL(`/cv/${candidateId}`, config.publicUrl).href;
@@ -31,16 +30,18 @@ export const cvExportFeature: Feature = {
     defineRoute(
       cvDocumentEndpoints.getCvPdf,
       async ({ services, session: { user }, query, reply }) => {
-        await runTransaction(services, (context) =>
-          consumeRateLimits(context, [{ limit: PDF_RATE_LIMIT, subject: [user.email] }]),
-        );
+        const bucket = { limit: PDF_RATE_LIMIT, subject: [user.email] };
+        await runTransaction(services, (context) => consumeRateLimits(context, [bucket]));
         const { content, photoId } = await loadCandidate(services.db, user.id);
-        const pdf = await renderCvPdf({
+        const request = {
           cv: content,
           cvUrl: getCvUrl(services, user.id),
           locale: query.locale ?? user.locale,
           photo: photoId ? await readPhoto(services, photoId, 'full') : null,
-        });
+        };
+        if (rendererQueue.size >= PDF_LIMITS.queueLength)
+          await refuseForFullQueue(services, bucket);
+        const pdf = await rendererQueue.add(() => runRenderer(request, PDF_LIMITS.timeoutMs));
         setFileName(reply, content.first_name, 'pdf');
         return pdf;
       },
