@@ -13,7 +13,8 @@ export class SerializedJson {
   readonly bytes: Buffer;
 
   constructor(text: string) {
-    this.bytes = Buffer.from(text);
+    // Buffer.from would return a slice of a shared pool, all of which a cached response would retain.
+    this.bytes = Buffer.alloc(Buffer.byteLength(text), text);
   }
 }
 
