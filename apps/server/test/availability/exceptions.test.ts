@@ -4,9 +4,11 @@ import { DAY_MS } from '@onhand/core/durations';
 import { beforeEach, expect, test } from 'vitest';
 import { addException, EXCEPTIONS_URL, FORT_DE_FRANCE } from '../stack/search-fixtures';
 import { type Account, createVisibleSeeker } from '../support/accounts';
+import { countBlockedTransactions, runWithLastCandidateLocked } from '../support/database-faults';
 import { runScheduledJob } from '../support/jobs';
 import { listStackIds } from '../support/stack';
 import { setUpTestServer } from '../support/test-server';
+import { waitUntil } from '../support/wait-until';
 
 const server = await setUpTestServer();
 const FREE_TONIGHT = { kind: 'free', date: '2040-01-02', start_time: '19:00', end_time: '23:00' };
@@ -109,4 +111,16 @@ test('account deletion erases exceptions', async () => {
   await addException(seeker, FREE_TONIGHT);
   await seeker.delete('/me');
   expect(await listStoredExceptions()).toEqual([]);
+});
+
+test('switching on cancels an away exception that committed while the switch waited', async () => {
+  const requests: Promise<unknown>[] = [];
+  await runWithLastCandidateLocked(server.db, async () => {
+    requests.push(addException(seeker, AWAY));
+    await waitUntil(async () => expect(await countBlockedTransactions(server.db)).toBe(1));
+    requests.push(seeker.put('/me/availability', { is_available: true }));
+    await waitUntil(async () => expect(await countBlockedTransactions(server.db)).toBe(2));
+  });
+  await Promise.all(requests);
+  expect((await seeker.get(EXCEPTIONS_URL)).body).toMatchObject({ is_available: true, items: [] });
 });

@@ -4,7 +4,7 @@ import type { Database } from '../../src/db/database';
 
 const MIN_BLOCKED_TRANSACTION_COUNT = 4;
 
-async function countBlockedTransactions(db: Database): Promise<number> {
+export async function countBlockedTransactions(db: Database): Promise<number> {
   const { rows } = await sql`
     select from pg_stat_activity
     where datname = current_database() and wait_event_type = 'Lock'`.execute(db);

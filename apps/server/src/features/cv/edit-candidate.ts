@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
 import { runTransaction, type TransactionContext } from '../../db/transaction';
 import type { Services } from '../../lib/services';
 import type { Candidate } from '../candidates/candidate';
 import { loadCandidate, lockCandidates } from '../candidates/load-candidates';
+import { updateCandidateRow } from '../candidates/update-candidate';
 import { recalculateLoadedCandidates } from '../xp/recalculate';
 import { isUseRecorded, recordUse } from './record-use';
 
@@ -47,24 +47,27 @@ export function setAvailability(
   isAvailable: boolean,
 ): Promise<Candidate> {
   return runTransaction(services, async (context) => {
-    // Its update takes the same row lock as `lockCandidates`.
     await writeAvailability(context, candidateId, isAvailable);
     return recordUseAndRecalculate(context, candidateId);
   });
 }
 
-/** Moves the switch of a locked candidate. Switching on also cancels their away exception. */
+/** Locks the candidate and moves their switch. Switching on also cancels their away exception. */
 export async function writeAvailability(
   { db, now }: TransactionContext,
   candidateId: string,
   isAvailable: boolean,
 ): Promise<void> {
-  await sql`
-    with cancelled_exception as (
-      delete from availability_exceptions
-      where ${isAvailable} and candidate_id = ${candidateId} and kind = 'away'
-    )
-    update candidates
-    set is_available = ${isAvailable}, is_off_for_idleness = false, updated_at = ${now}
-    where user_id = ${candidateId}`.execute(db);
+  await updateCandidateRow(db, candidateId, {
+    is_available: isAvailable,
+    is_off_for_idleness: false,
+    updated_at: now,
+  });
+  if (!isAvailable) return;
+  // A separate statement, so that it sees an exception committed during the wait for the lock.
+  await db
+    .deleteFrom('availability_exceptions')
+    .where('candidate_id', '=', candidateId)
+    .where('kind', '=', 'away')
+    .execute();
 }
