@@ -43,3 +43,14 @@ test.each([
   const response = await server.anonymous.get(url);
   expect(response).toMatchObject({ status: 400, body: { fields: { [field]: { code } } } });
 });
+
+test('a candidate of another stack does not match through a collision in the skill index', async () => {
+  // The hashes of these two skills differ by the same bits as this stack and Waiter · Lyon.
+  await createVisibleSeeker(server, {
+    activities: { activity_ids: [152] },
+    locations: { city_ids: [2979454] },
+    skills: { skills: ['Skill 27365', 'Skill 11118'] },
+  });
+  const { body } = await server.anonymous.get(`${STACK_URL}&skill=Skill+27365`);
+  expect(body).toMatchObject({ items: [], total: 0 });
+});

@@ -15,10 +15,11 @@ export function sampleEntriesByCity(
   // A subquery hides the values from the planner, so that it reuses one plan.
   const requiredHashes = sql`(
     select scope_skill_hashes(${activityId}, ${cityId}, ${uncommonSkillHashes}))`;
-  // The scoped hashes imply the stack. Naming it too would let the planner scan the whole stack.
+  // Scoped hashes can collide across stacks. With `=`, the planner might scan the whole stack.
   const isInStack =
     uncommonSkillHashes.length > 0
-      ? sql`${SCOPED_SKILL_HASHES} @> ${requiredHashes}`
+      ? sql`${SCOPED_SKILL_HASHES} @> ${requiredHashes}
+          and (activity_id, city_id) is not distinct from (${activityId}, ${cityId})`
       : sql`activity_id = ${activityId} and city_id = ${cityId}`;
   const cityMatches = sql`(
     select ${SORT_KEY}, city_id from stack_entries
