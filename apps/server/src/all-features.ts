@@ -57,7 +57,7 @@ const productFeatures: Feature[] = [
   insightsFeature,
   accountSecurityFeature,
   legalFeature,
-  // Last, because erasing a CV locks stack_counts rows, which every transaction locks last.
+  // Last, because erasing a CV locks its stacks, which every transaction locks last.
   cvFeature,
 ];
 const userDataFeatures = [createBlocksFeature(productFeatures), ...productFeatures];

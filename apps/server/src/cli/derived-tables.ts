@@ -1,14 +1,15 @@
 import { sql } from 'kysely';
-import { isAnyOf } from '../db/bulk';
+import { type CompleteRow, isAnyOf, selectJsonRows } from '../db/bulk';
 import type { Database } from '../db/database';
 import { lockCandidates } from '../features/candidates/load-candidates';
+import { renewVersions } from '../features/stack/versions';
 import { recalculateCandidates } from '../features/xp/recalculate';
 
 const BATCH_SIZE = 200;
 
 /** What must be added to each row of `stack_counts` for it to match `stack_entries`. */
-const COUNT_CORRECTIONS = sql`
-  select activity_id, city_id, xp, sum(entry_count)
+const COUNT_CORRECTIONS = sql<CompleteRow<'stack_counts'>>`
+  select activity_id, city_id, xp, sum(entry_count) as entry_count
   from (
     select activity_id, city_id, -negated_xp as xp, 1 as entry_count from stack_entries
     union all
@@ -81,16 +82,20 @@ async function checkCandidates(db: Database, options: CheckOptions): Promise<str
 
 /** Corrections are added, not assigned, so that concurrent saves keep their own changes. */
 function checkCounts(db: Database, { shouldRebuild }: CheckOptions): Promise<number> {
-  const applyCorrections = sql`
-    insert into stack_counts (activity_id, city_id, xp, entry_count) ${COUNT_CORRECTIONS}
-    on conflict (activity_id, city_id, xp)
-      do update set entry_count = stack_counts.entry_count + excluded.entry_count
-    returning xp`;
   return db.transaction().execute(async (transaction) => {
     // Two concurrent rebuilds would add each correction twice.
     await sql`select pg_advisory_xact_lock(hashtext('stack_counts'))`.execute(transaction);
-    const query = shouldRebuild ? applyCorrections : COUNT_CORRECTIONS;
-    return (await query.execute(transaction)).rows.length;
+    const { rows } = await COUNT_CORRECTIONS.execute(transaction);
+    if (!shouldRebuild) return rows.length;
+
+    const corrections = selectJsonRows('stack_counts', rows);
+    await renewVersions(corrections).execute(transaction);
+    await sql`
+      insert into stack_counts ${corrections}
+      on conflict (activity_id, city_id, xp)
+        do update set entry_count = stack_counts.entry_count + excluded.entry_count
+    `.execute(transaction);
+    return rows.length;
   });
 }
 

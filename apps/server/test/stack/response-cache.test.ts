@@ -1,9 +1,13 @@
 import { once } from 'node:events';
+import { stackQuerySchema } from '@onhand/core/contract/stack';
 import { MINUTE_MS } from '@onhand/core/durations';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { checkDerivedTables } from '../../src/cli/derived-tables';
+import { getCurrentResponse } from '../../src/features/stack/response-cache';
 import { getSearchArea } from '../../src/features/stack/search';
 import { readAreaVersion } from '../../src/features/stack/versions';
+import { SerializedJson } from '../../src/http/route';
 import { createVisibleSeeker, LYON, PARIS, WAITER } from '../support/accounts';
 import { startServerProcess } from '../support/server-process';
 import { listStackIds, STACK_URL } from '../support/stack';
@@ -55,6 +59,29 @@ test('a repeated poll reports a switch', async () => {
   expect((await pollChanges()).body.removed_ids).toEqual([]);
   await seeker.put('/me/availability', { is_available: false });
   expect((await pollChanges()).body.removed_ids).toEqual([seeker.id]);
+});
+
+test('a rebuilt count shows in the next response', async () => {
+  await createVisibleSeeker(server);
+  await server.db.updateTable('stack_counts').set({ entry_count: 7 }).execute();
+  await server.anonymous.get(STACK_URL);
+  await checkDerivedTables(server.db, { now: server.clock.now(), shouldRebuild: true });
+  expect((await server.anonymous.get(STACK_URL)).body.total).toBe(1);
+});
+
+test('a response is not repeated if a switch committed while it was being built', async () => {
+  const seeker = await createVisibleSeeker(server);
+  const query = stackQuerySchema.parse({ activity_id: WAITER, city_id: LYON });
+  await getCurrentResponse(server.services, { query, requestKey: STACK_URL }, async () => {
+    await seeker.put('/me/availability', { is_available: false });
+    return { json: new SerializedJson('{"total":1}'), total: 1 };
+  });
+  expect((await server.anonymous.get(STACK_URL)).body.total).toBe(0);
+});
+
+test('a small response retains only the bytes that the cache counts', () => {
+  const { bytes } = new SerializedJson('"é"');
+  expect(bytes.buffer.byteLength).toBe(4);
 });
 
 test('a repeated request follows the clock', async () => {

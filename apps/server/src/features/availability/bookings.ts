@@ -6,7 +6,7 @@ import { recalculateCandidates } from '../xp/recalculate';
 
 /**
  * Takes `period` out of the candidate's searchable hours. Returns the booking's id, or null if
- * `period` overlaps another booking. It locks `stack_counts` rows, so take all other locks first.
+ * `period` overlaps another booking. It locks the candidate's stacks, so take all other locks first.
  */
 export async function bookPeriod(
   { db, now }: TransactionContext,
@@ -37,6 +37,7 @@ export async function releaseBookings(
   { db, now }: TransactionContext,
   bookingIds: string[],
 ): Promise<void> {
+  if (bookingIds.length === 0) return;
   const isReleased = isAnyOf('id', bookingIds);
   const rows = await db.selectFrom('bookings').select('candidate_id').where(isReleased).execute();
   const candidateIds = rows.map((row) => row.candidate_id);

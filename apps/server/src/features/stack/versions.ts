@@ -5,8 +5,8 @@ import type { SearchArea } from './search';
 
 /**
  * Gives a new version to each stack that `changedStacks` selects by `activity_id` and `city_id`.
- * Every statement that writes `stack_entries` must include it. Versions are random, so that none
- * recurs after a restore or a failover. Key order keeps concurrent upserts from deadlocking.
+ * Every write to `stack_entries` or `stack_counts` must commit with it. Versions are random, so none
+ * is issued again after a restore or a failover. Key order keeps concurrent upserts from deadlocking.
  */
 export function renewVersions(changedStacks: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
