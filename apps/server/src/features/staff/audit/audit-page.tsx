@@ -57,7 +57,7 @@ const TEXTS = defineTexts({
       'report.dismissed': 'Signalement classé sans suite',
       'report.content_removed': 'Contenu signalé retiré',
       'report.suspended': 'Compte signalé suspendu',
-      'verification.approved': 'Entreprise vérifiée',
+      'verification.approved': 'Établissement vérifié',
       'verification.rejected': 'Vérification refusée',
       'user.viewed': 'Compte consulté',
       'user.suspended': 'Compte suspendu',

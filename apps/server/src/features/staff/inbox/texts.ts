@@ -10,7 +10,7 @@ export const INBOX_TEXTS = defineTexts({
     },
     noSelection: {
       title: 'Choose a conversation',
-      body: 'The CV or the business shows beside it.',
+      body: 'The user’s CV or business appears beside it.',
     },
     unreadCount: (count: number) => `${count} unread`,
     answeredBy: (name: string) => `Last answered by ${name}`,
@@ -23,6 +23,7 @@ export const INBOX_TEXTS = defineTexts({
     read: 'Read',
     sent: 'Sent',
     reply: 'Your reply',
+    userLanguage: (language: string) => `Their app is in ${language}.`,
     send: 'Send',
   },
   fr: {
@@ -40,7 +41,7 @@ export const INBOX_TEXTS = defineTexts({
     },
     noSelection: {
       title: 'Choisissez une conversation',
-      body: 'Le CV ou l’entreprise s’affiche à côté.',
+      body: 'Le CV ou l’établissement s’affiche à côté.',
     },
     unreadCount: (count) => `${count} à lire`,
     answeredBy: (name) => `Dernière réponse\u00a0: ${name}`,
@@ -53,6 +54,7 @@ export const INBOX_TEXTS = defineTexts({
     read: 'Lu',
     sent: 'Envoyé',
     reply: 'Votre réponse',
+    userLanguage: (language) => `Son application est en ${language.toLowerCase()}.`,
     send: 'Envoyer',
   },
 });

@@ -86,7 +86,7 @@ function MessageLog({ ticket, messages, listQuery, isLatestPage }: ThreadViewPro
 
 export function ThreadView(props: ThreadViewProps): VNode {
   const texts = useTexts(INBOX_TEXTS);
-  const { openAccount } = useTexts(USER_TEXTS);
+  const { languages, openAccount } = useTexts(USER_TEXTS);
   const { user, listQuery } = props;
   return (
     <>
@@ -102,7 +102,12 @@ export function ThreadView(props: ThreadViewProps): VNode {
             <FormAlert />
           </div>
           <input type="hidden" name="client_id" value={randomUUID()} />
-          <TextField name="text" label={texts.reply} isMultiline />
+          <TextField
+            name="text"
+            label={texts.reply}
+            hint={texts.userLanguage(languages[user.locale])}
+            isMultiline
+          />
           <button class="button">{texts.send}</button>
         </form>
       </section>

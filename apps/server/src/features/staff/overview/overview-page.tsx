@@ -24,13 +24,13 @@ const CHARTS: { metric: Metric; isEventCount: boolean }[] = [
 const TEXTS = defineTexts({
   en: {
     period: `The last ${OVERVIEW_DAY_COUNT} days. Charts are updated every hour.`,
-    sign_ups: { title: 'Sign-ups', caption: 'seekers and recruiters in all' },
+    sign_ups: { title: 'Sign-ups', caption: 'seekers and recruiters in total' },
     available_seekers: { title: 'Available seekers', caption: 'at the latest count' },
     first_reply_minutes: {
       title: 'Time to first reply',
       caption: 'latest daily median, from seeker to recruiter',
     },
-    offers_filled: { title: 'Offers filled', caption: 'in all, by the day they were sent' },
+    offers_filled: { title: 'Offers filled', caption: 'in total, by the day they were sent' },
     emptySearches: 'Searches that found nobody',
     noEmptySearch: 'Every search found someone.',
     activity: 'Activity',

@@ -1,4 +1,4 @@
-import { ArrowLeft, type IconNode } from 'lucide';
+import { ArrowLeft, ChevronDown, type IconNode } from 'lucide';
 import { type ComponentChildren, h, type VNode } from 'preact';
 import { buildUrl } from '../paths';
 import { defineTexts, useFormFailure, useTexts } from './page-context';
@@ -164,7 +164,10 @@ export function Disclosure({
 }): VNode {
   return (
     <details class="disclosure" open={useFormFailure() !== undefined}>
-      <summary>{label}</summary>
+      <summary>
+        {label}
+        <Icon node={ChevronDown} />
+      </summary>
       {children}
     </details>
   );

@@ -39,7 +39,7 @@ export const ERROR_TEXTS = defineTexts<ErrorTexts>({
   fr: {
     byCode: {
       validation_failed: 'Certaines valeurs sont manquantes ou incorrectes.',
-      invalid_code: 'Code incorrect ou expiré.',
+      invalid_code: 'Code invalide ou expiré.',
       rate_limited: 'Trop de tentatives.',
       forbidden: 'Cette page est réservée aux administrateurs.',
       untrusted_origin: 'Ce formulaire ne provient pas de l’espace équipe.',
@@ -47,7 +47,7 @@ export const ERROR_TEXTS = defineTexts<ErrorTexts>({
       revision_conflict:
         'Cet élément a changé entre-temps. Rien n’a été fait\u00a0: vérifiez-le à nouveau.',
     },
-    unknown: 'Une erreur est survenue. Réessayez dans un instant.',
+    unknown: 'Un problème est survenu. Réessayez dans un instant.',
     retryIn: (duration) => `Réessayez dans ${duration}.`,
     byFieldCode: {
       required: () => 'Ce champ est obligatoire.',
@@ -59,6 +59,6 @@ export const ERROR_TEXTS = defineTexts<ErrorTexts>({
       invalid_email: () => 'Saisissez une adresse comme nom@exemple.fr.',
       invalid_code: () => 'Saisissez les six chiffres.',
     },
-    invalidField: 'Cette valeur est incorrecte.',
+    invalidField: 'Cette valeur n’est pas valide.',
   },
 });

@@ -19,7 +19,8 @@ export const LAYOUT_STYLES = /* css */ `
   .rail .count { margin-left: auto; }
   .account { display: flex; align-items: center; justify-content: end; gap: 4px; }
   .page { display: grid; gap: 20px; width: 100%; max-width: 1120px; margin: 0 auto auto; padding: 20px 16px; }
-  .columns { display: grid; gap: 20px; align-items: start; }
+  .back-link + h1 { font-size: var(--text-xl); }
+.columns { display: grid; gap: 20px; align-items: start; }
   .stack { display: grid; gap: 16px; align-content: start; }
   .stack.tight { gap: 6px; }
   .row { display: flex; align-items: center; gap: 12px; }
@@ -104,7 +105,11 @@ export const COMPONENT_STYLES = /* css */ `
   summary { padding: 12px 0; color: var(--brand); font-size: var(--text-sm); font-weight: 600; cursor: pointer; }
   .disclosure { padding: 0 16px; border: var(--border); border-radius: var(--radius-control); }
   .disclosure[open] { padding-bottom: 16px; }
-  .disclosure summary { color: var(--danger); font-size: 1rem; }
+  .disclosure summary {
+  display: flex; align-items: center; justify-content: space-between; gap: 8px;
+  color: var(--danger); font-size: 1rem;
+}
+.disclosure[open] summary .icon { rotate: 180deg; }
   .search-form { display: grid; grid-template-columns: 1fr auto; gap: 8px; align-items: end; }
 
   .headline-figure { font-size: var(--text-3xl); font-weight: 800; }

@@ -29,13 +29,13 @@ const TEXTS = defineTexts({
   },
   fr: {
     label: 'E-mail, nom ou identifiant',
-    search: 'Chercher',
+    search: 'Rechercher',
     newest: 'Derniers inscrits',
     results: 'Résultats',
     truncated: `Seuls les ${PAGE_SIZE} premiers sont affichés. Précisez votre recherche.`,
     noResult: {
       title: 'Aucun résultat',
-      body: 'Saisissez le début d’un e-mail, d’un prénom ou d’un nom d’entreprise.',
+      body: 'Saisissez le début d’un e-mail, d’un prénom ou d’un nom d’établissement.',
     },
   },
 });

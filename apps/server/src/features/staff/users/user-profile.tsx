@@ -32,7 +32,7 @@ export const USER_TEXTS = defineTexts({
     visible: 'Visible',
     hidden: 'Hidden',
     completion: (percentage: number) => `CV ${percentage}% complete`,
-    openAccount: 'Open the account',
+    openAccount: 'View the account',
   },
   fr: {
     roles: { seeker: 'Candidat', recruiter: 'Recruteur' },
@@ -45,7 +45,7 @@ export const USER_TEXTS = defineTexts({
       other: 'Autre',
     },
     languages: { en: 'Anglais', fr: 'Français' },
-    companyName: 'Nom de l’entreprise',
+    companyName: 'Nom de l’établissement',
     businessType: 'Type d’établissement',
     contactName: 'Nom du contact',
     email: 'E-mail',
@@ -56,7 +56,7 @@ export const USER_TEXTS = defineTexts({
     visible: 'Visible',
     hidden: 'Masqué',
     completion: (percentage) => `CV complet à ${percentage}\u00a0%`,
-    openAccount: 'Ouvrir le compte',
+    openAccount: 'Voir le compte',
   },
 });
 

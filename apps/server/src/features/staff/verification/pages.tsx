@@ -42,7 +42,7 @@ const TEXTS = defineTexts({
     },
     notPending: {
       title: 'Cette demande n’est plus en attente',
-      body: 'Elle a été traitée ou remplacée, ou l’entreprise a changé de nom.',
+      body: 'Elle a été traitée ou remplacée, ou l’établissement a changé de nom.',
     },
     request: 'Demande de vérification',
     companyName: 'Nom à vérifier',
@@ -52,8 +52,8 @@ const TEXTS = defineTexts({
     account: 'Compte',
     decision: 'Décision',
     checklist:
-      'Vérifiez que le nom correspond au registre, et que l’e-mail ou le site rattache ce compte à l’entreprise.',
-    approve: 'Marquer comme vérifiée',
+      'Vérifiez que le nom correspond au registre, et que l’e-mail ou le site rattache ce compte à l’établissement.',
+    approve: 'Marquer comme vérifié',
     reject: 'Refuser la demande',
     reason: 'Motif',
     reasonHint: 'Le recruteur le reçoit et peut refaire une demande.',

@@ -24,7 +24,7 @@ const TEXTS = defineTexts({
       salary: 'Salary',
       skills: `${MIN_SKILL_COUNT_FOR_XP} skills or more`,
       experiences: 'Each experience',
-      education: 'Each education',
+      education: 'Each diploma or course',
       motivation: `Motivation of ${MIN_MOTIVATION_LENGTH_FOR_XP} characters`,
       slots: 'Availability slots',
       streak: `${STREAK_RUN_DAYS} days of use in a row`,
