@@ -44,12 +44,14 @@ export function CatalogField({
         {index > 0 && (
           <IconButton
             icon={ArrowUpToLine}
+            iconSize={20}
             label={t('selection.makeMain', { label })}
             onPress={() => onChange([id, ...otherIds])}
           />
         )}
         <IconButton
           icon={X}
+          iconSize={20}
           label={t('common:removeItem', { label })}
           onPress={() => onChange(otherIds)}
         />

@@ -77,24 +77,18 @@ function ExperiencesFields({ form }: FieldsProps<ExperiencesValues>): ReactNode 
       </form.AppField>
       {row.has_approximate_dates && <Banner message={t('experiences.approximateDates')} />}
       <FieldRow>
-        <form.AppField name={`experiences[${index}].start_month`}>
-          {(field) => (
-            <field.TextField
-              keyboardType={MONTH_KEYBOARD}
-              label={t('experiences.start')}
-              hint={t('experiences.startHint')}
-            />
-          )}
-        </form.AppField>
-        <form.AppField name={`experiences[${index}].end_month`}>
-          {(field) => (
-            <field.TextField
-              keyboardType={MONTH_KEYBOARD}
-              label={t('experiences.end')}
-              hint={t('experiences.endHint')}
-            />
-          )}
-        </form.AppField>
+        {(['start', 'end'] as const).map((bound) => (
+          <form.AppField key={bound} name={`experiences[${index}].${bound}_month`}>
+            {(field) => (
+              <field.TextField
+                keyboardType={MONTH_KEYBOARD}
+                label={t(`experiences.${bound}`)}
+                hint={t(`experiences.${bound}Hint`)}
+                placeholder={t('experiences.monthPlaceholder')}
+              />
+            )}
+          </form.AppField>
+        ))}
       </FieldRow>
       <form.AppField name={`experiences[${index}].description`}>
         {(field) => (

@@ -40,6 +40,7 @@ function RowCard({ label, summary, onRemove, children }: RowCardProps): ReactNod
         </View>
         <IconButton
           icon={Trash}
+          iconSize={20}
           label={t('removeItem', { label })}
           onPress={onRemove}
           className="-mr-2"

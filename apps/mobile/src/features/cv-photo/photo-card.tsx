@@ -62,6 +62,7 @@ export function PhotoCard({ cv }: { cv: OwnCv }): ReactNode {
         {cv.photo_url !== null && (
           <IconButton
             icon={Trash}
+            iconSize={20}
             label={t('remove')}
             isDisabled={isBusy}
             onPress={() => void confirmRemoval()}

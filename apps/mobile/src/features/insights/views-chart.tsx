@@ -35,7 +35,7 @@ export function ViewsChart({ days }: { days: readonly DailyViews[] }): ReactNode
             className={clsx('w-full max-w-10 rounded-tag', count > 0 ? 'bg-brand' : 'bg-line')}
             style={{ height: Math.max(MIN_BAR_HEIGHT, (count / maxCount) * MAX_BAR_HEIGHT) }}
           />
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5} className="capitalize">
             {dayjs(date).locale(locale).format('dd')}
           </Text>
         </View>

@@ -21,7 +21,6 @@ function NoConversations(): ReactNode {
   return (
     <EmptyState icon={MessageCircle} title={t('empty.title')} message={t(`empty.${role}.message`)}>
       <Button
-        variant="soft"
         label={t(`empty.${role}.action`)}
         onPress={() => router.navigate(NEXT_STEP_PATHS[role])}
       />

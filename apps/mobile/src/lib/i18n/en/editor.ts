@@ -135,6 +135,7 @@ export const editor = {
     employer: 'Employer or organisation',
     start: 'Start month',
     end: 'End month',
+    monthPlaceholder: 'MM/YYYY',
     startHint: 'For example 06/2024',
     endHint: 'Empty if ongoing',
     description: 'What you did (optional)',

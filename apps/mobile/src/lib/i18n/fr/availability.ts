@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const availability: Translation<'availability'> = {
-  title: 'Changement de programme',
+  title: 'Absences et imprévus',
   presets: {
     freeTonight: 'Libre ce soir',
     notSaturday: 'Pas ce samedi',

@@ -10,7 +10,7 @@ export const cv: Translation<'cv'> = {
   },
   ongoing: 'aujourd’hui',
   hours: '{{start}} – {{end}}',
-  hoursOvernight: '{{start}} – {{end}} le lendemain',
+  hoursOvernight: '{{start}} – {{end}} le\u00a0lendemain',
   salary: {
     hour: '{{amount}}/h',
     month: '{{amount}}/mois',

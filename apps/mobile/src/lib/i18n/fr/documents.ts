@@ -7,7 +7,7 @@ export const documents: Translation<'documents'> = {
     description:
       'Nous le lisons et vous proposons un brouillon à vérifier. Rien n’est enregistré sans votre accord, et nous ne gardons pas le fichier.',
     chooseFile: 'Choisir un fichier',
-    formats: 'PDF, Word, texte ou JSON Resume, 10\u00a0Mo maximum',
+    formats: 'PDF, Word, texte ou JSON Resume (10\u00a0Mo\u00a0maximum)',
     pasteLabel: 'Ou collez son texte',
     readText: 'Lire le texte collé',
     nothingNew: 'Nous n’avons rien trouvé à ajouter à votre CV dans ce document.',
@@ -33,7 +33,7 @@ export const documents: Translation<'documents'> = {
     },
   },
   export: {
-    title: 'Partager ou imprimer mon CV',
+    title: 'Partager ou imprimer',
     description: 'Un PDF à remettre en main propre, avec un QR code qui ouvre votre CV à jour.',
     descriptionWithPhone:
       'Un PDF à remettre en main propre, avec votre numéro et un QR code qui ouvre votre CV à jour.',

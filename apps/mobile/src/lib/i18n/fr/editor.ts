@@ -145,6 +145,7 @@ export const editor: Translation<'editor'> = {
     employer: 'Employeur ou association',
     start: 'Mois de début',
     end: 'Mois de fin',
+    monthPlaceholder: 'MM/AAAA',
     startHint: 'Par ex. 06/2024',
     endHint: 'Vide si en cours',
     description: 'Vos tâches (facultatif)',
@@ -163,8 +164,8 @@ export const editor: Translation<'editor'> = {
   motivation: {
     question: 'Pourquoi vous choisir\u00a0?',
     label: 'Votre motivation',
-    remaining_one: 'Encore {{count}} caractère pour gagner des XP',
-    remaining_other: 'Encore {{count}} caractères pour gagner des XP',
+    remaining_one: 'Encore {{count}} caractère pour les XP',
+    remaining_other: 'Encore {{count}} caractères pour les XP',
     longEnough: 'Assez long pour gagner des XP',
     promptsTitle: 'En panne d’idées\u00a0? Répondez à une ou deux questions',
     prompts: {
@@ -192,6 +193,6 @@ export const editor: Translation<'editor'> = {
     start: 'Début',
     end: 'Fin',
     nextDay: 'Le lendemain',
-    count: 'Créneaux\u00a0: {{slotCount}} sur {{limit}}. Chaque jour choisi compte pour un.',
+    count: 'Créneaux\u00a0: {{slotCount}} sur {{limit}} (un par jour choisi).',
   },
 };

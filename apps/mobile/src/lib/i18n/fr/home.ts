@@ -46,8 +46,8 @@ export const home: Translation<'home'> = {
   },
   nextSteps: {
     title: 'Gagnez des places',
-    effect: 'Vous passez n°\u00a0{{position, number}} {{stack}}',
-    wouldBeEffect: 'Vous passeriez n°\u00a0{{position, number}} {{stack}}',
+    effect: 'Vous passez n°\u00a0{{position, number}} dans la liste {{stack}}',
+    wouldBeEffect: 'Vous passeriez n°\u00a0{{position, number}} dans la liste {{stack}}',
   },
   steps: {
     identity: { title: 'Ajoutez une photo', hint: 'Un visage sur votre prénom' },
@@ -55,7 +55,7 @@ export const home: Translation<'home'> = {
     locations: { title: 'Choisissez une ville', hint: 'Là où vous pouvez travailler' },
     contracts: { title: 'Choisissez vos contrats', hint: 'CDI, CDD, extra…' },
     salary: { title: 'Indiquez votre salaire', hint: 'Par heure, par mois ou par an' },
-    skills: { title: 'Ajoutez trois compétences', hint: 'Piochez dans les suggestions' },
+    skills: { title: 'Ajoutez 3 compétences', hint: 'Piochez dans les suggestions' },
     experiences: { title: 'Ajoutez une expérience', hint: 'Le bénévolat compte' },
     education: { title: 'Ajoutez une formation', hint: 'Même courte' },
     motivation: { title: 'Écrivez votre motivation', hint: 'Deux ou trois phrases' },

@@ -19,7 +19,7 @@ export const insights: Translation<'insights'> = {
     settings: 'Modifier mes réglages d’appel',
   },
   preview: {
-    link: 'Voir mon CV comme un recruteur',
+    link: 'Aperçu côté recruteur',
     title: 'Ce que voient les recruteurs',
     visible:
       'Tout le monde peut lire ce CV. Les numéros et e-mails présents dans vos textes sont masqués.',

@@ -4,7 +4,7 @@ export const offers: Translation<'offers'> = {
   offerShift: 'Proposer une mission',
   offerShiftTo: 'Proposer une mission à {{name}}',
   shiftOffer: 'Offre de mission',
-  preview: 'Offre de mission\u00a0: {{text}}',
+  preview: 'Offre\u00a0: {{text}}',
   sent: 'Offre envoyée',
   gross: '{{amount}} brut',
   placesLeft_one: '{{count}} place libre',
