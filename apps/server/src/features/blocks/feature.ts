@@ -3,7 +3,7 @@ import { runTransaction } from '../../db/transaction';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../../lib/feature';
 import { anonymizeBlocks, blockUser, unblockUser } from './change-blocks';
-import { listBlocks } from './find-blocks';
+import { listBlocks } from './list-blocks';
 
 /** Takes the features that react to a block, since they import this one to check for blocks. */
 export function createBlocksFeature(features: Feature[]): Feature {

@@ -1,92 +1,53 @@
-import type { Block } from '@onhand/core/contract/block';
-import { getHireConversationId } from '@onhand/core/contract/chat';
+import { sql } from 'kysely';
 import { isAnyOf } from '../../db/bulk';
-import type { Database } from '../../db/database';
 import { hashEmail } from '../../lib/keyed-hash';
 import type { Services } from '../../lib/services';
-import { selectLinkedEmails } from '../auth/linked-emails';
-import { isAnyUserSuspended } from '../auth/suspensions';
-import { isCandidateVisible } from '../candidates/candidate';
-import { loadCandidates } from '../candidates/load-candidates';
-import { loadDisplayNames } from '../recruiters/display-names';
-
-/** Returns those of `userIds` who are hidden seekers and have no conversation with `viewerId`. */
-async function listUnnamedSeekerIds(
-  db: Database,
-  viewerId: string,
-  userIds: string[],
-): Promise<string[]> {
-  const conversationIds = userIds.map((id) => getHireConversationId(viewerId, id));
-  const members = await db
-    .selectFrom('conversation_members')
-    .select('user_id')
-    .where(isAnyOf('conversation_id', conversationIds))
-    .execute();
-  const memberIds = new Set(members.map((member) => member.user_id));
-  const uncontactedIds = userIds.filter((id) => !memberIds.has(id));
-  const candidates = await loadCandidates(db, uncontactedIds);
-  return candidates.filter((candidate) => !isCandidateVisible(candidate)).map(({ id }) => id);
-}
-
-export async function listBlocks(db: Database, blockerId: string): Promise<Block[]> {
-  const rows = await db
-    .selectFrom('blocks')
-    .select(['blocked_id', 'created_at'])
-    .where('blocker_id', '=', blockerId)
-    .orderBy('created_at', 'desc')
-    .execute();
-  const blockedIds = rows.map((row) => row.blocked_id);
-  const names = await loadDisplayNames(db, blockedIds);
-  for (const id of await listUnnamedSeekerIds(db, blockerId, blockedIds)) names.set(id, '');
-  return rows.map((row) => ({
-    user_id: row.blocked_id,
-    name: names.get(row.blocked_id) ?? null,
-    created_at: row.created_at.toISOString(),
-  }));
-}
 
 /**
- * True if a block in either direction separates `userId` from any of `otherIds`, including a block
- * against another account with the same or a linked email. A suspension blocks everyone.
+ * Returns those of `otherIds` that a block in either direction separates from `userId`, including a
+ * block against another account with the same or a linked email. A suspension blocks everyone.
  */
-export async function isContactBlocked(
+export async function listBlockedUserIds(
   { db, config }: Services,
   userId: string,
   otherIds: string[],
-): Promise<boolean> {
-  if (await isAnyUserSuspended(db, [userId, ...otherIds])) return true;
+): Promise<string[]> {
   const users = await db
     .selectFrom('users')
-    .select(['id', 'email'])
-    .where(isAnyOf('id', [userId, ...otherIds]))
+    .leftJoin('suspensions', 'suspensions.user_id', 'users.id')
+    .select(['users.id', 'email', 'suspensions.id as suspension_id'])
+    .where(isAnyOf('users.id', [userId, ...otherIds]))
     .execute();
-  const getEmailHashes = (ids: string[]): string[] =>
-    users.filter(({ id }) => ids.includes(id)).map(({ email }) => hashEmail(config, email));
-  const directions = [
-    { blockerIds: [userId], blockedIds: otherIds },
-    { blockerIds: otherIds, blockedIds: [userId] },
-  ];
+  const suspendedIds = users.filter((user) => user.suspension_id !== null).map(({ id }) => id);
+  if (suspendedIds.includes(userId)) return otherIds;
 
-  const block = await db
-    .selectFrom('blocks')
-    .select('blocker_id')
-    .where((builder) =>
-      builder.or(
-        directions.map(({ blockerIds, blockedIds }) => {
-          const emailHashes = getEmailHashes(blockedIds);
-          const linkedEmails = selectLinkedEmails(db, emailHashes);
-          return builder.and([
-            isAnyOf('blocker_id', blockerIds),
-            builder.or([
-              isAnyOf('blocked_id', blockedIds),
-              isAnyOf('blocked_email_hash', emailHashes),
-              builder('blocked_id', 'in', linkedEmails.select('user_id')),
-              builder('blocked_email_hash', 'in', linkedEmails.select('email_hash')),
-            ]),
-          ]);
-        }),
-      ),
+  const userIds = users.map(({ id }) => id);
+  const emailHashes = users.map(({ email }) => hashEmail(config, email));
+  const { rows } = await sql<{ blocker_id: string; blocked_id: string }>`
+    with accounts (id, email_hash) as (
+      select * from unnest(${userIds}::uuid[], ${emailHashes}::text[])
+    ),
+    aliases as (
+      select id, id as alias_id, email_hash from accounts
+      union all
+      select id, linked.user_id, linked.email_hash
+      from accounts
+      join linked_emails using (email_hash)
+      join linked_emails as linked using (group_id)
     )
-    .executeTakeFirst();
-  return block !== undefined;
+    select blocker_id, aliases.id as blocked_id
+    from blocks join aliases on blocked_id = alias_id or blocked_email_hash = email_hash
+    where ${isAnyOf('blocker_id', userIds)} and ${userId} in (blocker_id, aliases.id)`.execute(db);
+  const blockedIds = rows.map((row) =>
+    row.blocker_id === userId ? row.blocked_id : row.blocker_id,
+  );
+  return otherIds.filter((id) => suspendedIds.includes(id) || blockedIds.includes(id));
+}
+
+export async function isContactBlocked(
+  services: Services,
+  userId: string,
+  otherIds: string[],
+): Promise<boolean> {
+  return (await listBlockedUserIds(services, userId, otherIds)).length > 0;
 }

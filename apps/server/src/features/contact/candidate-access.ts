@@ -1,15 +1,7 @@
 import type { User } from '@onhand/core/contract/account';
-import { getHireConversationId } from '@onhand/core/contract/chat';
 import type { Services } from '../../lib/services';
-import { isContactBlocked } from '../blocks/find-blocks';
 import { type Candidate, isCandidateVisible } from '../candidates/candidate';
-
-export interface Relationship {
-  hasCandidateAnswered: boolean;
-  isBlocked: boolean;
-}
-
-const NO_RELATIONSHIP: Relationship = { hasCandidateAnswered: false, isBlocked: false };
+import { loadRelationships, NO_RELATIONSHIP, type Relationship } from './relationships';
 
 interface CandidateAccess {
   canViewCv: boolean;
@@ -37,14 +29,6 @@ export async function loadCandidateAccess(
   if (viewer?.role !== 'recruiter') {
     return getCandidateAccess(candidate, NO_RELATIONSHIP);
   }
-  const member = await services.db
-    .selectFrom('conversation_members')
-    .select('has_written')
-    .where('conversation_id', '=', getHireConversationId(viewer.id, candidate.id))
-    .where('role', '=', 'seeker')
-    .executeTakeFirst();
-  return getCandidateAccess(candidate, {
-    hasCandidateAnswered: member?.has_written ?? false,
-    isBlocked: await isContactBlocked(services, viewer.id, [candidate.id]),
-  });
+  const relationships = await loadRelationships(services, viewer.id, [candidate.id]);
+  return getCandidateAccess(candidate, relationships.get(candidate.id) ?? NO_RELATIONSHIP);
 }

@@ -1,12 +1,10 @@
 import type { CandidateSummary } from '@onhand/core/contract/candidates';
-import { getHireConversationId } from '@onhand/core/contract/chat';
-import { isAnyOf } from '../../db/bulk';
 import type { Services } from '../../lib/services';
 import { type Candidate, getPhotoUrl, isCandidateVisible } from '../candidates/candidate';
 import { loadCandidates } from '../candidates/load-candidates';
 import { maskContactDetails } from '../candidates/mask-contact-details';
-import { listBlockedCandidateIds } from './blocked-candidates';
-import { getCandidateAccess, type Relationship } from './candidate-access';
+import { getCandidateAccess } from './candidate-access';
+import { loadRelationships, NO_RELATIONSHIP, type Relationship } from './relationships';
 
 export function toCandidateSummary(
   candidate: Candidate,
@@ -30,26 +28,12 @@ export async function loadCandidateSummaries(
   recruiterId: string,
   candidateIds: string[],
 ): Promise<Map<string, CandidateSummary>> {
-  const conversationIds = candidateIds.map((id) => getHireConversationId(recruiterId, id));
-  const answers = await services.db
-    .selectFrom('conversation_members')
-    .select('user_id')
-    .where(isAnyOf('conversation_id', conversationIds))
-    .where('role', '=', 'seeker')
-    .where('has_written', '=', true)
-    .execute();
-  const answeringIds = new Set(answers.map((row) => row.user_id));
-  const blockedIds = await listBlockedCandidateIds(services, recruiterId, [
-    ...new Set(candidateIds),
-  ]);
-
-  const summaries = new Map<string, CandidateSummary>();
-  for (const candidate of await loadCandidates(services.db, candidateIds)) {
-    const summary = toCandidateSummary(candidate, {
-      hasCandidateAnswered: answeringIds.has(candidate.id),
-      isBlocked: blockedIds.includes(candidate.id),
-    });
-    summaries.set(candidate.id, summary);
-  }
-  return summaries;
+  const relationships = await loadRelationships(services, recruiterId, candidateIds);
+  const candidates = await loadCandidates(services.db, candidateIds);
+  return new Map(
+    candidates.map((candidate) => [
+      candidate.id,
+      toCandidateSummary(candidate, relationships.get(candidate.id) ?? NO_RELATIONSHIP),
+    ]),
+  );
 }

@@ -6,11 +6,11 @@ import type { FieldErrors } from '@onhand/core/validation/field-errors';
 import type { TransactionContext } from '../../db/transaction';
 import { ApiError, createFieldError } from '../../lib/api-error';
 import { lockUsers } from '../auth/user-locks';
+import { listBlockedUserIds } from '../blocks/find-blocks';
 import { isCandidateVisible } from '../candidates/candidate';
 import { loadCandidates } from '../candidates/load-candidates';
 import { appendOfferCard, cancelUnreadMails } from '../chat/offer-cards';
 import { openHireConversations } from '../chat/open-conversations';
-import { listBlockedCandidateIds } from '../contact/blocked-candidates';
 import type { Period } from '../periods/local-time';
 import { checkDuration, checkHorizon } from '../periods/resolve-period';
 import { consumeRateLimits, lockRateLimitBucket, type RateLimit } from '../rate-limits/rate-limits';
@@ -153,7 +153,7 @@ async function checkCandidatesReachable(
 ): Promise<void> {
   const candidates = await loadCandidates(context.db, candidateIds);
   const visibleIds = new Set(candidates.filter(isCandidateVisible).map(({ id }) => id));
-  const blockedIds = await listBlockedCandidateIds(context, recruiterId, candidateIds);
+  const blockedIds = await listBlockedUserIds(context, recruiterId, candidateIds);
 
   const fields: FieldErrors = {};
   for (const id of candidateIds) {
