@@ -1,3 +1,4 @@
+import type { List } from '@onhand/core/contract/endpoint';
 import type * as z from 'zod';
 import { createFieldError } from './api-error';
 
@@ -12,4 +13,9 @@ export function decodeCursor<SortKey>(cursor: string, schema: z.ZodType<SortKey>
   } catch {
     throw createFieldError('cursor', 'invalid');
   }
+}
+
+/** For a list that is short enough to need no cursor. */
+export function toSinglePage<Item>(items: Item[]): List<Item> {
+  return { items, next_cursor: null };
 }

@@ -1,6 +1,7 @@
 import { securityEndpoints } from '@onhand/core/contract/security';
 import { getClientLocale, getClientNetwork } from '../../http/client';
 import { defineRoute } from '../../http/route';
+import { toSinglePage } from '../../lib/cursor';
 import type { Feature } from '../../lib/feature';
 import { getBearerToken, getCookieToken } from '../auth/credentials';
 import { isSessionRevoked } from '../auth/sessions';
@@ -10,10 +11,9 @@ import { sendEmailChangeNoticeJob } from './email-change-notice';
 
 export const accountSecurityFeature: Feature = {
   routes: [
-    defineRoute(securityEndpoints.listSessions, async ({ services, session }) => ({
-      items: await listDeviceSessions(services, session),
-      next_cursor: null,
-    })),
+    defineRoute(securityEndpoints.listSessions, async ({ services, session }) =>
+      toSinglePage(await listDeviceSessions(services, session)),
+    ),
 
     defineRoute(securityEndpoints.revokeSession, ({ services, session, params }) =>
       revokeSession(services.db, session.user.id, params.id),

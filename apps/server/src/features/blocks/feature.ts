@@ -1,6 +1,7 @@
 import { blockEndpoints } from '@onhand/core/contract/block';
 import { runTransaction } from '../../db/transaction';
 import { defineRoute } from '../../http/route';
+import { toSinglePage } from '../../lib/cursor';
 import type { Feature } from '../../lib/feature';
 import { anonymizeBlocks, blockUser, unblockUser } from './change-blocks';
 import { listBlocks } from './list-blocks';
@@ -9,10 +10,9 @@ import { listBlocks } from './list-blocks';
 export function createBlocksFeature(features: Feature[]): Feature {
   return {
     routes: [
-      defineRoute(blockEndpoints.listBlocks, async ({ services, session }) => ({
-        items: await listBlocks(services.db, session.user.id),
-        next_cursor: null,
-      })),
+      defineRoute(blockEndpoints.listBlocks, async ({ services, session }) =>
+        toSinglePage(await listBlocks(services.db, session.user.id)),
+      ),
 
       defineRoute(blockEndpoints.blockUser, ({ services, session, params }) =>
         runTransaction(services, (context) =>

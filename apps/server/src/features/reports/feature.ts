@@ -2,6 +2,7 @@ import { reportEndpoints } from '@onhand/core/contract/report';
 import { addMilliseconds, DAY_MS } from '@onhand/core/durations';
 import { getClientNetwork } from '../../http/client';
 import { defineRoute } from '../../http/route';
+import { toSinglePage } from '../../lib/cursor';
 import type { Feature } from '../../lib/feature';
 import { hashEmail } from '../../lib/keyed-hash';
 import { createReport, listOwnReports } from './reports';
@@ -14,10 +15,9 @@ export const reportsFeature: Feature = {
       createReport(services, { user: session?.user, network: getClientNetwork(request) }, body),
     ),
 
-    defineRoute(reportEndpoints.listReports, async ({ services, session }) => ({
-      items: await listOwnReports(services.db, session.user.id),
-      next_cursor: null,
-    })),
+    defineRoute(reportEndpoints.listReports, async ({ services, session }) =>
+      toSinglePage(await listOwnReports(services.db, session.user.id)),
+    ),
   ],
 
   jobs: [

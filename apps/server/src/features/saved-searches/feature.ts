@@ -1,16 +1,16 @@
 import { savedSearchEndpoints } from '@onhand/core/contract/saved-search';
 import { runTransaction } from '../../db/transaction';
 import { defineRoute } from '../../http/route';
+import { toSinglePage } from '../../lib/cursor';
 import type { Feature } from '../../lib/feature';
 import { sendSearchAlertsJob } from './alerts';
 import { listSavedSearches, saveSearch } from './searches';
 
 export const savedSearchesFeature: Feature = {
   routes: [
-    defineRoute(savedSearchEndpoints.listSavedSearches, async ({ services, session }) => ({
-      items: await listSavedSearches(services.db, session.user.id, services.clock.now()),
-      next_cursor: null,
-    })),
+    defineRoute(savedSearchEndpoints.listSavedSearches, async ({ services, session }) =>
+      toSinglePage(await listSavedSearches(services.db, session.user.id, services.clock.now())),
+    ),
 
     defineRoute(savedSearchEndpoints.saveSearch, ({ services, session, body }) =>
       runTransaction(services, (context) => saveSearch(context, session.user, body)),

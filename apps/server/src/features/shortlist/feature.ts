@@ -1,16 +1,16 @@
 import { shortlistEndpoints } from '@onhand/core/contract/shortlist';
 import { runTransaction } from '../../db/transaction';
 import { defineRoute } from '../../http/route';
+import { toSinglePage } from '../../lib/cursor';
 import type { Feature } from '../../lib/feature';
 import { loadCandidateMarks } from './candidate-marks';
 import { listShortlist, saveShortlistEntry } from './entries';
 
 export const shortlistFeature: Feature = {
   routes: [
-    defineRoute(shortlistEndpoints.listShortlist, async ({ services, session }) => ({
-      items: await listShortlist(services, session.user.id),
-      next_cursor: null,
-    })),
+    defineRoute(shortlistEndpoints.listShortlist, async ({ services, session }) =>
+      toSinglePage(await listShortlist(services, session.user.id)),
+    ),
 
     defineRoute(shortlistEndpoints.saveShortlistEntry, ({ services, session, params, body }) =>
       runTransaction(services, (context) =>

@@ -2,6 +2,7 @@ import { stackEndpoints } from '@onhand/core/contract/stack';
 import { xpEndpoints } from '@onhand/core/contract/xp';
 import { XP_RULE_KEYS } from '@onhand/core/cv/xp';
 import { defineRoute } from '../../http/route';
+import { toSinglePage } from '../../lib/cursor';
 import type { Feature } from '../../lib/feature';
 import { listNextSteps } from './next-steps';
 import { recalculateXpJob } from './recalculate-all';
@@ -11,12 +12,11 @@ export const xpFeature: Feature = {
   routes: [
     defineRoute(xpEndpoints.listXpRules, async ({ services }) => {
       const rules = await loadXpRules(services.db);
-      return { items: XP_RULE_KEYS.map((key) => ({ key, points: rules[key] })), next_cursor: null };
+      return toSinglePage(XP_RULE_KEYS.map((key) => ({ key, points: rules[key] })));
     }),
-    defineRoute(stackEndpoints.listNextSteps, async ({ services, session }) => ({
-      items: await listNextSteps(services, session.user.id),
-      next_cursor: null,
-    })),
+    defineRoute(stackEndpoints.listNextSteps, async ({ services, session }) =>
+      toSinglePage(await listNextSteps(services, session.user.id)),
+    ),
   ],
 
   jobs: [recalculateXpJob],
