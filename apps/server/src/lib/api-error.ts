@@ -17,6 +17,6 @@ export class ApiError extends Error {
   }
 }
 
-export function createFieldError(path: string, code: FieldErrorCode): ApiError {
-  return new ApiError('validation_failed', { fields: { [path]: { code } } });
+export function createFieldError(path: string, code: FieldErrorCode, limit?: number): ApiError {
+  return new ApiError('validation_failed', { fields: { [path]: { code, limit } } });
 }

@@ -1,10 +1,10 @@
 import { type DailyViews, VIEW_DAY_COUNT } from '@onhand/core/contract/insight';
-import { DateTime } from 'luxon';
 import { executeInBackground } from '../../db/background-writes';
 import type { Job } from '../../lib/jobs';
 import { computeKeyedHash } from '../../lib/keyed-hash';
 import type { Services } from '../../lib/services';
 import { type Candidate, getHomeTimeZone } from '../candidates/candidate';
+import { getLocalDate } from '../periods/local-time';
 
 /** 18 bits: enough to distinguish one day's viewers of a CV, too few to recover an address. */
 const VIEWER_HASH_LENGTH = 3;
@@ -14,16 +14,11 @@ interface Viewer {
   userId: string | undefined;
 }
 
-function getEarlierDate(now: Date, timeZone: string, dayCount: number): string {
-  const localNow = DateTime.fromJSDate(now, { zone: timeZone });
-  return localNow.minus({ days: dayCount }).toFormat('yyyy-MM-dd');
-}
-
 /** Returns at once: the insert runs in the background, and is dropped when the queue is full. */
 export function recordCvView(services: Services, candidate: Candidate, viewer: Viewer): void {
   if (viewer.userId === candidate.id) return;
   const { db, config, clock, logger } = services;
-  const date = getEarlierDate(clock.now(), getHomeTimeZone(candidate), 0);
+  const date = getLocalDate(clock.now(), getHomeTimeZone(candidate));
   // With the candidate and the date as input, one viewer's rows cannot be linked to each other.
   const hashViewer = (identifier: string): string =>
     computeKeyedHash(config, 'cv-view', candidate.id, date, identifier).slice(
@@ -55,7 +50,7 @@ export async function listDailyViews(
     .groupBy('date')
     .execute();
   return Array.from({ length: VIEW_DAY_COUNT }, (_, index) => {
-    const date = getEarlierDate(now, getHomeTimeZone(candidate), VIEW_DAY_COUNT - 1 - index);
+    const date = getLocalDate(now, getHomeTimeZone(candidate), index + 1 - VIEW_DAY_COUNT);
     return rows.find((row) => row.date === date) ?? { date, view_count: 0 };
   });
 }
@@ -65,7 +60,7 @@ export const deleteExpiredViewsJob: Job = {
   schedule: '40 3 * * *',
   async run({ db, clock }) {
     // One day before the oldest listed date in UTC, which covers the time zones behind it.
-    const oldestDate = getEarlierDate(clock.now(), 'UTC', VIEW_DAY_COUNT);
+    const oldestDate = getLocalDate(clock.now(), 'UTC', -VIEW_DAY_COUNT);
     await db.deleteFrom('cv_views').where('date', '<', oldestDate).execute();
   },
 };

@@ -6,7 +6,7 @@ import { createFieldError } from '../../lib/api-error';
 import { loadCandidates, lockCandidates } from '../candidates/load-candidates';
 import { updateCandidateRow } from '../candidates/update-candidate';
 import { SECTION_WRITERS } from '../cv/section-writers';
-import { closeWholeOffer, releaseInvitationBookings } from '../offers/close-invitations';
+import { cancelWholeOffers } from '../offers/cancel-offers';
 import { loadOffers, publishOfferChange } from '../offers/stored-offer';
 import { releasePhoto } from '../photos/photo-files';
 import { findRecruiterProfile, saveRecruiterProfile } from '../recruiters/profiles';
@@ -114,8 +114,7 @@ async function removeOffer(context: TransactionContext, offerId: string): Promis
   );
   if (!offer) return;
   if (offer.cancelled_at || offer.ends_at <= now) return publishOfferChange(context, offer);
-  await closeWholeOffer(context, offer);
-  await releaseInvitationBookings(context, offer.invitations);
+  await cancelWholeOffers(context, [offer]);
 }
 
 /** Content that no longer exists needs nothing. `cvParts` applies to a reported CV only. */

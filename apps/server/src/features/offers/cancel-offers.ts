@@ -73,7 +73,8 @@ function lockUpcomingOffers(
   return loadOffers(db, upcomingOffers.orderBy('id').forNoKeyUpdate());
 }
 
-async function cancelWholeOffers(
+/** `offers` must be locked. */
+export async function cancelWholeOffers(
   context: TransactionContext,
   offers: StoredOffer[],
 ): Promise<void> {

@@ -28,6 +28,12 @@ export function getLocalDateTime(instant: Date, timeZone: string): { date: strin
   return { date: dateTime.toFormat(DATE_FORMAT), time: dateTime.toFormat('HH:mm') };
 }
 
+/** Returns the calendar date in `timeZone`, `dayOffset` days after that of `instant`. */
+export function getLocalDate(instant: Date, timeZone: string, dayOffset = 0): string {
+  const dateTime = DateTime.fromJSDate(instant, { zone: timeZone });
+  return dateTime.plus({ days: dayOffset }).toFormat(DATE_FORMAT);
+}
+
 export function getNextDate(date: string): string {
   return DateTime.fromISO(date, { zone: 'utc' }).plus({ days: 1 }).toFormat(DATE_FORMAT);
 }

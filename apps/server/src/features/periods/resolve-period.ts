@@ -6,8 +6,7 @@ import {
   type ResolvedPeriod,
 } from '@onhand/core/contract/period';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '@onhand/core/durations';
-import type { FieldError } from '@onhand/core/validation/field-errors';
-import { ApiError, createFieldError } from '../../lib/api-error';
+import { createFieldError } from '../../lib/api-error';
 import { getLocalDateTime, getNextDate, type Period, toPeriod } from './local-time';
 
 /** Returns the validated period that `query` names, or null if it names none. */
@@ -43,7 +42,7 @@ export function checkHorizon(endsAt: Date, now: Date, field: string): void {
   const limit = PERIOD_LIMITS.horizonDays;
   if (endsAt <= now) throw createFieldError(field, 'too_small');
   if (endsAt > addMilliseconds(now, limit * DAY_MS)) {
-    throw createLimitError(field, { code: 'too_large', limit });
+    throw createFieldError(field, 'too_large', limit);
   }
 }
 
@@ -51,12 +50,8 @@ export function checkHorizon(endsAt: Date, now: Date, field: string): void {
 export function checkDuration({ startsAt, endsAt }: Period, field: string, limit: number): void {
   if (endsAt <= startsAt) throw createFieldError(field, 'end_not_after_start');
   if (endsAt > addMilliseconds(startsAt, limit * HOUR_MS)) {
-    throw createLimitError(field, { code: 'too_long', limit });
+    throw createFieldError(field, 'too_long', limit);
   }
-}
-
-function createLimitError(field: string, fieldError: FieldError): ApiError {
-  return new ApiError('validation_failed', { fields: { [field]: fieldError } });
 }
 
 function checkPeriodFields(query: PeriodQuery): void {
