@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
-import { runTransaction, type TransactionContext } from '../../src/db/transaction';
 import { ApiError } from '../../src/lib/api-error';
+import { splitIntoChunks } from '../../src/lib/chunks';
 import type { Services } from '../../src/lib/services';
 import type { DemoCandidate } from './demo-candidate';
 
@@ -26,16 +26,9 @@ export interface SeedContext {
  */
 export type SeedStep = (context: SeedContext) => Promise<void>;
 
-/** Ignores a refusal, which means that an account was blocked or hidden through the app. */
-export async function runUnlessRefused(
-  services: Services,
-  work: (context: TransactionContext) => Promise<void>,
-): Promise<void> {
-  try {
-    await runTransaction(services, work);
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-  }
+/** A refusal means that an account was blocked or hidden through the app since the last start. */
+export function ignoreRefusal(error: unknown): void {
+  if (!(error instanceof ApiError)) throw error;
 }
 
 export async function processInBatches<Item>(
@@ -44,12 +37,9 @@ export async function processInBatches<Item>(
   items: Item[],
   processBatch: (batch: Item[]) => Promise<void>,
 ): Promise<void> {
-  const batches = Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
   let doneCount = 0;
   await new PQueue({ concurrency: BATCH_CONCURRENCY }).addAll(
-    batches.map((batch) => async () => {
+    splitIntoChunks(items, BATCH_SIZE).map((batch) => async () => {
       await processBatch(batch);
       doneCount += batch.length;
       reportProgress({ label, doneCount, totalCount: items.length });

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { getHireConversationId } from '@onhand/core/contract/chat';
 import { addMilliseconds, MINUTE_MS } from '@onhand/core/durations';
-import type { TransactionContext } from '../../../src/db/transaction';
+import { runTransaction, type TransactionContext } from '../../../src/db/transaction';
 import { findUserByEmail } from '../../../src/features/auth/users';
 import { markRead } from '../../../src/features/chat/mark-read';
 import { lockMembership } from '../../../src/features/chat/memberships';
 import { openHireConversations } from '../../../src/features/chat/open-conversations';
 import { appendMessage } from '../../../src/features/chat/send-message';
 import { DEMO_CONVERSATIONS, type DemoConversation } from '../content/conversations';
-import { runUnlessRefused, type SeedContext } from '../seed-step';
+import { ignoreRefusal, type SeedContext } from '../seed-step';
 
 async function seedConversation(
   context: TransactionContext,
@@ -41,6 +41,8 @@ async function seedConversation(
 
 export async function seedConversations({ services }: SeedContext): Promise<void> {
   for (const conversation of DEMO_CONVERSATIONS) {
-    await runUnlessRefused(services, (context) => seedConversation(context, conversation));
+    await runTransaction(services, (context) => seedConversation(context, conversation)).catch(
+      ignoreRefusal,
+    );
   }
 }

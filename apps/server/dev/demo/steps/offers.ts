@@ -1,28 +1,25 @@
 import type { User } from '@onhand/core/contract/account';
-import { savedSearchEndpoints } from '@onhand/core/contract/saved-search';
 import { addMilliseconds, DAY_MS } from '@onhand/core/durations';
-import type { TransactionContext } from '../../../src/db/transaction';
+import { runTransaction, type TransactionContext } from '../../../src/db/transaction';
 import { findUserByEmail } from '../../../src/features/auth/users';
 import { acceptOffer, confirmShift, declineOffer } from '../../../src/features/offers/answer-offer';
 import { cancelOffer } from '../../../src/features/offers/cancel-offers';
 import { createOffer } from '../../../src/features/offers/send-offer';
 import { getLocalDateTime } from '../../../src/features/periods/local-time';
 import { resolvePeriod } from '../../../src/features/periods/resolve-period';
-import { saveSearch } from '../../../src/features/saved-searches/searches';
-import { listShortlist, saveShortlistEntry } from '../../../src/features/shortlist/entries';
 import { getRequestedCity } from '../../../src/features/stack/search';
 import { CITY_IDS } from '../content/areas';
 import { DEMO_OFFERS, DEMO_SHORTLIST_NOTES, type DemoOffer } from '../content/offers';
 import { getActivityByName } from '../content/trade';
 import { DEMO_EMAILS } from '../demo-accounts';
-import { runUnlessRefused, type SeedContext } from '../seed-step';
+import { ignoreRefusal, type SeedContext } from '../seed-step';
 
-const STACK_KEY = { activity_id: getActivityByName('Waiter').id, city_id: CITY_IDS.lyon };
+export const STACK_KEY = { activity_id: getActivityByName('Waiter').id, city_id: CITY_IDS.lyon };
 /** Earlier candidates take part in the demo conversations and reports. */
 const FIRST_SHORTLISTED_INDEX = 7;
 
 /** The waiters whom the demo recruiter invites and shortlists. */
-async function listShortlistedUsers({ services, candidates }: SeedContext): Promise<User[]> {
+export async function listShortlistedUsers({ services, candidates }: SeedContext): Promise<User[]> {
   const users = await Promise.all(
     candidates
       .slice(FIRST_SHORTLISTED_INDEX)
@@ -88,21 +85,8 @@ async function seedOffer(
 export async function seedOffers(seedContext: SeedContext): Promise<void> {
   const shortlistedUsers = await listShortlistedUsers(seedContext);
   for (const offer of DEMO_OFFERS) {
-    await runUnlessRefused(seedContext.services, (context) =>
+    await runTransaction(seedContext.services, (context) =>
       seedOffer(context, offer, shortlistedUsers),
-    );
+    ).catch(ignoreRefusal);
   }
-}
-
-export async function seedSavedLists(seedContext: SeedContext): Promise<void> {
-  const shortlistedUsers = await listShortlistedUsers(seedContext);
-  await runUnlessRefused(seedContext.services, async (context) => {
-    const recruiter = await findUserByEmail(context.db, DEMO_EMAILS.recruiter);
-    if (!recruiter || (await listShortlist(context, recruiter.id)).length > 0) return;
-    for (const [index, { id }] of shortlistedUsers.entries()) {
-      await saveShortlistEntry(context, recruiter, id, DEMO_SHORTLIST_NOTES[index]);
-    }
-    const query = { ...STACK_KEY, radius_km: 25, when: 'tonight' };
-    await saveSearch(context, recruiter, savedSearchEndpoints.saveSearch.body.parse(query));
-  });
 }

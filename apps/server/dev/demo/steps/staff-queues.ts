@@ -14,7 +14,6 @@ import {
   findVerificationRequest,
   requestVerification,
 } from '../../../src/features/verification/requests';
-import { ApiError } from '../../../src/lib/api-error';
 import type { Services } from '../../../src/lib/services';
 import {
   type QueueItem,
@@ -23,7 +22,7 @@ import {
   VERIFICATION_REQUESTS,
 } from '../content/staff-queues';
 import { DEMO_STAFF } from '../demo-accounts';
-import type { SeedContext } from '../seed-step';
+import { ignoreRefusal, type SeedContext } from '../seed-step';
 
 /** Calls `seedItem` with the item's user, and a clock set to the item's time. */
 async function seedItems<Item extends QueueItem>(
@@ -35,12 +34,7 @@ async function seedItems<Item extends QueueItem>(
     const user = await findUserByEmail(services.db, item.email);
     if (!user) continue;
     const time = addMilliseconds(services.clock.now(), -item.minutesAgo * MINUTE_MS);
-    await seedItem({ ...services, clock: { now: () => time } }, user, item).catch(
-      (error: unknown) => {
-        // A refusal means that the target was hidden through the app since the last start.
-        if (!(error instanceof ApiError)) throw error;
-      },
-    );
+    await seedItem({ ...services, clock: { now: () => time } }, user, item).catch(ignoreRefusal);
   }
 }
 
