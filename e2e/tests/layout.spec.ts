@@ -1,8 +1,18 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { createRecruiter, createVisibleSeeker } from '../support/accounts';
 import { startConversation } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { getCards, WAITER_LYON_PATH } from '../support/stack-page';
+
+const SMALL_VIEWPORT = { width: 320, height: 640 };
+
+/** Changes the browser's default font size, as its settings page does. */
+async function doubleTextSize(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+  await expect(page.locator('html')).toHaveCSS('font-size', '32px');
+}
 
 function getRectangle(locator: Locator): Promise<DOMRect> {
   return locator.evaluate((element) => element.getBoundingClientRect());
@@ -48,10 +58,12 @@ test('the Offline banner moves no card', async ({ server, page }) => {
 for (const locale of ['en-GB', 'fr-FR']) {
   test(`200% text leaves a 320-wide tab bar whole, in ${locale}`, async ({ server, openPage }) => {
     const { seeker } = await startConversation(server);
-    const page = await openPage('/home', seeker, { locale, viewport: { width: 320, height: 640 } });
+    const page = await openPage('/home', seeker, { locale, viewport: SMALL_VIEWPORT });
     const badge = page.getByRole('tablist').getByText('1');
     const { height: expectedBadgeHeight } = await getRectangle(badge);
-    await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+    await doubleTextSize(page);
+    await badge.waitFor();
+    await page.evaluate(() => document.fonts.ready);
 
     const overflowWidths = await page
       .getByRole('tab')
@@ -62,3 +74,17 @@ for (const locale of ['en-GB', 'fr-FR']) {
     expect((await getRectangle(badge)).height).toBe(expectedBadgeHeight);
   });
 }
+
+test('200% text leaves room to select a card at 320 wide', async ({ server, openPage }) => {
+  await createVisibleSeeker(server);
+  const page = await openPage(WAITER_LYON_PATH, undefined, {
+    locale: 'fr-FR',
+    viewport: SMALL_VIEWPORT,
+  });
+  await doubleTextSize(page);
+  await page.getByRole('button', { name: 'Proposer une mission' }).click();
+  await getCards(page).click();
+
+  await expect(getCards(page)).toBeChecked();
+  await expect(getCards(page)).toBeInViewport({ ratio: 0.5 });
+});

@@ -19,10 +19,10 @@ export function OfflineBanner(): ReactNode {
       className="flex-row flex-wrap items-center justify-center gap-x-1.5 bg-ink px-4 py-1.5"
     >
       <Icon icon={CloudOff} size={14} color="surface" />
-      <Text variant="captionStrong" color="surface" maxFontSizeMultiplier={1.5}>
+      <Text variant="captionStrong" color="surface" maxFontSizeMultiplier={1.3}>
         {t('offline.title')}
       </Text>
-      <Text variant="caption" color="surface" maxFontSizeMultiplier={1.5}>
+      <Text variant="caption" color="surface" maxFontSizeMultiplier={1.3} className="text-center">
         {t('offline.message')}
       </Text>
     </View>

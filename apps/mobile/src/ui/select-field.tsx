@@ -40,6 +40,7 @@ export function SelectField({
           variant={value ? 'bodyStrong' : 'body'}
           color={value ? 'ink' : 'muted'}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           className="flex-1"
         >
           {text}

@@ -1,6 +1,7 @@
 import type { Offer } from '@onhand/core/contract/offer';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,9 +12,10 @@ import { useLocale } from '@/lib/i18n/locale';
 import { useHardwareBack } from '@/lib/navigation/use-hardware-back';
 import { useUser } from '@/lib/session/session-store';
 import { BottomBar } from '@/ui/bottom-bar';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
+import { useIsTextLarge } from '@/ui/use-is-text-large';
 
 import { formatOfferTitle } from './format-offer';
 import { openOfferForm, type OfferPrefill } from './offer-prefill';
@@ -54,7 +56,7 @@ function InviteButton({ offer, recipients }: { offer: Offer; recipients: Recipie
       isDisabled={count === 0}
       isLoading={invite.isPending}
       onPress={() => invite.mutate(undefined, { onSuccess: returnToShift })}
-      className="grow-[4]"
+      className="shrink grow-[4]"
     />
   );
 }
@@ -72,13 +74,17 @@ export function SelectionBar({ prefill, hasCandidates }: SelectionBarProps): Rea
   const isSeeker = useUser()?.role === 'seeker';
   const { purpose, recipients } = useSelectionStore();
   const count = recipients.length;
+  // With large text, labelled buttons would leave no room for the list.
+  const isCompact = useIsTextLarge();
   useHardwareBack(endSelection, purpose !== null);
 
   if (!purpose) {
     if (isSeeker || !hasCandidates) return null;
+    const StartButton = isCompact ? IconButton : Button;
     return (
       <BottomBar className="absolute bottom-0 right-4 z-10 max-w-[90%] pb-3">
-        <Button
+        <StartButton
+          variant="primary"
           icon={CalendarPlus}
           label={t('offerShift')}
           onPress={() => startSelection({ type: 'new' })}
@@ -92,13 +98,28 @@ export function SelectionBar({ prefill, hasCandidates }: SelectionBarProps): Rea
     purpose.type === 'invite'
       ? t('selection.inviteHint', { title: formatOfferTitle(purpose.offer, locale) })
       : t('selection.hint');
+  const cancelProps = {
+    variant: 'soft',
+    label: t('common:cancel'),
+    onPress: endSelection,
+  } as const;
   return (
     <BottomBar className="gap-2 border-t border-line bg-surface px-4 pb-3 pt-2">
-      <Text role="status" variant="small" color="muted" numberOfLines={2}>
+      <Text
+        role="status"
+        variant="small"
+        color="muted"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+      >
         {count > 0 ? recipients.map(({ first_name }) => first_name).join(', ') : hint}
       </Text>
-      <View className="flex-row flex-wrap gap-2">
-        <Button variant="soft" label={t('common:cancel')} onPress={endSelection} className="grow" />
+      <View className="flex-row items-center gap-2">
+        {isCompact ? (
+          <IconButton {...cancelProps} icon={X} />
+        ) : (
+          <Button {...cancelProps} className="grow" />
+        )}
         {purpose.type === 'invite' ? (
           <InviteButton offer={purpose.offer} recipients={recipients} />
         ) : (
@@ -106,7 +127,7 @@ export function SelectionBar({ prefill, hasCandidates }: SelectionBarProps): Rea
             label={count > 0 ? t('selection.sendTo', { count }) : t('selection.send')}
             isDisabled={count === 0}
             onPress={() => openOfferForm(recipients, { ...prefill, repeat })}
-            className="grow-[4]"
+            className="shrink grow-[4]"
           />
         )}
       </View>

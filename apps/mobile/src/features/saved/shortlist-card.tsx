@@ -31,7 +31,7 @@ function CandidateButton({ entry: { candidate, card } }: { entry: ShortlistEntry
   const isPressable = isSelecting ? is_available || isSelected : candidate.can_view_cv;
 
   const content = (
-    <View className="flex-1 flex-row items-center gap-3">
+    <View className="flex-row items-center gap-3">
       <SelectableAvatar
         name={first_name}
         photoUrl={candidate.photo_url}
@@ -39,9 +39,11 @@ function CandidateButton({ entry: { candidate, card } }: { entry: ShortlistEntry
         isSelected={isPressable ? isSelected : undefined}
       />
       <View className="flex-1">
-        <Text variant="lead">{first_name}</Text>
+        <Text variant="lead" className="pr-9">
+          {first_name}
+        </Text>
         {activity && (
-          <Text variant="small" color="muted">
+          <Text variant="small" color="muted" className="pr-6">
             {joinDetails([activity.name[locale], card ? getCityName(card.city_id) : undefined])}
           </Text>
         )}
@@ -64,7 +66,6 @@ function CandidateButton({ entry: { candidate, card } }: { entry: ShortlistEntry
       onPress={() =>
         isSelecting ? toggleRecipient(candidate) : router.navigate(`/cv/${candidate.id}`)
       }
-      className="flex-1 flex-row"
     >
       {content}
     </Touchable>
@@ -81,8 +82,8 @@ export function ShortlistCard({ entry, onEditNote }: ShortlistCardProps): ReactN
   const { candidate, note } = entry;
   return (
     <Card className="mb-3 gap-3">
-      <View className="flex-row items-start gap-2">
-        <CandidateButton entry={entry} />
+      <CandidateButton entry={entry} />
+      <View className="absolute right-1.5 top-1.5">
         <BookmarkButton key={candidate.id} candidate={candidate} />
       </View>
       <Touchable

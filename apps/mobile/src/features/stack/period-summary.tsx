@@ -44,7 +44,7 @@ export function PeriodSummary({ period, resolvedPeriod, onPress }: PeriodSummary
       className="mx-4 mb-1 flex-row items-center gap-2 rounded-control bg-brand-soft px-3.5 py-1"
     >
       <Icon icon={Clock} size={16} color="brand" />
-      <Text variant="smallStrong" className="flex-1">
+      <Text variant="smallStrong" maxFontSizeMultiplier={1.3} className="flex-1">
         {description}
       </Text>
       <Icon icon={Pencil} size={16} color="brand" />

@@ -14,6 +14,7 @@ import { toggleRecipient, useSelectionStore } from '@/features/offers/selection-
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
+import { useFontScale } from '@/ui/use-font-scale';
 import { useIsWide } from '@/ui/use-is-wide';
 
 import { useSaveRecentSearch } from './recent-searches';
@@ -32,7 +33,8 @@ const MIN_SCALED_HEIGHT_FOR_TITLE = 560;
 export function StackScreen({ renderCvActions }: CvActionsSlot): ReactNode {
   const { t } = useTranslation('stack');
   const isWide = useIsWide();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const search = useStackSearch();
   const stack = useStack(search);
   useSaveRecentSearch(search);
@@ -60,7 +62,11 @@ export function StackScreen({ renderCvActions }: CvActionsSlot): ReactNode {
     >
       <View className="flex-1 flex-row">
         <View className={isWide ? 'w-1/2 max-w-[440px]' : 'flex-1'}>
-          {height / fontScale >= MIN_SCALED_HEIGHT_FOR_TITLE && <ScreenHeader title={t('title')} />}
+          {height / fontScale >= MIN_SCALED_HEIGHT_FOR_TITLE ? (
+            <ScreenHeader title={t('title')} />
+          ) : (
+            <View className="h-2" />
+          )}
           <SearchControls search={search} resolvedPeriod={stack.changes?.period} />
           {/* The bar is first in source order, because the Tab key never gets past an endless list. */}
           <View className="flex-1 flex-col-reverse">

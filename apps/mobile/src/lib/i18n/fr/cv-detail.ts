@@ -4,7 +4,7 @@ export const cvDetail: Translation<'cvDetail'> = {
   title: 'CV',
   available: 'Disponible',
   noLongerAvailable: 'N’est plus disponible',
-  lastActive: 'en ligne {{timeAgo}}',
+  lastActive: 'actif {{timeAgo}}',
   verifiedShifts_one: '{{count}} mission confirmée par un établissement vérifié',
   verifiedShifts_other: '{{count, number}} missions confirmées par des établissements vérifiés',
   share: 'Partager ce CV',
