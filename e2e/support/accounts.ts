@@ -2,13 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@onhand/core/contract/account';
 import type { Role } from '@onhand/core/contract/endpoint';
 import type { CvSection } from '@onhand/core/cv/content';
-import { CITY_IDS } from '../../apps/server/dev/demo/content/areas';
+import { LYON, WAITER } from '@onhand/core/testing/catalog-ids';
 import { DEMO_RECRUITER_PROFILE } from '../../apps/server/dev/demo/demo-accounts';
 import { type ApiClient, createApiClient } from './api-client';
 import type { ProductionServer } from './production-server';
 
-export const WAITER = 1;
-export const LYON = CITY_IDS.lyon;
+export { LYON, WAITER };
 
 const MINIMAL_CV = {
   identity: { first_name: 'Inès' },

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { PARIS, VILLEURBANNE } from '@onhand/core/testing/catalog-ids';
 import type { Page } from '@playwright/test';
 import { createVisibleSeeker, LYON } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { getCards, WAITER_LYON_PATH } from '../support/stack-page';
 
-const PARIS = 2988507;
-const VILLEURBANNE = 2968254;
 const MALIK = { identity: { first_name: 'Malik' } };
 const MOTIVATION = { motivation: { motivation: 'I like a busy terrace. '.repeat(6) } };
 const ALWAYS_FREE = {

@@ -1,6 +1,7 @@
 import { availabilityEndpoints } from '@onhand/core/contract/availability';
 import { offerEndpoints, type Offer } from '@onhand/core/contract/offer';
 import { recruiterEndpoints } from '@onhand/core/contract/recruiter';
+import { VILLEURBANNE } from '@onhand/core/testing/catalog-ids';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
@@ -11,7 +12,7 @@ import { ApiError, NetworkError } from '@/lib/api/errors';
 
 import { api } from './support/in-memory-api';
 import { getLatestSocket } from './support/in-memory-socket';
-import { createCv, serveStack, VILLEURBANNE, WAITER_LYON_URL } from './support/in-memory-stack';
+import { createCv, serveStack, WAITER_LYON_URL } from './support/in-memory-stack';
 import {
   createInvitation,
   createOffer,

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { savedSearchEndpoints, type SavedSearch } from '@onhand/core/contract/saved-search';
 import { shortlistEndpoints, type ShortlistEntry } from '@onhand/core/contract/shortlist';
 import { cardSchema } from '@onhand/core/contract/stack';
+import { LYON } from '@onhand/core/testing/catalog-ids';
 import { screen, within } from '@testing-library/react-native';
 
 import { api } from './support/in-memory-api';
@@ -11,7 +12,6 @@ import { toCandidateSummary } from './support/offers';
 import { fillField, pressControl, renderApp } from './support/render-app';
 import { recruiter, seeker } from './support/users';
 
-const LYON = 2996944;
 const ines = createCv({ first_name: 'Inès', xp: 90, verified_shift_count: 3 });
 const malik = createCv({ first_name: 'Malik', verified_shift_count: 0 });
 const inesCard = cardSchema.parse({ ...ines, main_activity_id: 1, city_id: LYON });

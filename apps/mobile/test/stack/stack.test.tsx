@@ -1,11 +1,12 @@
 import { stackEndpoints } from '@onhand/core/contract/stack';
+import { VILLEURBANNE } from '@onhand/core/testing/catalog-ids';
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
 
 import { api } from '../support/in-memory-api';
-import { createCv, serveStack, VILLEURBANNE, WAITER_LYON_URL } from '../support/in-memory-stack';
+import { createCv, serveStack, WAITER_LYON_URL } from '../support/in-memory-stack';
 import { advanceTime, pressControl, renderApp, terminateApp } from '../support/render-app';
 
 const POLL_WAIT_MS = 6000;

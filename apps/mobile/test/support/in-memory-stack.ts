@@ -9,30 +9,23 @@ import {
   stackEndpoints,
   type SearchQuery,
 } from '@onhand/core/contract/stack';
+import { LYON, WAITER } from '@onhand/core/testing/catalog-ids';
+import { EMPTY_CV } from '@onhand/core/testing/empty-cv';
 
 import { ApiError } from '@/lib/api/errors';
 
 import { api } from './in-memory-api';
 
-const LYON = 2996944;
-export const VILLEURBANNE = 2968254;
-export const WAITER_LYON_URL = `/search?activity_id=1&city_id=${LYON}`;
+export const WAITER_LYON_URL = `/search?activity_id=${WAITER}&city_id=${LYON}`;
 
 export function createCv(fields: Partial<PublicCv> = {}): PublicCv {
   return {
+    ...EMPTY_CV,
     id: randomUUID(),
     first_name: 'Inès',
     photo_url: null,
-    activity_ids: [1],
+    activity_ids: [WAITER],
     city_ids: [LYON],
-    contract_types: [],
-    salary_amount: null,
-    salary_period: null,
-    skills: [],
-    experiences: [],
-    education: [],
-    motivation: '',
-    slots: [],
     xp: 40,
     is_available: true,
     last_active_at: new Date().toISOString(),

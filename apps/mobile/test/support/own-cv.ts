@@ -5,31 +5,22 @@ import { xpEndpoints } from '@onhand/core/contract/xp';
 import { CV_SECTIONS } from '@onhand/core/cv/content';
 import { isCvVisible } from '@onhand/core/cv/visibility';
 import { scoreCv, toXpRules, XP_RULE_KEYS } from '@onhand/core/cv/xp';
+import { LYON, WAITER } from '@onhand/core/testing/catalog-ids';
+import { EMPTY_CV } from '@onhand/core/testing/empty-cv';
 
 import { ApiError } from '@/lib/api/errors';
 
 import { api } from './in-memory-api';
 import { seeker } from './users';
 
-const WAITER = 1;
-const LYON = 2996944;
 const RULE_ITEMS = XP_RULE_KEYS.map((key) => ({ key, points: 20 }));
 
 const INITIAL_CV: OwnCv = {
+  ...EMPTY_CV,
   id: seeker.id,
   first_name: 'Théo',
-  phone: null,
-  allow_phone: false,
   activity_ids: [WAITER],
   city_ids: [LYON],
-  contract_types: [],
-  salary_amount: null,
-  salary_period: null,
-  skills: [],
-  experiences: [],
-  education: [],
-  motivation: '',
-  slots: [],
   photo_url: null,
   is_available: true,
   is_visible: true,

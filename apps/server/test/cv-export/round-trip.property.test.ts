@@ -6,6 +6,7 @@ import type { CvDraft } from '@onhand/core/contract/cv-document';
 import { CONTRACT_TYPES, type CvContent } from '@onhand/core/cv/content';
 import { CV_LIMITS } from '@onhand/core/cv/limits';
 import { type Locale, LOCALES } from '@onhand/core/locale';
+import { EMPTY_CV } from '@onhand/core/testing/empty-cv';
 import { formatMonth } from '@onhand/core/validation/month';
 import { createTextSchema } from '@onhand/core/validation/text';
 import fc from 'fast-check';
@@ -13,7 +14,7 @@ import { describe, expect, test } from 'vitest';
 import { toJsonResume } from '../../src/features/cv-export/json-resume';
 import { renderCvPdf } from '../../src/features/cv-export/pdf/render-cv-pdf';
 import { parseDocument } from '../../src/features/cv-import/parse-document';
-import { EMPTY_CV, LONGEST_CV, TYPICAL_CV } from './sample-cvs';
+import { LONGEST_CV, TYPICAL_CV } from './sample-cvs';
 
 const cvUrl = 'https://onhand.test/cv/1';
 

@@ -2,22 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { CvContent } from '@onhand/core/cv/content';
 import { CV_LIMITS } from '@onhand/core/cv/limits';
 
-export const EMPTY_CV: CvContent = {
-  first_name: '',
-  phone: null,
-  allow_phone: false,
-  activity_ids: [],
-  city_ids: [],
-  contract_types: [],
-  salary_amount: null,
-  salary_period: null,
-  skills: [],
-  experiences: [],
-  education: [],
-  motivation: '',
-  slots: [],
-};
-
 function createSlot(weekday: number, start_time: string, end_time: string) {
   return { id: randomUUID(), weekday, start_time, end_time, ends_next_day: end_time < start_time };
 }

@@ -1,10 +1,10 @@
 import { toComparableSalary } from '@onhand/core/cv/salary';
 import { sectionSchemas } from '@onhand/core/cv/section-schemas';
+import { VILLEURBANNE } from '@onhand/core/testing/catalog-ids';
 import { expect, test } from 'vitest';
 import { generateCandidates } from '../../dev/demo/generate-candidates';
 import { LYON, PARIS, WAITER } from '../support/accounts';
 
-const VILLEURBANNE = 2968254;
 const now = new Date();
 const candidates = generateCandidates(now);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@onhand/core/durations';
+import { VILLEURBANNE } from '@onhand/core/testing/catalog-ids';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { sendSearchAlertsJob } from '../../src/features/saved-searches/alerts';
@@ -17,7 +18,6 @@ import { deliverMails } from '../support/notifications';
 import { setUpTestServer } from '../support/test-server';
 
 const LIST_URL = '/me/saved-searches';
-const VILLEURBANNE = 2968254;
 
 const server = await setUpTestServer();
 

@@ -1,3 +1,5 @@
+import { EMPTY_CV } from '@onhand/core/testing/empty-cv';
+
 /** A plain model of XP, stacks and ranks. It shares no code with the server, on purpose. */
 
 const HOURS_PER_PERIOD = { hour: 1, month: 151.67, year: 1820 };
@@ -32,16 +34,7 @@ export class RankingModel {
   addSeeker(id: string, now: Date) {
     this.seekers.push({
       id,
-      first_name: '',
-      activity_ids: [],
-      city_ids: [],
-      contract_types: [],
-      salary_amount: null,
-      skills: [],
-      experiences: [],
-      education: [],
-      motivation: '',
-      slots: [],
+      ...EMPTY_CV,
       is_available: true,
       hasPhoto: false,
       lastActiveMs: now.getTime(),

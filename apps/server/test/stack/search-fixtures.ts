@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { VILLEURBANNE } from '@onhand/core/testing/catalog-ids';
 import { runTransaction } from '../../src/db/transaction';
 import { bookPeriod } from '../../src/features/availability/bookings';
 import type { Account } from '../support/accounts';
 import type { TestServer } from '../support/test-server';
 
 /** 3.2, 18.5 and 49.8 km from Lyon. */
-export const VILLEURBANNE = 2968254;
+export { VILLEURBANNE };
 export const GIVORS = 3015902;
 export const SAINT_ETIENNE = 2980291;
 export const FORT_DE_FRANCE = 3570675;

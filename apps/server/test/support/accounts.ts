@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@onhand/core/contract/endpoint';
 import type { CvSection } from '@onhand/core/cv/content';
+import { LYON, PARIS, WAITER } from '@onhand/core/testing/catalog-ids';
 import { expect } from 'vitest';
 import { createApiClient } from './api-client';
 import type { TestServer } from './test-server';
 
-export const WAITER = 1;
-export const LYON = 2996944;
-export const PARIS = 2988507;
+export { LYON, PARIS, WAITER };
 
 export type Account = Awaited<ReturnType<typeof signIn>>;
 
