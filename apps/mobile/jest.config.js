@@ -9,21 +9,34 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+// Directories inside those packages that Node runs as they are.
+const COMPILED_DIRECTORIES = [
+  '@react-native/babel-preset',
+  'expo-router/build',
+  'react-native-reanimated/plugin',
+];
+
 function createProject(platform) {
   const preset = `jest-expo/${platform}`;
   const { transform } = require(`${preset}/jest-preset`);
-  const [transformer, babelOptions] = transform[SCRIPT_PATTERN];
-  // jest runs CommonJS, so `import()` has to become `require`.
+  const [transformer, { caller }] = transform[SCRIPT_PATTERN];
   const scriptTransform = [
     transformer,
-    { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+    {
+      // As in Metro. Without an engine, Babel compiles to far older and slower syntax.
+      caller: { ...caller, engine: 'hermes' },
+      configFile: require.resolve('./test/support/babel.config.js'),
+    },
   ];
   return {
     displayName: platform,
     preset,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     setupFiles: ['@shopify/flash-list/jestSetup', '<rootDir>/test/support/native-modules.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/reset-state.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/environment.ts',
+      '<rootDir>/test/support/reset-state.ts',
+    ],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/empty-stylesheet.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
@@ -31,8 +44,10 @@ function createProject(platform) {
     transform: { [SCRIPT_PATTERN]: scriptTransform, '\\.mjs$': scriptTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
-      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+      `/node_modules/(${COMPILED_DIRECTORIES.join('|')})/`,
     ],
+    // Reading a global is slow in jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
   };
 }
 
