@@ -7,6 +7,8 @@ export default defineProject({
     globalSetup: 'test/support/template-database.ts',
     // Files share a worker's modules, because importing the server takes longer than most tests.
     isolate: false,
+    // A commit need not wait for the disk, since no test crashes PostgreSQL.
+    env: { PGOPTIONS: '-c synchronous_commit=off' },
     testTimeout: 120_000,
     hookTimeout: 60_000,
   },

@@ -11,6 +11,9 @@ const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/onhand
 const MAINTENANCE_DATABASE = 'postgres';
 const INSUFFICIENT_PRIVILEGE = '42501';
 
+/** Shared, because each logger keeps a flush timer until the process exits. */
+const silentLogger = createLogger('silent');
+
 /** Tests and benchmarks use only this URL's server and login, with databases of their own. */
 export function readDevelopmentDatabaseUrl(): string {
   const DATABASE_URL = settingsSchema.shape.DATABASE_URL.refine(
@@ -36,7 +39,7 @@ export async function runOnDatabase<Result>(
   name: string,
   work: (db: Database) => Promise<Result>,
 ): Promise<Result> {
-  const db = createDatabase(getDatabaseUrl(name), createLogger('silent'));
+  const db = createDatabase(getDatabaseUrl(name), silentLogger);
   try {
     await checkConnection(db);
     return await work(db);
@@ -59,7 +62,11 @@ export async function createNamedDatabase(name: string, templateName = 'template
 }
 
 export async function dropNamedDatabase(name: string): Promise<void> {
-  await runOnDatabase(MAINTENANCE_DATABASE, (db) =>
-    sql`drop database if exists ${sql.id(name)} with (force)`.execute(db),
-  );
+  await runOnDatabase(MAINTENANCE_DATABASE, async (db) => {
+    // Not WITH (FORCE), which fails for a user who is no superuser while autovacuum is running.
+    await sql`
+      select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = ${name} and usename = current_user`.execute(db);
+    await sql`drop database if exists ${sql.id(name)}`.execute(db);
+  });
 }

@@ -20,7 +20,13 @@ const CLOSED_THREAD_TABLES = {
   recruiter: [...THREAD_TABLES, 'offer_invitations', 'offers'],
 };
 /** `suspensions` has tests of its own below. The others hold nothing about a user. */
-const UNFILLED_TABLES = ['daily_metrics', 'empty_searches', 'suspensions', 'xp_recalculation'];
+const UNFILLED_TABLES = [
+  'daily_metrics',
+  'empty_searches',
+  'job_runner_heartbeats',
+  'suspensions',
+  'xp_recalculation',
+];
 
 /** Reads every row of every schema as lower-case text, the job queue's included. */
 async function readAllTables() {

@@ -5,7 +5,7 @@ import { createRunnerOptions } from '../../src/lib/jobs';
 import type { TestServer } from './test-server';
 
 /** Runs, through the real queue, every job that is due by the test clock. */
-export async function runDueJobs({ db, clock, services }: TestServer) {
+export async function runDueJobs({ db, clock, services, jobQueuePool }: TestServer) {
   for (;;) {
     const { rows: dueJobs } = await sql`
       select from graphile_worker.reschedule_jobs(
@@ -13,7 +13,8 @@ export async function runDueJobs({ db, clock, services }: TestServer) {
         run_at => now()
       )`.execute(db);
     if (dueJobs.length === 0) return;
-    await runOnce(createRunnerOptions(services, ALL_JOBS));
+    const options = createRunnerOptions(services, ALL_JOBS);
+    await runOnce({ ...options, connectionString: undefined, pgPool: jobQueuePool });
   }
 }
 

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import pg from 'pg';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createNamedDatabase, dropNamedDatabase, getDatabaseUrl } from '../../dev/postgres-server';
 import { createDiskPhotoStore } from '../../src/adapters/disk-photo-store';
@@ -32,6 +33,10 @@ export async function setUpTestServer() {
   const clock = createTestClock();
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const db = createDatabase(databaseUrl, logger);
+  // Otherwise every `runDueJobs` would open its own connections.
+  const jobQueuePool = new pg.Pool({ connectionString: databaseUrl, max: 4 })
+    .on('error', () => {})
+    .on('connect', (client) => client.on('error', () => {}));
   const services: Services = {
     config: {
       databaseUrl,
@@ -63,6 +68,7 @@ export async function setUpTestServer() {
   afterAll(async () => {
     await app.close();
     await db.destroy();
+    await jobQueuePool.end();
     await dropNamedDatabase(databaseName);
     await rm(photoDirectory, { recursive: true, force: true });
   });
@@ -72,6 +78,7 @@ export async function setUpTestServer() {
     app,
     services,
     db,
+    jobQueuePool,
     clock,
     mails,
     pushes,
