@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -14,7 +15,10 @@ import { migrateDatabase } from '../src/db/migrate';
 import type { Services } from '../src/lib/services';
 
 const CANDIDATE_COUNT = 30;
-const FIXTURE_URL = new URL(`../test/releases/${packageJson.version}.sql.gz`, import.meta.url);
+const FIXTURE_PATH = path.join(
+  import.meta.dirname,
+  `../test/releases/${packageJson.version}.sql.gz`,
+);
 
 async function fillDatabase(services: Services): Promise<void> {
   await migrateDatabase(services.db, services.config.databaseUrl);
@@ -35,6 +39,11 @@ function dumpDatabase(databaseUrl: string): string {
   return dump.replace(/^\\(un)?restrict .*$/gm, '');
 }
 
+if (existsSync(FIXTURE_PATH)) {
+  console.error(`${FIXTURE_PATH} exists. Raise the version, or delete the file first.`);
+  process.exit(1);
+}
+
 const databaseName = `onhand_fixture_${randomBytes(4).toString('hex')}`;
 const photoDirectory = await mkdtemp(path.join(tmpdir(), 'onhand-photos-'));
 const config = {
@@ -47,7 +56,7 @@ await createNamedDatabase(databaseName);
 const services = await createDevelopmentServices(config, photoDirectory);
 try {
   await fillDatabase(services);
-  await writeFile(FIXTURE_URL, gzipSync(dumpDatabase(config.databaseUrl)));
+  await writeFile(FIXTURE_PATH, gzipSync(dumpDatabase(config.databaseUrl)));
 } finally {
   await services.db.destroy();
   await dropNamedDatabase(databaseName);
