@@ -1,8 +1,8 @@
 import { json } from 'node:stream/consumers';
 import { DEMO_SEEKER } from '../../apps/server/dev/demo/demo-accounts';
-import { expectNoAxeViolations } from '../support/accessibility';
 import { createRecruiter, createVisibleSeeker, LYON, WAITER } from '../support/accounts';
 import { createApiClient } from '../support/api-client';
+import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
 import { expect, test } from '../support/fixtures';
 import { signUpThroughUi } from '../support/sign-in';
 
@@ -51,10 +51,8 @@ test("a recruiter's Settings have no axe violation in light or dark", async ({
   openPage,
 }) => {
   const recruiter = await createRecruiter(server);
-  for (const colorScheme of ['light', 'dark'] as const) {
-    const page = await openPage('/settings', recruiter, { colorScheme });
-    await page.getByText('Le Comptoir Vert').waitFor();
+  const page = await openPage('/settings', recruiter);
+  await page.getByText('Le Comptoir Vert').waitFor();
 
-    await expectNoAxeViolations(page);
-  }
+  await expectNoAxeViolationsInBothSchemes(page);
 });

@@ -60,7 +60,7 @@ async function openScreen(page: Page, path: string) {
 for (const role of ['seeker', 'recruiter'] as const) {
   test(`markup in user fields stays text on a ${role}'s screens`, async ({ server, openPage }) => {
     const { account, userTextPaths } = (await createAccountsWithMarkup(server))[role];
-    const page = await openPage('/', account);
+    const page = await openPage('about:blank', account);
     for (const path of userTextPaths) {
       await openScreen(page, path);
       await expect(page.getByRole('main'), path).toContainText(MARKUP);
@@ -72,7 +72,7 @@ for (const role of ['seeker', 'recruiter'] as const) {
     test.slow();
     const { account, userTextPaths, otherPaths } = (await createAccountsWithMarkup(server))[role];
     await account.put('/me/settings', { locale: 'fr' });
-    const page = await openPage('/', account, SMALL_FRENCH_PHONE);
+    const page = await openPage('about:blank', account, SMALL_FRENCH_PHONE);
     for (const path of [...userTextPaths, ...otherPaths]) {
       await test.step(path, async () => {
         await openScreen(page, path);

@@ -1,4 +1,3 @@
-import { expectNoAxeViolations } from '../support/accessibility';
 import { DESKTOP_CONTEXT } from '../support/browser-options';
 import {
   getMessageBubble,
@@ -6,6 +5,7 @@ import {
   sendMessageThroughUi,
   startConversation,
 } from '../support/chat';
+import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
 import { expect, test } from '../support/fixtures';
 
 const LONG_HISTORY = Array.from({ length: 60 }, (_, index) => `Message ${index + 1}`);
@@ -127,28 +127,23 @@ test('unblocking in Settings restores the thread', async ({ server, openPage }) 
   await expect(page.getByRole('button', { name: /^Le Comptoir Vert/ })).toBeVisible();
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the chat screens have no axe violation in ${colorScheme}`, async ({ server, openPage }) => {
-    const { id, recruiter, seeker } = await startConversation(server);
-    const page = await openPage(`/messages?thread=${id}`, seeker, {
-      ...DESKTOP_CONTEXT,
-      colorScheme,
-    });
-    await getMessageBubble(page, 'Are you free tonight?').waitFor();
-    await page.context().setOffline(true);
-    await sendMessageThroughUi(page, 'From six');
-    await page.getByRole('button', { name: 'Retry' }).waitFor();
-    await expectNoAxeViolations(page);
+test('the chat screens have no axe violation', async ({ server, openPage }) => {
+  const { id, recruiter, seeker } = await startConversation(server);
+  const page = await openPage(`/messages?thread=${id}`, seeker, DESKTOP_CONTEXT);
+  await getMessageBubble(page, 'Are you free tonight?').waitFor();
+  await page.context().setOffline(true);
+  await sendMessageThroughUi(page, 'From six');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await expectNoAxeViolationsInBothSchemes(page);
 
-    await page.context().setOffline(false);
-    await page.getByRole('tab', { name: 'Settings' }).click();
-    await page.getByRole('button', { name: /Support Chat/ }).click();
-    await page.getByText('How can we help?').waitFor();
-    await expectNoAxeViolations(page);
+  await page.context().setOffline(false);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /Support Chat/ }).click();
+  await page.getByText('How can we help?').waitFor();
+  await expectNoAxeViolationsInBothSchemes(page);
 
-    await seeker.put(`/me/blocks/${recruiter.id}`);
-    await page.goto('/blocked');
-    await page.getByRole('button', { name: /^Unblock/ }).waitFor();
-    await expectNoAxeViolations(page);
-  });
-}
+  await seeker.put(`/me/blocks/${recruiter.id}`);
+  await page.goto('/blocked');
+  await page.getByRole('button', { name: /^Unblock/ }).waitFor();
+  await expectNoAxeViolationsInBothSchemes(page);
+});

@@ -1,6 +1,6 @@
-import { expectNoAxeViolations } from '../support/accessibility';
 import { createRecruiter, createVisibleSeeker, LYON, signIn, WAITER } from '../support/accounts';
 import { DESKTOP_CONTEXT } from '../support/browser-options';
+import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
 import { expect, test } from '../support/fixtures';
 import { completeProfile, getButton } from '../support/recruiter-page';
 import { signInThroughUi, signUpThroughUi } from '../support/sign-in';
@@ -72,22 +72,15 @@ test('a CV without phone contact shows no Call button and no number', async ({
   await expect(page.locator('body')).not.toContainText(/39 ?98 ?00 ?01/);
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the profile and the number have no axe violation in ${colorScheme}`, async ({
-    server,
-    openPage,
-  }) => {
-    const seeker = await createVisibleSeeker(server, { identity: CALLABLE_IDENTITY });
-    const page = await openPage(`/cv/${seeker.id}`, await signIn(server, 'recruiter'), {
-      colorScheme,
-    });
-    await getButton(page, 'Call').click();
-    await getButton(page, 'Save and continue').click();
-    await expect(page.getByText('This is required.')).toHaveCount(3);
-    await expectNoAxeViolations(page);
+test('the profile and the number have no axe violation', async ({ server, openPage }) => {
+  const seeker = await createVisibleSeeker(server, { identity: CALLABLE_IDENTITY });
+  const page = await openPage(`/cv/${seeker.id}`, await signIn(server, 'recruiter'));
+  await getButton(page, 'Call').click();
+  await getButton(page, 'Save and continue').click();
+  await expect(page.getByText('This is required.')).toHaveCount(3);
+  await expectNoAxeViolationsInBothSchemes(page);
 
-    await completeProfile(page);
-    await page.getByText(PHONE).waitFor();
-    await expectNoAxeViolations(page);
-  });
-}
+  await completeProfile(page);
+  await page.getByText(PHONE).waitFor();
+  await expectNoAxeViolationsInBothSchemes(page);
+});

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { expectNoAxeViolations } from '../support/accessibility';
 import { createVisibleSeeker } from '../support/accounts';
 import { DESKTOP_CONTEXT } from '../support/browser-options';
+import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
 import { expect, test } from '../support/fixtures';
 import { getCards, WAITER_LYON_PATH } from '../support/stack-page';
 
@@ -51,30 +51,28 @@ test('on a desktop the chosen CV stays beside the list after a reload', async ({
   await expect(getCards(page)).toHaveCount(2);
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the Stack, its sheets, Filters and a CV have no axe violation in ${colorScheme}`, async ({
-    server,
-    openPage,
-  }) => {
-    await createVisibleSeeker(server, DETAILED_CV);
-    const page = await openPage(WAITER_LYON_PATH, undefined, { colorScheme });
-    await getCards(page).waitFor();
-    await expectNoAxeViolations(page);
+test('the Stack, its sheets, Filters and a CV have no axe violation', async ({
+  server,
+  openPage,
+}) => {
+  await createVisibleSeeker(server, DETAILED_CV);
+  const page = await openPage(WAITER_LYON_PATH);
+  await getCards(page).waitFor();
+  await expectNoAxeViolationsInBothSchemes(page);
 
-    for (const name of ['Activity, Waiter', 'Pick a date']) {
-      await page.getByRole('button', { name }).click();
-      await page.getByRole('button', { name: 'Close' }).waitFor();
-      await expectNoAxeViolations(page);
-      await page.getByRole('button', { name: 'Close' }).click();
-    }
+  for (const name of ['Activity, Waiter', 'Pick a date']) {
+    await page.getByRole('button', { name }).click();
+    await page.getByRole('button', { name: 'Close' }).waitFor();
+    await expectNoAxeViolationsInBothSchemes(page);
+    await page.getByRole('button', { name: 'Close' }).click();
+  }
 
-    await page.getByRole('button', { name: 'Filters' }).click();
-    await page.getByRole('button', { name: 'Reset' }).waitFor();
-    await expectNoAxeViolations(page);
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('button', { name: 'Reset' }).waitFor();
+  await expectNoAxeViolationsInBothSchemes(page);
 
-    await page.getByRole('button', { name: 'Back' }).click();
-    await getCards(page).click();
-    await page.getByText(MOTIVATION).waitFor();
-    await expectNoAxeViolations(page);
-  });
-}
+  await page.getByRole('button', { name: 'Back' }).click();
+  await getCards(page).click();
+  await page.getByText(MOTIVATION).waitFor();
+  await expectNoAxeViolationsInBothSchemes(page);
+});

@@ -1,12 +1,12 @@
 import type { OwnCv } from '@onhand/core/contract/own-cv';
+import { VILLEURBANNE } from '@onhand/core/testing/catalog-ids';
 import type { Locator, Page } from '@playwright/test';
-import { expectNoAxeViolations } from '../support/accessibility';
 import { type Account, createVisibleSeeker, LYON, WAITER } from '../support/accounts';
+import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
 import { openSection, saveForm } from '../support/cv-editor';
 import { expect, test } from '../support/fixtures';
 
 const BARISTA = 9;
-const VILLEURBANNE = 2968254;
 const SECTION_TITLES = [
   'Identity',
   'Activities',
@@ -190,16 +190,13 @@ test('a photo can be removed', async () => {
   await expect.poll(() => seeker.get('/me/cv')).toMatchObject({ photo_url: null, xp: 40 });
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`My CV and its forms have no axe violation in ${colorScheme}`, async () => {
-    test.slow();
-    await page.emulateMedia({ colorScheme });
-    for (const title of SECTION_TITLES) {
-      await openSection(page, title);
-      await page.getByRole('heading', { name: title, level: 1 }).waitFor();
-      await expectNoAxeViolations(page);
-      await page.getByRole('button', { name: 'Back' }).click();
-    }
-    await expectNoAxeViolations(page);
-  });
-}
+test('My CV and its forms have no axe violation', async () => {
+  test.slow();
+  for (const title of SECTION_TITLES) {
+    await openSection(page, title);
+    await page.getByRole('heading', { name: title, level: 1 }).waitFor();
+    await expectNoAxeViolationsInBothSchemes(page);
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+  await expectNoAxeViolationsInBothSchemes(page);
+});

@@ -1,4 +1,3 @@
-import { expectNoAxeViolations } from '../support/accessibility';
 import { createVisibleSeeker, LYON, WAITER } from '../support/accounts';
 import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
 import { openSection, saveForm } from '../support/cv-editor';
@@ -135,15 +134,13 @@ test('two offline tabs keep the edits of both', async ({ server, openPage }) => 
     .toMatchObject({ motivation: 'From the first tab', contract_types: ['freelance'] });
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`Home and Rank have no axe violation in ${colorScheme}`, async ({ server, openPage }) => {
-    const page = await openPage('/home', await createVisibleSeeker(server), { colorScheme });
-    const rankRow = page.getByRole('button', { name: '#1 Waiter · Lyon' });
-    await rankRow.waitFor();
-    await expectNoAxeViolations(page);
+test('Home and Rank have no axe violation', async ({ server, openPage }) => {
+  const page = await openPage('/home', await createVisibleSeeker(server));
+  const rankRow = page.getByRole('button', { name: '#1 Waiter · Lyon' });
+  await rankRow.waitFor();
+  await expectNoAxeViolationsInBothSchemes(page);
 
-    await rankRow.click();
-    await page.getByRole('button', { name: 'Improve my CV' }).waitFor();
-    await expectNoAxeViolations(page);
-  });
-}
+  await rankRow.click();
+  await page.getByRole('button', { name: 'Improve my CV' }).waitFor();
+  await expectNoAxeViolationsInBothSchemes(page);
+});

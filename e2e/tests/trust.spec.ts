@@ -1,17 +1,10 @@
 import type { Page } from '@playwright/test';
-import { expectNoAxeViolations } from '../support/accessibility';
 import { createVisibleSeeker, readLatestCode, signIn } from '../support/accounts';
 import { getMessageBubble, startConversation } from '../support/chat';
+import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
 import { expect, test } from '../support/fixtures';
 import { signInThroughUi } from '../support/sign-in';
 import { signInStaff } from '../support/staff';
-
-async function expectAccessibleInBothSchemes(page: Page) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expectNoAxeViolations(page);
-  }
-}
 
 function dumpLocalStorage(page: Page) {
   return page.evaluate(() => JSON.stringify(localStorage));
@@ -31,7 +24,7 @@ test('a reported, blocked and suspended recruiter is cut off and cannot return',
   await seekerPage.getByRole('button', { name: 'Conversation options' }).click();
   await seekerPage.getByRole('button', { name: 'Report this conversation' }).click();
   await seekerPage.getByRole('radio', { name: 'Scam or request for money' }).click();
-  await expectAccessibleInBothSchemes(seekerPage);
+  await expectNoAxeViolationsInBothSchemes(seekerPage);
   await seekerPage.getByRole('button', { name: 'Report and block' }).click();
   await expect(seekerPage.getByText('Report sent')).toBeVisible();
   await expect(seekerPage).toHaveURL('/messages');
@@ -52,7 +45,7 @@ test('a reported, blocked and suspended recruiter is cut off and cannot return',
 
   await seekerPage.goto('/my-reports');
   await expect(seekerPage.getByText('Account suspended')).toBeVisible();
-  await expectAccessibleInBothSchemes(seekerPage);
+  await expectNoAxeViolationsInBothSchemes(seekerPage);
 });
 
 test('a visitor reports a CV', async ({ page, server }) => {
@@ -74,7 +67,7 @@ test('verification replaces the safety note with the mark', async ({ page, serve
   await recruiterPage.getByRole('button', { name: 'Ask for verification' }).click();
   await recruiterPage.getByLabel('SIREN or SIRET number').fill('123 456 782');
   await recruiterPage.getByLabel('Website').fill('example.com');
-  await expectAccessibleInBothSchemes(recruiterPage);
+  await expectNoAxeViolationsInBothSchemes(recruiterPage);
   await recruiterPage.getByRole('button', { name: 'Send the request' }).click();
   await recruiterPage.getByText('Verification in progress').waitFor();
 
@@ -96,7 +89,7 @@ test('a device that is signed out remotely erases its data', async ({ server, op
 
   const page = await openPage('/my-devices', await signIn(server, 'seeker', seeker.email));
   await page.getByText('This device').waitFor();
-  await expectAccessibleInBothSchemes(page);
+  await expectNoAxeViolationsInBothSchemes(page);
   await page.getByRole('button', { name: 'Sign out all other devices' }).click();
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
 
@@ -107,11 +100,11 @@ test('a user changes email with the codes sent to both addresses', async ({ serv
   const recruiter = await signIn(server, 'recruiter');
   const page = await openPage('/change-email', recruiter);
   await page.getByLabel('Email address').waitFor();
-  await expectAccessibleInBothSchemes(page);
+  await expectNoAxeViolationsInBothSchemes(page);
   await page.getByLabel('Email address').fill('new@example.com');
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByLabel('Code sent to your current email').waitFor();
-  await expectAccessibleInBothSchemes(page);
+  await expectNoAxeViolationsInBothSchemes(page);
   await page
     .getByLabel('Code sent to your current email')
     .fill(readLatestCode(server, recruiter.email));
@@ -128,7 +121,7 @@ test('a sign-up continues after reading the terms', async ({ page, server }) => 
   await signInThroughUi(page, server, 'new@example.com');
   await page.getByRole('link', { name: 'terms of use' }).click();
   await page.getByText('at least 16 years old').waitFor();
-  await expectAccessibleInBothSchemes(page);
+  await expectNoAxeViolationsInBothSchemes(page);
   await page.goBack();
   await page.getByRole('button', { name: 'Create my account' }).click();
   await expect(page).toHaveURL('/search');

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expectNoAxeViolations } from '../support/accessibility';
+import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
 import { expect, test as baseTest } from '../support/fixtures';
 import {
   NEXT_RELEASE_SCRIPT_SUFFIX,
@@ -45,10 +45,7 @@ test('a new release is offered without discarding typed text', async ({ site, pa
   await deployWhileOpen(site, page);
 
   await expect(page.getByRole('textbox')).toHaveValue('ines@exam');
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expectNoAxeViolations(page);
-  }
+  await expectNoAxeViolationsInBothSchemes(page);
 });
 
 test('Update loads the new release at the same address', async ({ site, page }) => {
