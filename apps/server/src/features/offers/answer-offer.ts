@@ -47,12 +47,12 @@ export async function acceptOffer(
   await consumeRateLimits(context, [{ limit: ACCEPTANCE_LIMIT, subject: [seeker.email] }]);
   await markOfferCardRead(context, seeker, invitation);
   await recordSeekerAnswer(context, invitation.conversation_id);
+  await notifyRecruiter(context, offer, { kind: 'accepted', senderId: seeker.id });
   const period = { startsAt: offer.starts_at, endsAt: offer.ends_at };
   const bookingId = await bookPeriod(context, seeker.id, period);
   if (!bookingId) throw new ApiError('shift_conflict');
 
   await updateInvitations(db, offer.id, [seeker.id], { status: 'accepted', booking_id: bookingId });
-  await notifyRecruiter(context, offer, { kind: 'accepted', senderId: seeker.id });
   publishOfferChange(context, offer);
 }
 

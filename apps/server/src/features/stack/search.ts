@@ -3,18 +3,14 @@ import { type City, findCity } from '@onhand/core/catalog/cities';
 import { getSkillKey } from '@onhand/core/catalog/skills';
 import type { ResolvedPeriod } from '@onhand/core/contract/period';
 import type { SearchQuery } from '@onhand/core/contract/stack';
-import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../db/bulk';
-import type { Database } from '../../db/database';
-import type { Tables } from '../../db/tables';
 import { createFieldError } from '../../lib/api-error';
 import { describePeriod, resolvePeriod, trimElapsedMinutes } from '../periods/resolve-period';
 import { hashSkill } from './entry-columns';
 import { buildFilterConditions } from './filters';
 import { buildFreeHoursCondition } from './free-hours';
 import { findNearbyCities, type NearbyCities } from './nearby-cities';
-
-type EntryQuery = SelectQueryBuilder<Tables, 'stack_entries', object>;
 
 /** The stacks that a query reads. */
 export interface SearchArea extends NearbyCities {
@@ -78,11 +74,4 @@ export function getRequestedCity(cityId: number): City {
 export function isInSearchArea(search: Search): Expression<SqlBool> {
   // Only an equality lets PostgreSQL read the index in stack order.
   return search.hasRadius ? isAnyOf('city_id', search.cityIds) : sql`city_id = ${search.center.id}`;
-}
-
-export function selectMatchesInAnyCity(db: Database, search: Search): EntryQuery {
-  return db
-    .selectFrom('stack_entries')
-    .where('activity_id', '=', search.activityId)
-    .where((builder) => builder.and(search.conditions));
 }
