@@ -1,8 +1,15 @@
 import type { FastifyRequest } from 'fastify';
 import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
 
+/** Further lines are dropped while nothing reads stdout. */
+const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 /** Saves a system call for each line. A killed process loses its last `periodicFlush` ms of lines. */
-const BUFFER_OPTIONS = { sync: false, minLength: 8192, periodicFlush: 100 };
+const BUFFER_OPTIONS = {
+  sync: false,
+  minLength: 8192,
+  maxLength: MAX_BUFFERED_BYTES,
+  periodicFlush: 100,
+};
 
 /** Serializers are allowlists: URLs and driver errors can hold tokens, phones and user text. */
 export function createLogger(
