@@ -46,7 +46,7 @@ export async function linkEmails(
 }
 
 /** Has no row for an address that took part in no change of email. */
-export function selectLinkedEmails(
+function selectLinkedEmails(
   db: Database,
   emailHashes: string[],
 ): SelectQueryBuilder<Tables, 'linked_emails', object> {
