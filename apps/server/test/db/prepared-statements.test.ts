@@ -41,3 +41,13 @@ test('a plan made for an empty table is replaced within seconds', async () => {
   const { rows } = await sql`explain execute find_sample`.execute(db);
   expect(JSON.stringify(rows)).not.toContain('Seq Scan');
 });
+
+test('a statement is still prepared after 500 others, on a new connection', async () => {
+  const db = createDatabase(server.services.config.databaseUrl, server.services.logger, { max: 1 });
+  onTestFinished(() => db.destroy());
+  for (let index = 0; index <= 500; index++) await sql`select ${sql.lit(index)} + ${1}`.execute(db);
+
+  await sql`select upper(${'a'})`.execute(db);
+  const { rows } = await sql`select statement from pg_prepared_statements`.execute(db);
+  expect(rows).toEqual([{ statement: 'select upper($1)' }]);
+});

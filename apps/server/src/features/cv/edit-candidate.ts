@@ -15,20 +15,19 @@ export function editCandidate(
   return runTransaction(services, async (context) => {
     await lockCandidates(context.db, [candidateId]);
     await applyEdit(context, await loadCandidate(context.db, candidateId));
-    return recordUseAndRecalculate(context, candidateId);
+    return recordUseAndRecalculate(context, await loadCandidate(context.db, candidateId));
   });
 }
 
-/** The candidate must be locked. */
+/** `storedCandidate` must have been loaded under its lock, after its last change. */
 async function recordUseAndRecalculate(
   context: TransactionContext,
-  candidateId: string,
+  storedCandidate: Candidate,
 ): Promise<Candidate> {
   const { db, now } = context;
-  const storedCandidate = await loadCandidate(db, candidateId);
   const candidate = await recordUse(context, storedCandidate);
   const [editedCandidate] = await recalculateLoadedCandidates(db, [candidate], now);
-  if (!editedCandidate) throw new Error(`Candidate ${candidateId} was not recalculated.`);
+  if (!editedCandidate) throw new Error(`Candidate ${candidate.id} was not recalculated.`);
   return editedCandidate;
 }
 
@@ -37,7 +36,7 @@ export async function recordAppUse(services: Services, candidateId: string): Pro
   if (isUseRecorded(candidate, services.clock.now())) return candidate;
   return runTransaction(services, async (context) => {
     await lockCandidates(context.db, [candidateId]);
-    return recordUseAndRecalculate(context, candidateId);
+    return recordUseAndRecalculate(context, await loadCandidate(context.db, candidateId));
   });
 }
 
@@ -48,26 +47,37 @@ export function setAvailability(
 ): Promise<Candidate> {
   return runTransaction(services, async (context) => {
     await writeAvailability(context, candidateId, isAvailable);
-    return recordUseAndRecalculate(context, candidateId);
+    const storedCandidate = await loadCandidate(context.db, candidateId);
+    const candidate = isAvailable
+      ? await cancelAwayException(context, storedCandidate)
+      : storedCandidate;
+    return recordUseAndRecalculate(context, candidate);
   });
 }
 
-/** Locks the candidate and moves their switch. Switching on also cancels their away exception. */
-export async function writeAvailability(
+/** Locks the candidate and moves their switch. */
+export function writeAvailability(
   { db, now }: TransactionContext,
   candidateId: string,
   isAvailable: boolean,
 ): Promise<void> {
-  await updateCandidateRow(db, candidateId, {
+  return updateCandidateRow(db, candidateId, {
     is_available: isAvailable,
     is_off_for_idleness: false,
     updated_at: now,
   });
-  if (!isAvailable) return;
-  // A separate statement, so that it sees an exception committed during the wait for the lock.
+}
+
+async function cancelAwayException(
+  { db }: TransactionContext,
+  candidate: Candidate,
+): Promise<Candidate> {
+  const exceptions = candidate.exceptions.filter(({ kind }) => kind !== 'away');
+  if (exceptions.length === candidate.exceptions.length) return candidate;
   await db
     .deleteFrom('availability_exceptions')
-    .where('candidate_id', '=', candidateId)
+    .where('candidate_id', '=', candidate.id)
     .where('kind', '=', 'away')
     .execute();
+  return { ...candidate, exceptions };
 }
