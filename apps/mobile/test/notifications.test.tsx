@@ -59,7 +59,7 @@ describe('permission', () => {
   test('registers the token once granted in the system settings', async () => {
     pushService.permission = 'denied';
     await renderApp({ url: '/settings', user: seeker });
-    await pressControl('Open phone settings');
+    await pressControl('Open Settings');
     expect(Linking.openSettings).toHaveBeenCalled();
     await setAppState('background');
     pushService.permission = 'granted';

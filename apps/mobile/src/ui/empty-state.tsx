@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
@@ -28,5 +28,14 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       ) : null}
       {children ? <View className="mt-3 max-w-full gap-2 self-center">{children}</View> : null}
     </View>
+  );
+}
+
+/** For a screen that does not scroll by itself: large text or landscape can overflow it. */
+export function ScrollableEmptyState(props: EmptyStateProps): ReactNode {
+  return (
+    <ScrollView contentContainerClassName="grow">
+      <EmptyState {...props} />
+    </ScrollView>
   );
 }

@@ -5,6 +5,7 @@ import { View, type AccessibilityProps } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsTextLarge } from './use-is-text-large';
 
 /** A card of rows with a divider between them. */
 export function ListGroup({
@@ -28,7 +29,9 @@ export interface ListRowProps extends AccessibilityProps {
   subtitle?: string;
   icon?: IconComponent;
   leading?: ReactNode;
-  /** Defaults to a chevron when the row has `onPress`; `null` shows nothing. */
+  /** A wide value, such as XP: at the end of the row, or below large text. */
+  badge?: ReactNode;
+  /** Defaults to a chevron for a row with `onPress` and no `badge`; `null` shows nothing. */
   trailing?: ReactNode;
   onPress?: () => void;
   isDestructive?: boolean;
@@ -42,16 +45,19 @@ export function ListRow({
   subtitle,
   icon,
   leading,
+  badge,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} size={18} />,
+  trailing = onPress && !badge && <Icon icon={ChevronRight} size={18} />,
   isDestructive = false,
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  // Large text needs the width of the icon and the badge, or long words would break.
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
       {leading}
-      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'muted'} />}
+      {icon && !isTextLarge && <Icon icon={icon} color={isDestructive ? 'danger' : 'muted'} />}
       <View className="flex-1">
         <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'ink'}>
           {title}
@@ -61,7 +67,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isTextLarge && badge ? <View className="items-start pt-1">{badge}</View> : null}
       </View>
+      {!isTextLarge && badge}
       {trailing}
     </>
   );

@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'grow items-center justify-center rounded-xl px-3 py-2',
+              'grow items-center justify-center rounded-[12px] px-3 py-2',
               isChecked ? 'bg-ink' : 'bg-surface',
             )}
           >

@@ -20,10 +20,10 @@ async function locateCityId(): Promise<number | null> {
 }
 
 export function NearMeButton({ onLocate }: { onLocate: (cityId: number) => void }): ReactNode {
-  const { t } = useTranslation('catalog');
+  const { t } = useTranslation(['catalog', 'common']);
   const location = useMutation({ mutationFn: locateCityId });
   const settingsAction = {
-    label: t('nearMe.openSettings'),
+    label: t('common:openSettings'),
     onPress: () => void Linking.openSettings(),
   };
 

@@ -24,6 +24,7 @@ import { replacePhoto, useUploadStore } from './upload-photo';
 /** The photo is not part of the identity section: each change goes straight to the server. */
 export function PhotoCard({ cv }: { cv: OwnCv }): ReactNode {
   const { t } = useTranslation('editor', { keyPrefix: 'photo' });
+  const { t: tCommon } = useTranslation();
   const { stage, sentFraction } = useUploadStore();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const removal = useMutation({
@@ -93,7 +94,7 @@ export function PhotoCard({ cv }: { cv: OwnCv }): ReactNode {
         <Banner
           title={t('deniedTitle')}
           message={t('deniedMessage')}
-          action={{ label: t('openSettings'), onPress: () => void Linking.openSettings() }}
+          action={{ label: tCommon('openSettings'), onPress: () => void Linking.openSettings() }}
         />
       )}
     </Card>

@@ -67,13 +67,18 @@ export function StepScreen({ cv, section, onSectionChange }: StepScreenProps): R
       {wasSubmittedEmpty && <Banner tone="danger" message={t(`required.${section}`)} />}
       <View className="flex-row flex-wrap gap-2">
         {stepIndex > 0 && (
-          <Button variant="soft" label={t('common:back')} onPress={openPreviousStep} />
+          <Button
+            variant="soft"
+            label={t('common:back')}
+            onPress={openPreviousStep}
+            className="grow"
+          />
         )}
         <Button
           label={t('common:continue')}
           isLoading={isSubmitting}
           onPress={submit}
-          className="grow"
+          className="grow-[4]"
         />
       </View>
     </>

@@ -37,7 +37,7 @@ export function NextStepsSection({ entries }: { entries: OutboxEntries }): React
             key={step.section}
             title={t(`steps.${step.section}.title`)}
             subtitle={describeEffect(step)}
-            trailing={<XpBadge isGain xp={step.points} />}
+            badge={<XpBadge isGain xp={step.points} />}
             onPress={() => openSection(step.section)}
           />
         ))}

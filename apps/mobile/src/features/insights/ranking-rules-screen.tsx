@@ -42,7 +42,7 @@ function PointsSection({ cv, rules, heldXp }: PointsSectionProps): ReactNode {
         {t('common:xp', { xp })}
       </Text>
     );
-    return <ListRow key={source} title={title} subtitle={rule} trailing={points} />;
+    return <ListRow key={source} title={title} subtitle={rule} badge={points} />;
   }
 
   function renderSectionRow({

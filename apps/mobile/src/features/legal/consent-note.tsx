@@ -15,8 +15,8 @@ export function ConsentNote(): ReactNode {
         i18nKey="consent"
         values={{ age: MINIMUM_AGE }}
         components={{
-          terms: <InlineLink href="/about/terms" variant="smallStrong" />,
-          privacy: <InlineLink href="/about/privacy" variant="smallStrong" />,
+          terms: <InlineLink href="/about/terms" />,
+          privacy: <InlineLink href="/about/privacy" />,
         }}
       />
     </Text>

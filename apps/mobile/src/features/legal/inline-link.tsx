@@ -1,20 +1,17 @@
 import { Link } from 'expo-router';
 import type { ReactNode } from 'react';
-
-import { Text } from '@/ui/text';
+import { Text } from 'react-native';
 
 interface InlineLinkProps {
   href: string;
-  variant: 'bodyStrong' | 'smallStrong';
   children?: ReactNode;
 }
 
-export function InlineLink({ href, variant, children }: InlineLinkProps): ReactNode {
+/** Inherits its size from the enclosing text. */
+export function InlineLink({ href, children }: InlineLinkProps): ReactNode {
   return (
     <Link push href={href}>
-      <Text variant={variant} color="brand" className="underline">
-        {children}
-      </Text>
+      <Text className="font-semibold text-brand underline">{children}</Text>
     </Link>
   );
 }

@@ -16,11 +16,7 @@ const TEXT_PROPS = {
 
 function LegalSpan({ span }: { span: TextSpan }): ReactNode {
   if (span.href) {
-    return (
-      <InlineLink href={span.href} variant="bodyStrong">
-        {span.text}
-      </InlineLink>
-    );
+    return <InlineLink href={span.href}>{span.text}</InlineLink>;
   }
   return span.is_strong ? <Text variant="bodyStrong">{span.text}</Text> : span.text;
 }

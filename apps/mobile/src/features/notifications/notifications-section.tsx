@@ -17,7 +17,7 @@ import { usePushPermission } from './push-permission';
 import { PushPrompt } from './push-prompt';
 
 export function NotificationsSection(): ReactNode {
-  const { t } = useTranslation('notifications');
+  const { t } = useTranslation(['notifications', 'common']);
   const permission = usePushPermission();
   const savedValue = useUser()?.notifications_enabled ?? false;
   const update = useMutation({
@@ -43,8 +43,8 @@ export function NotificationsSection(): ReactNode {
       {isEnabled && permission === 'denied' && (
         <Banner
           icon={BellOff}
-          message={t('denied.message')}
-          action={{ label: t('denied.action'), onPress: () => void Linking.openSettings() }}
+          message={t('denied')}
+          action={{ label: t('common:openSettings'), onPress: () => void Linking.openSettings() }}
         />
       )}
     </Section>

@@ -3,10 +3,10 @@ import { Outbox } from '@onhand/core/outbox/outbox';
 import { create } from 'zustand';
 
 import { i18n } from '@/lib/i18n/i18n';
+import { subscribeToOtherTabs } from '@/lib/other-tabs';
 import { showToast } from '@/ui/toast';
 
 import { announceSave } from './announce-save';
-import { subscribeToOtherTabs } from './other-tabs';
 import {
   createOutboxSender,
   createOutboxStorage,

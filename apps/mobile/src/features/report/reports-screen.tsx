@@ -10,7 +10,7 @@ import { callApi } from '@/lib/api/call-api';
 import { formatTimeAgo, joinDetails } from '@/lib/i18n/format';
 import { useLocale } from '@/lib/i18n/locale';
 import { Card } from '@/ui/card';
-import { EmptyState } from '@/ui/empty-state';
+import { ScrollableEmptyState } from '@/ui/empty-state';
 import { QueryPlaceholder } from '@/ui/query-placeholder';
 import { Screen } from '@/ui/screen';
 import { Tag } from '@/ui/tag';
@@ -50,7 +50,7 @@ function ReportList(): ReactNode {
 
   if (!reports) return <QueryPlaceholder query={reportsQuery} />;
   if (reports.length === 0) {
-    return <EmptyState icon={Flag} title={t('emptyTitle')} message={t('emptyMessage')} />;
+    return <ScrollableEmptyState icon={Flag} title={t('emptyTitle')} message={t('emptyMessage')} />;
   }
   return (
     <FlashList

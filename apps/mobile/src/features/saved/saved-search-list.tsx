@@ -14,7 +14,7 @@ import { SearchRow } from '@/features/stack/search-row';
 import { getSearchHref, NO_FILTERS } from '@/features/stack/stack-search';
 import { Avatar } from '@/ui/avatar';
 import { Button, IconButton } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { ScrollableEmptyState } from '@/ui/empty-state';
 import { ListGroup, ListRow } from '@/ui/list';
 import { showErrorToast } from '@/ui/toast';
 import { XpBadge } from '@/ui/xp-badge';
@@ -52,7 +52,7 @@ function SavedSearchCard({ savedSearch }: { savedSearch: SavedSearch }): ReactNo
             leading={<Avatar name={card.first_name} photoUrl={card.photo_url} size={44} />}
             title={card.first_name}
             subtitle={t('searches.newMatch')}
-            trailing={<XpBadge xp={card.xp} />}
+            badge={<XpBadge xp={card.xp} />}
             onPress={() => openCvScreen(card)}
           />
         ))}
@@ -65,9 +65,13 @@ export function SavedSearchList({ searches }: { searches: SavedSearch[] }): Reac
   const { t } = useTranslation('saved');
   if (searches.length === 0) {
     return (
-      <EmptyState icon={Bell} title={t('searches.emptyTitle')} message={t('searches.emptyMessage')}>
+      <ScrollableEmptyState
+        icon={Bell}
+        title={t('searches.emptyTitle')}
+        message={t('searches.emptyMessage')}
+      >
         <Button label={t('browse')} onPress={() => router.navigate('/search')} />
-      </EmptyState>
+      </ScrollableEmptyState>
     );
   }
   return (

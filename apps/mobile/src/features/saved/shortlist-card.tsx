@@ -43,7 +43,7 @@ function CandidateButton({ entry: { candidate, card } }: { entry: ShortlistEntry
           {first_name}
         </Text>
         {activity && (
-          <Text variant="small" color="muted" className="pr-6">
+          <Text variant="small" color="muted" className="pr-9">
             {joinDetails([activity.name[locale], card ? getCityName(card.city_id) : undefined])}
           </Text>
         )}

@@ -11,7 +11,7 @@ import { FLOATING_BUTTON_INSET, SelectionBar } from '@/features/offers/selection
 import { useSelectionStore } from '@/features/offers/selection-store';
 import { shortlistQuery } from '@/features/shortlist/shortlist-queries';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { ScrollableEmptyState } from '@/ui/empty-state';
 import { ListPlaceholder } from '@/ui/list-placeholder';
 import { Text } from '@/ui/text';
 
@@ -35,13 +35,13 @@ export function Shortlist(): ReactNode {
   if (!entries) return <ListPlaceholder query={entriesQuery} />;
   if (entries.length === 0) {
     return (
-      <EmptyState
+      <ScrollableEmptyState
         icon={Bookmark}
         title={t('shortlist.emptyTitle')}
         message={t('shortlist.emptyMessage')}
       >
         <Button label={t('browse')} onPress={() => router.navigate('/search')} />
-      </EmptyState>
+      </ScrollableEmptyState>
     );
   }
 

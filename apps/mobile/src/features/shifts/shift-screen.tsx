@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useOffer } from '@/features/offers/offer-queries';
 import { isUnknownIdError } from '@/lib/api/errors';
 import { EmptyState } from '@/ui/empty-state';
-import { ListPlaceholder } from '@/ui/list-placeholder';
+import { QueryPlaceholder } from '@/ui/query-placeholder';
 import { Screen } from '@/ui/screen';
 
 import { InviteMoreButton, RecruiterShift } from './recruiter-shift';
@@ -21,7 +21,7 @@ export function ShiftScreen(): ReactNode {
 
   if (!offer || isMissing) {
     return (
-      <Screen title={t('shift.title')} backFallback="/shifts" isScrollable={false}>
+      <Screen title={t('shift.title')} backFallback="/shifts">
         {isMissing ? (
           <EmptyState
             icon={CalendarX}
@@ -29,7 +29,7 @@ export function ShiftScreen(): ReactNode {
             message={t('shift.missingMessage')}
           />
         ) : (
-          <ListPlaceholder query={offerQuery} />
+          <QueryPlaceholder query={offerQuery} />
         )}
       </Screen>
     );

@@ -13,7 +13,7 @@ import { VerifiedMark } from '@/features/verification/verified-mark';
 import { LANDING_PATHS } from '@/lib/navigation/landing-paths';
 import { useUser } from '@/lib/session/session-store';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { ScrollableEmptyState } from '@/ui/empty-state';
 import { ErrorBanner } from '@/ui/error-banner';
 import { ListPlaceholder } from '@/ui/list-placeholder';
 import { Screen } from '@/ui/screen';
@@ -56,7 +56,7 @@ function ShiftList({ period }: { period: OfferPeriod }): ReactNode {
   if (!offers) return <ListPlaceholder query={offersQuery} />;
   if (offers.length === 0) {
     return (
-      <EmptyState
+      <ScrollableEmptyState
         icon={CalendarClock}
         title={t(`shifts.empty.${period}`)}
         message={t(`shifts.empty.${role}`)}
@@ -65,7 +65,7 @@ function ShiftList({ period }: { period: OfferPeriod }): ReactNode {
           label={t(`shifts.emptyAction.${role}`)}
           onPress={() => router.navigate(LANDING_PATHS[role])}
         />
-      </EmptyState>
+      </ScrollableEmptyState>
     );
   }
   return (

@@ -7,6 +7,7 @@ import * as z from 'zod';
 
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
+import { FieldRow } from '@/ui/field-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TimeField } from '@/ui/time-field';
@@ -67,18 +68,17 @@ function PeriodForm({ period, resolvedPeriod, onClose }: PeriodFormProps): React
         error={isSubmitted && !isDateValid ? t('period.dateError') : undefined}
         onChange={(newDate) => setValues({ ...values, date: newDate })}
       />
-      <View className="flex-row gap-3">
+      <FieldRow>
         {TIME_FIELD_NAMES.map((name) => (
-          <View key={name} className="flex-1">
-            <TimeField
-              label={t(`period.${name}`)}
-              value={values[name]}
-              error={isSubmitted && values[name] === '' ? t('period.timeError') : undefined}
-              onChange={(time) => setValues({ ...values, [name]: time })}
-            />
-          </View>
+          <TimeField
+            key={name}
+            label={t(`period.${name}`)}
+            value={values[name]}
+            error={isSubmitted && values[name] === '' ? t('period.timeError') : undefined}
+            onChange={(time) => setValues({ ...values, [name]: time })}
+          />
         ))}
-      </View>
+      </FieldRow>
       <Text variant="small" color="muted">
         {t('period.hint')}
       </Text>

@@ -43,6 +43,7 @@ export function SkillFilterField({ activityId }: { activityId: number | undefine
         label={t('filters.skills')}
         placeholder={t('filters.skillsPlaceholder')}
         enterKeyHint="done"
+        submitBehavior="submit"
         value={draft}
         error={error}
         onChangeText={(text) => onChange({ labels, draft: text })}

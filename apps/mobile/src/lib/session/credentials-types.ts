@@ -8,6 +8,4 @@ export interface Credentials {
   restore(hasStoredUser: boolean): Promise<boolean>;
   save(token: string): Promise<void>;
   clear(): Promise<void>;
-  /** Calls `listener` when another instance of the app writes `storageKey`. */
-  subscribeToOtherInstances?(storageKey: string, listener: () => void): void;
 }

@@ -8,10 +8,4 @@ export const credentials: Credentials = {
   restore: () => Promise.resolve(true),
   save: () => Promise.resolve(),
   clear: () => Promise.resolve(),
-
-  subscribeToOtherInstances(storageKey, listener) {
-    window.addEventListener('storage', (event) => {
-      if (event.key === storageKey) listener();
-    });
-  },
 };

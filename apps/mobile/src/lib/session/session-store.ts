@@ -1,6 +1,8 @@
 import type { User } from '@onhand/core/contract/account';
 import { create } from 'zustand';
 
+import { subscribeToOtherTabs } from '@/lib/other-tabs';
+
 import { deleteCachedFiles } from '../files/save-file';
 import { clearAccountStorage, createStoredValue } from '../storage';
 import { credentials } from './credentials';
@@ -55,7 +57,7 @@ export async function restoreSession(): Promise<boolean> {
 }
 
 // Browser tabs share one cookie, so each must follow a sign-in or sign-out made in another.
-credentials.subscribeToOtherInstances?.(USER_STORAGE_KEY, () => void restoreSession());
+subscribeToOtherTabs(USER_STORAGE_KEY, () => void restoreSession());
 
 export async function saveUser(user: User): Promise<void> {
   setUser(user);

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
-import { EmptyState } from '@/ui/empty-state';
+import { ScrollableEmptyState } from '@/ui/empty-state';
 import { ListPlaceholder } from '@/ui/list-placeholder';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -50,7 +50,11 @@ function BlockList(): ReactNode {
   if (!blocks) return <ListPlaceholder query={blocksQuery} />;
   if (blocks.length === 0) {
     return (
-      <EmptyState icon={Ban} title={t('blocks.emptyTitle')} message={t('blocks.emptyMessage')} />
+      <ScrollableEmptyState
+        icon={Ban}
+        title={t('blocks.emptyTitle')}
+        message={t('blocks.emptyMessage')}
+      />
     );
   }
   return (

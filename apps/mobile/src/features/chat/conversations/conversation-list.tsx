@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUser } from '@/lib/session/session-store';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
+import { ScrollableEmptyState } from '@/ui/empty-state';
 import { ListPlaceholder } from '@/ui/list-placeholder';
 
 import { useConversations } from '../chat-queries';
@@ -19,12 +19,16 @@ function NoConversations(): ReactNode {
   const role = useUser()?.role;
   if (!role) return null;
   return (
-    <EmptyState icon={MessageCircle} title={t('empty.title')} message={t(`empty.${role}.message`)}>
+    <ScrollableEmptyState
+      icon={MessageCircle}
+      title={t('empty.title')}
+      message={t(`empty.${role}.message`)}
+    >
       <Button
         label={t(`empty.${role}.action`)}
         onPress={() => router.navigate(NEXT_STEP_PATHS[role])}
       />
-    </EmptyState>
+    </ScrollableEmptyState>
   );
 }
 

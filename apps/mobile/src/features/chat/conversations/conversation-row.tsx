@@ -13,6 +13,7 @@ import { Card } from '@/ui/card';
 import { CountBadge } from '@/ui/count-badge';
 import { Icon } from '@/ui/icon';
 import { Text, type TextColor } from '@/ui/text';
+import { useIsTextLarge } from '@/ui/use-is-text-large';
 
 import { CounterpartAvatar, useCounterpartName } from '../counterpart';
 import { formatTimeOrDay } from '../format-chat-time';
@@ -55,6 +56,7 @@ export function ConversationRow({
   const { counterpart, last_message, unread_count: count } = conversation;
   const name = useCounterpartName(counterpart);
   const verifiedLabel = useVerifiedLabel(counterpart?.role === 'recruiter' ? counterpart : null);
+  const nameLineCount = useIsTextLarge() ? 2 : 1;
   const preview = usePreview(conversation);
   const time = formatTimeOrDay((last_message ?? conversation).created_at, useLocale());
   const nameWithCount = count > 0 ? t('tabs.withUnread', { label: name, count }) : name;
@@ -70,7 +72,7 @@ export function ConversationRow({
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <View className="flex-1 flex-row items-center gap-1">
-            <Text variant="bodyStrong" numberOfLines={1} className="shrink">
+            <Text variant="bodyStrong" numberOfLines={nameLineCount} className="shrink">
               {name}
             </Text>
             {verifiedLabel !== undefined && <Icon icon={BadgeCheck} size={16} color="brand" />}

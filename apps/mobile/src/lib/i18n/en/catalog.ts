@@ -16,6 +16,5 @@ export const catalog = {
     label: 'Near me',
     denied: 'Location is turned off for this app. Allow it in your settings, or type a city.',
     failed: 'Your location could not be found. Try again, or type a city.',
-    openSettings: 'Open Settings',
   },
 } as const;

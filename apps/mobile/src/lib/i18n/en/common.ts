@@ -7,6 +7,7 @@ export const common = {
   done: 'Done',
   save: 'Save',
   retry: 'Retry',
+  openSettings: 'Open Settings',
   loading: 'Loading',
   loadFailed: 'This could not be loaded',
   removeItem: 'Remove {{label}}',

@@ -93,7 +93,6 @@ export const editor = {
     deniedTitle: 'Camera access is off',
     deniedMessage:
       'Allow it in your phone’s settings, or choose a photo you already have. Your CV also saves without one.',
-    openSettings: 'Open Settings',
   },
   activities: {
     question: 'What work can you do?',

@@ -8,9 +8,6 @@ export const notifications = {
     message: 'Know at once when someone writes to you.',
     action: 'Allow notifications',
   },
-  denied: {
-    message:
-      'Notifications are turned off in your phone’s settings. Messages still arrive in the app.',
-    action: 'Open phone settings',
-  },
+  denied:
+    'Notifications are turned off in your phone’s settings. Messages still arrive in the app.',
 } as const;

@@ -36,7 +36,7 @@ export const auth: Translation<'auth'> = {
   },
   emailChange: {
     title: 'Changer d’e-mail',
-    heading: 'Quel est votre nouvel e-mail\u00a0?',
+    heading: 'Quelle est votre nouvelle adresse\u00a0?',
     message:
       'Vous vous connectez avec {{email}}. Nous envoyons un code à cette adresse et un autre à la nouvelle.',
     unchanged: 'C’est déjà votre adresse e-mail.',

@@ -20,6 +20,5 @@ export const catalog: Translation<'catalog'> = {
     denied:
       'La localisation est désactivée pour cette application. Autorisez-la dans vos réglages, ou saisissez une ville.',
     failed: 'Votre position est introuvable. Réessayez, ou saisissez une ville.',
-    openSettings: 'Ouvrir les réglages',
   },
 };

@@ -9,6 +9,7 @@ export const common: Translation<'common'> = {
   done: 'Terminé',
   save: 'Enregistrer',
   retry: 'Réessayer',
+  openSettings: 'Ouvrir les réglages',
   loading: 'Chargement',
   loadFailed: 'Chargement impossible',
   removeItem: 'Retirer {{label}}',

@@ -103,7 +103,6 @@ export const editor: Translation<'editor'> = {
     deniedTitle: 'L’accès à l’appareil photo est désactivé',
     deniedMessage:
       'Autorisez-le dans les réglages du téléphone, ou choisissez une photo existante. Votre CV s’enregistre aussi sans photo.',
-    openSettings: 'Ouvrir les réglages',
   },
   activities: {
     question: 'Quels métiers pouvez-vous exercer\u00a0?',

@@ -10,9 +10,6 @@ export const notifications: Translation<'notifications'> = {
     message: 'Ne manquez aucun message.',
     action: 'Autoriser les notifications',
   },
-  denied: {
-    message:
-      'Les notifications sont désactivées dans les réglages du téléphone. Les messages arrivent toujours dans l’application.',
-    action: 'Ouvrir les réglages du téléphone',
-  },
+  denied:
+    'Les notifications sont désactivées dans les réglages du téléphone. Les messages arrivent toujours dans l’application.',
 };
