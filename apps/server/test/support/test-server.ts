@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import pg from 'pg';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createNamedDatabase, dropNamedDatabase, getDatabaseUrl } from '../../dev/postgres-server';
 import { createDiskPhotoStore } from '../../src/adapters/disk-photo-store';
@@ -13,6 +12,7 @@ import { createLogger } from '../../src/lib/logger';
 import type { Mail, PushMessage } from '../../src/lib/ports';
 import type { Services } from '../../src/lib/services';
 import { createApiClient } from './api-client';
+import { createJobQueuePool } from './job-queue-pool';
 import { resetDatabase } from './reset-database';
 import { createTestClock } from './test-clock';
 import { createTestPushSender } from './test-push-sender';
@@ -33,10 +33,7 @@ export async function setUpTestServer() {
   const clock = createTestClock();
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const db = createDatabase(databaseUrl, logger);
-  // Otherwise every `runDueJobs` would open its own connections.
-  const jobQueuePool = new pg.Pool({ connectionString: databaseUrl, max: 4 })
-    .on('error', () => {})
-    .on('connect', (client) => client.on('error', () => {}));
+  const jobQueuePool = createJobQueuePool(databaseUrl, logger);
   const services: Services = {
     config: {
       databaseUrl,
