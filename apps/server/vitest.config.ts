@@ -5,6 +5,7 @@ export default defineProject({
     name: 'server',
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/template-database.ts',
+    setupFiles: 'test/support/child-process-loader.ts',
     // Files share a worker's modules, because importing the server takes longer than most tests.
     isolate: false,
     // A commit need not wait for the disk, since no test crashes PostgreSQL.

@@ -9,9 +9,6 @@ import { createImage } from '../support/photos';
 import { setUpTestServer } from '../support/test-server';
 import { TYPICAL_CV } from './sample-cvs';
 
-// Vitest compiles TypeScript in its own process only. The renderer process inherits this loader.
-process.execArgv = ['--import', 'tsx'];
-
 const server = await setUpTestServer();
 
 function createTypicalSeeker() {

@@ -8,9 +8,6 @@ import { createVisibleSeeker, signIn } from '../support/accounts';
 import { setUpTestServer } from '../support/test-server';
 import { buildPdf } from './build-documents';
 
-// Vitest compiles TypeScript in its own process only. The parser process inherits this loader.
-process.execArgv = ['--import', 'tsx'];
-
 const MEBIBYTE = 1024 * 1024;
 const IMPORT_URL = '/me/cv/import';
 const CV_TEXT = Buffer.from('Léa Roux\n06 12 34 56 78\nCompétences\nCocktails');

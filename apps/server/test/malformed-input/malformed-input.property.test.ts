@@ -26,7 +26,6 @@ const ENCODING_RUN_COUNT = 6;
 const IMPORT_RUN_COUNT = 2;
 const PROTOCOL_CLOSE_CODES = { invalidUtf8: 1007, frameTooLarge: 1009 };
 
-process.execArgv = ['--import', 'tsx'];
 const server = await setUpTestServer();
 const origin = await listenOnLoopback(server);
 
