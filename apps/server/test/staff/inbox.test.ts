@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { PAGE_SIZE } from '../../src/features/staff/http/paging';
+import { DEFAULT_PAGE_SIZE } from '../../src/db/keyset-page';
 import { signIn } from '../support/accounts';
 import {
   createCallableSeeker,
@@ -93,14 +93,14 @@ test('a conversation cannot be closed over a message that the agent has not seen
 test('paging lists each conversation once, even among equal times', async () => {
   const agent = await signInStaff(server);
   await Promise.all(
-    Array.from({ length: PAGE_SIZE + 1 }, async () =>
+    Array.from({ length: DEFAULT_PAGE_SIZE + 1 }, async () =>
       askSupport(await signIn(server, 'recruiter')),
     ),
   );
   const firstPage = await agent.readPage('/staff/inbox');
   const secondPage = await agent.readPage(findNextPageUrl(firstPage));
   const ids = (firstPage + secondPage).match(/support-[\w-]{36}/g);
-  expect([ids.length, new Set(ids).size]).toEqual([PAGE_SIZE + 1, PAGE_SIZE + 1]);
+  expect([ids.length, new Set(ids).size]).toEqual([DEFAULT_PAGE_SIZE + 1, DEFAULT_PAGE_SIZE + 1]);
 });
 
 test('no inbox page shows a hire thread', async () => {

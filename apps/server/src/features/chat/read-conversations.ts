@@ -2,18 +2,14 @@ import { CHAT_LIMITS, type Conversation, conversationIdSchema } from '@onhand/co
 import type { List } from '@onhand/core/contract/endpoint';
 import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
 import { sql } from 'kysely';
-import * as z from 'zod';
 import type { Database } from '../../db/database';
-import { decodeCursor, encodeCursor } from '../../lib/cursor';
+import { loadKeysetPage } from '../../db/keyset-page';
 import type { Candidate } from '../candidates/candidate';
 import { loadCandidates } from '../candidates/load-candidates';
 import { toCandidateSummary } from '../contact/candidate-summaries';
 import { loadRecruiterProfiles } from '../recruiters/profiles';
 import { loadMembership, type Member, type Membership, selectMemberships } from './memberships';
 import { loadMessages } from './read-messages';
-
-const MAX_CURSOR_TIME_MS = Date.UTC(9999, 0);
-const sortKeySchema = z.tuple([z.int().min(0).max(MAX_CURSOR_TIME_MS), conversationIdSchema]);
 
 type CounterpartFields = Pick<Conversation, 'counterpart' | 'can_call'>;
 
@@ -85,27 +81,16 @@ export async function listConversations(
   member: Member,
   cursor?: string,
 ): Promise<List<Conversation>> {
-  const pageSize = CHAT_LIMITS.conversationPageSize;
-  let query = selectMemberships(db, member)
-    .where('own.listed_at', 'is not', null)
-    .orderBy('own.listed_at', 'desc')
-    .orderBy('own.conversation_id', 'desc')
-    .limit(pageSize + 1);
-  if (cursor) {
-    const [listedAtMs, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(
-      sql<boolean>`(own.listed_at, own.conversation_id) < (${new Date(listedAtMs)}, ${id})`,
-    );
-  }
-
-  const memberships = await query.execute();
-  const lastOfPage = memberships.length > pageSize ? memberships[pageSize - 1] : undefined;
-  return {
-    items: await toConversations(db, memberships.slice(0, pageSize)),
-    next_cursor: lastOfPage?.listed_at
-      ? encodeCursor([lastOfPage.listed_at.getTime(), lastOfPage.conversation_id])
-      : null,
-  };
+  const query = selectMemberships(db, member).where('own.listed_at', 'is not', null);
+  const { items, next_cursor } = await loadKeysetPage(query, {
+    timeColumn: 'own.listed_at',
+    idColumn: 'own.conversation_id',
+    idSchema: conversationIdSchema,
+    direction: 'desc',
+    cursor,
+    pageSize: CHAT_LIMITS.conversationPageSize,
+  });
+  return { items: await toConversations(db, items), next_cursor };
 }
 
 export async function countUnreadMessages(db: Database, member: Member): Promise<number> {

@@ -11,26 +11,22 @@ import type { RecruiterProfile } from '@onhand/core/contract/recruiter';
 import { fromCents } from '@onhand/core/cv/salary';
 import { addMilliseconds, HOUR_MS } from '@onhand/core/durations';
 import { uuidSchema } from '@onhand/core/validation/primitives';
-import { sql } from 'kysely';
-import * as z from 'zod';
-import { decodeCursor, encodeCursor } from '../../lib/cursor';
+import { loadKeysetPage } from '../../db/keyset-page';
 import type { Services } from '../../lib/services';
 import { loadCandidateSummaries } from '../contact/candidate-summaries';
 import { describePeriod } from '../periods/resolve-period';
 import { loadRecruiterProfiles } from '../recruiters/profiles';
 import {
+  addInvitations,
   countAccepted,
   getInvitation,
   getOfferStatus,
   type InvitationRow,
-  loadOffers,
   loadUserOffer,
   type OfferQuery,
   selectUserOffers,
   type StoredOffer,
 } from './stored-offer';
-
-const sortKeySchema = z.tuple([z.iso.datetime(), uuidSchema]);
 
 interface OfferViewData {
   viewer: User;
@@ -50,30 +46,18 @@ export async function listOffers(
   viewer: User,
   { period, cursor }: OfferListQuery,
 ): Promise<List<Offer>> {
-  const { pageSize } = OFFER_LIMITS;
   const isUpcoming = period === 'upcoming';
-  let query = isUpcoming
-    ? selectUpcomingOffers(services, viewer)
-    : selectPastOffers(services, viewer);
-  if (cursor) {
-    const [startsAt, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(
-      sql`(starts_at, id)`,
-      isUpcoming ? '>' : '<',
-      sql`(${new Date(startsAt)}, ${id})`,
-    );
-  }
-
-  const offers = await loadOffers(services.db, query.limit(pageSize + 1));
-  const pageOffers = offers.slice(0, pageSize);
-  const lastOfPage = offers.length > pageSize ? pageOffers.at(-1) : undefined;
-  const viewData = await loadViewData(services, viewer, pageOffers);
-  return {
-    items: pageOffers.map((offer) => toOffer(offer, viewData)),
-    next_cursor: lastOfPage
-      ? encodeCursor([lastOfPage.starts_at.toISOString(), lastOfPage.id])
-      : null,
-  };
+  const selectOffers = isUpcoming ? selectUpcomingOffers : selectPastOffers;
+  const { items, next_cursor } = await loadKeysetPage(selectOffers(services, viewer), {
+    timeColumn: 'starts_at',
+    idSchema: uuidSchema,
+    direction: isUpcoming ? 'asc' : 'desc',
+    cursor,
+    pageSize: OFFER_LIMITS.pageSize,
+  });
+  const offers = await addInvitations(services.db, items);
+  const viewData = await loadViewData(services, viewer, offers);
+  return { items: offers.map((offer) => toOffer(offer, viewData)), next_cursor };
 }
 
 function selectUpcomingOffers({ db, clock }: Services, viewer: User): OfferQuery {
@@ -82,16 +66,11 @@ function selectUpcomingOffers({ db, clock }: Services, viewer: User): OfferQuery
   const earliestStart = addMilliseconds(now, -OFFER_LIMITS.durationHours * HOUR_MS);
   return selectUserOffers(db, viewer, ['pending', 'accepted', 'cancelled'])
     .where('starts_at', '>', earliestStart)
-    .where('ends_at', '>', now)
-    .orderBy('starts_at')
-    .orderBy('id');
+    .where('ends_at', '>', now);
 }
 
 function selectPastOffers({ db, clock }: Services, viewer: User): OfferQuery {
-  return selectUserOffers(db, viewer, ['accepted'])
-    .where('ends_at', '<=', clock.now())
-    .orderBy('starts_at', 'desc')
-    .orderBy('id', 'desc');
+  return selectUserOffers(db, viewer, ['accepted']).where('ends_at', '<=', clock.now());
 }
 
 async function loadViewData(

@@ -35,7 +35,13 @@ export function selectUserOffers(
 
 /** Invitations get their own statement, so they are current once `query` has taken its locks. */
 export async function loadOffers(db: Database, query: OfferQuery): Promise<StoredOffer[]> {
-  const offers = await query.execute();
+  return addInvitations(db, await query.execute());
+}
+
+export async function addInvitations(
+  db: Database,
+  offers: CompleteRow<'offers'>[],
+): Promise<StoredOffer[]> {
   const offerIds = offers.map((offer) => offer.id);
   const invitations = await db
     .selectFrom('offer_invitations')

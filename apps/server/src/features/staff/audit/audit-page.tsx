@@ -3,7 +3,7 @@ import { ScrollText } from 'lucide';
 import type { VNode } from 'preact';
 import * as z from 'zod';
 import type { CompleteRow } from '../../../db/bulk';
-import { loadKeysetPage } from '../http/paging';
+import { loadKeysetPage } from '../../../db/keyset-page';
 import { definePage } from '../http/staff-route';
 import { PATHS } from '../paths';
 import { EmptyState, NextPageLink } from '../ui/elements';

@@ -17,7 +17,7 @@ import { lockMembership, SUPPORT_MEMBER } from '../../chat/memberships';
 import { listMessages } from '../../chat/read-messages';
 import { sendMessage } from '../../chat/send-message';
 import { recordAuditEntry } from '../audit/audit-log';
-import { loadKeysetPage } from '../http/paging';
+import { loadKeysetPage } from '../../../db/keyset-page';
 import type { ActionContext } from '../http/staff-route';
 import { selectUserSummaries } from '../users/user-details';
 

@@ -4,7 +4,7 @@ import { Building2, CalendarClock, FileUser, Flag, MessagesSquare } from 'lucide
 import type { VNode } from 'preact';
 import * as z from 'zod';
 import type { CompleteRow } from '../../../db/bulk';
-import { loadKeysetPage } from '../http/paging';
+import { loadKeysetPage } from '../../../db/keyset-page';
 import { definePage } from '../http/staff-route';
 import { PATHS } from '../paths';
 import { EmptyState, NextPageLink, StatusTabs } from '../ui/elements';

@@ -3,7 +3,7 @@ import { Search } from 'lucide';
 import type { VNode } from 'preact';
 import * as z from 'zod';
 import { getPhotoUrl } from '../../candidates/candidate';
-import { PAGE_SIZE } from '../http/paging';
+import { DEFAULT_PAGE_SIZE } from '../../../db/keyset-page';
 import { definePage } from '../http/staff-route';
 import { PATHS } from '../paths';
 import { Avatar, EmptyState } from '../ui/elements';
@@ -21,7 +21,7 @@ const TEXTS = defineTexts({
     search: 'Search',
     newest: 'Newest accounts',
     results: 'Results',
-    truncated: `Only the first ${PAGE_SIZE} are shown. Type more to narrow the search.`,
+    truncated: `Only the first ${DEFAULT_PAGE_SIZE} are shown. Type more to narrow the search.`,
     noResult: {
       title: 'Nobody found',
       body: 'Type the start of an email, a first name or a company name.',
@@ -32,7 +32,7 @@ const TEXTS = defineTexts({
     search: 'Rechercher',
     newest: 'Derniers inscrits',
     results: 'Résultats',
-    truncated: `Seuls les ${PAGE_SIZE} premiers sont affichés. Précisez votre recherche.`,
+    truncated: `Seuls les ${DEFAULT_PAGE_SIZE} premiers sont affichés. Précisez votre recherche.`,
     noResult: {
       title: 'Aucun résultat',
       body: 'Saisissez le début d’un e-mail, d’un prénom ou d’un nom d’établissement.',
@@ -61,7 +61,7 @@ function UserSearch({ query, users }: { query: string; users: UserSummary[] }): 
           />
         ))}
       </ListCard>
-      {query && users.length === PAGE_SIZE && <p class="small muted">{texts.truncated}</p>}
+      {query && users.length === DEFAULT_PAGE_SIZE && <p class="small muted">{texts.truncated}</p>}
     </SectionPage>
   );
 }

@@ -1,12 +1,12 @@
 import { uuidSchema } from '@onhand/core/validation/primitives';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
-import { PAGE_SIZE } from '../http/paging';
+import { DEFAULT_PAGE_SIZE } from '../../../db/keyset-page';
 import { selectUserSummaries, type UserSummary } from './user-details';
 
 /** Matches an id, or the start of an email or a name. An empty `text` lists the newest accounts. */
 export function searchUsers(db: Database, text: string): Promise<UserSummary[]> {
-  const users = selectUserSummaries(db).limit(PAGE_SIZE);
+  const users = selectUserSummaries(db).limit(DEFAULT_PAGE_SIZE);
   if (text === '') return users.orderBy('created_at', 'desc').execute();
   if (uuidSchema.safeParse(text).success) return users.where('id', '=', text).execute();
 
@@ -23,7 +23,7 @@ export function searchUsers(db: Database, text: string): Promise<UserSummary[]> 
   ].map(
     ({ source, key, prefix }) => sql`(
       select ${source} where starts_with(${key} collate "C", ${prefix})
-      order by ${key} collate "C" limit ${PAGE_SIZE}
+      order by ${key} collate "C" limit ${DEFAULT_PAGE_SIZE}
     )`,
   );
   return users

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { decideVerificationRequest } from '../../verification/decide-request';
 import { recordAuditEntry } from '../audit/audit-log';
 import { reasonSchema } from '../http/input-schemas';
-import { loadKeysetPage } from '../http/paging';
+import { loadKeysetPage } from '../../../db/keyset-page';
 import { defineAction, definePage } from '../http/staff-route';
 import { PATHS } from '../paths';
 import { VerificationPage, VerificationQueue } from './pages';
