@@ -1,6 +1,7 @@
 import type { DeviceDescription } from '@onhand/core/contract/security';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@onhand/core/durations';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { isAnyOf } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import type { TransactionContext } from '../../db/transaction';
@@ -14,6 +15,10 @@ const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 /** Saves a write on most requests. */
 const LAST_USE_RESOLUTION_MS = 5 * MINUTE_MS;
 const TOKEN_ALGORITHM = 'HS256';
+const MAX_VERIFIED_TOKEN_COUNT = 20_000;
+
+/** Saves the signature check, which runs in the thread pool. The session row is always read. */
+const sessionIdsByTokenHash = new LRUCache<string, string>({ max: MAX_VERIFIED_TOKEN_COUNT });
 
 function getSigningKey(config: Config): Buffer {
   return Buffer.from(computeKeyedHash(config, 'session-token'), 'base64url');
@@ -43,9 +48,14 @@ export async function createSession(
 
 /** Returns the session id, or undefined if this server did not sign `token`. */
 async function verifyToken(config: Config, token: string): Promise<string | undefined> {
+  const tokenHash = computeKeyedHash(config, 'verified-token', token);
+  const knownSessionId = sessionIdsByTokenHash.get(tokenHash);
+  if (knownSessionId) return knownSessionId;
+
   const verifiedToken = await jwtVerify<{ sid: string }>(token, getSigningKey(config), {
     algorithms: [TOKEN_ALGORITHM],
   }).catch(() => null);
+  if (verifiedToken) sessionIdsByTokenHash.set(tokenHash, verifiedToken.payload.sid);
   return verifiedToken?.payload.sid;
 }
 
