@@ -6,6 +6,7 @@ import type { CvDraft } from '@onhand/core/contract/cv-document';
 import { CONTRACT_TYPES, type CvContent } from '@onhand/core/cv/content';
 import { CV_LIMITS } from '@onhand/core/cv/limits';
 import { type Locale, LOCALES } from '@onhand/core/locale';
+import { PRODUCT_NAME } from '@onhand/core/product';
 import { EMPTY_CV } from '@onhand/core/testing/empty-cv';
 import { formatMonth } from '@onhand/core/validation/month';
 import { createTextSchema } from '@onhand/core/validation/text';
@@ -153,8 +154,21 @@ function summarizeCv(cv: CvContent | CvDraft) {
   };
 }
 
+function exportPdf(cv: CvContent, locale: Locale) {
+  return renderCvPdf({ cv, cvUrl, locale, photo: null });
+}
+
+/** Like a PDF that was printed to a file again, which the general rules must read. */
+async function exportPdfWithOtherCreator(cv: CvContent, locale: Locale) {
+  const bytes = await exportPdf(cv, locale);
+  const creatorOffset = bytes.indexOf(`(${PRODUCT_NAME})`) + 1;
+  expect(creatorOffset).toBeGreaterThan(0);
+  return bytes.fill('x', creatorOffset, creatorOffset + PRODUCT_NAME.length);
+}
+
 describe.each([
-  ['PDF', (cv: CvContent, locale: Locale) => renderCvPdf({ cv, cvUrl, locale, photo: null })],
+  ['PDF', exportPdf],
+  ['reprinted PDF', exportPdfWithOtherCreator],
   [
     'JSON Resume',
     (cv: CvContent, locale: Locale) =>
@@ -175,6 +189,43 @@ describe.each([
 
   test('of the longest CV imports back to the same content', async () => {
     await expectRoundTrip(LONGEST_CV, 'fr');
+  });
+});
+
+describe('the PDF export imports back unchanged', () => {
+  const job = { description: '', start_month: '2021-03', end_month: '2022-08' };
+
+  test.each([
+    [
+      'an employer with a city',
+      { experiences: [{ ...job, title: 'Serveur', employer: 'Le Zinc, Lyon' }] },
+    ],
+    [
+      'an employer that is a city',
+      { experiences: [{ ...job, title: 'Animateur', employer: 'Lyon' }] },
+    ],
+    [
+      'an employer that reads like a job',
+      { experiences: [{ ...job, title: 'Hôtel Bellevue', employer: 'Chef de cuisine' }] },
+    ],
+    [
+      'a title with a contract type',
+      { experiences: [{ ...job, title: 'Serveur, CDD', employer: 'Le Zinc' }] },
+    ],
+    [
+      'a school with a city',
+      { education: [{ title: 'CAP Cuisine', school: 'CFA - Lyon', year: 2019 }] },
+    ],
+    ['a lone skill with a comma', { skills: ['Word, Excel'] }],
+    [
+      'a motivation that ends with a phone number',
+      { motivation: 'Motivée et ponctuelle.\nAppelez le 06 12 34 56 78' },
+    ],
+  ])('%s', async (_name, fields) => {
+    const draft = await parseDocument(
+      await exportPdf({ ...TYPICAL_CV, ...fields } as CvContent, 'fr'),
+    );
+    expect(draft).toMatchObject(fields);
   });
 });
 

@@ -1,4 +1,5 @@
 import type { CvDraft } from '@onhand/core/contract/cv-document';
+import { PRODUCT_NAME } from '@onhand/core/product';
 import { ApiError } from '../../lib/api-error';
 import { IMPORT_LIMITS } from './limits';
 import type { Line } from './line';
@@ -7,6 +8,7 @@ import { readJsonResume } from './readers/read-json-resume';
 import { readPdf } from './readers/read-pdf';
 import { decodeText, readText } from './readers/read-text';
 import { buildDraft, type CvFields } from './stages/build-draft';
+import { extractExportedFields } from './stages/extract-exported-fields';
 import { extractFields } from './stages/extract-fields';
 
 /** A PDF's header may follow other bytes. */
@@ -24,7 +26,11 @@ export async function parseDocument(bytes: Buffer): Promise<CvDraft> {
 async function readFields(bytes: Buffer): Promise<CvFields> {
   const header = bytes.toString('latin1', 0, PDF_HEADER_SEARCH_BYTES);
   if (header.startsWith('PK\x03\x04')) return parseLines(await readDocx(bytes));
-  if (header.includes('%PDF-') && !JSON_START.test(header)) return parseLines(await readPdf(bytes));
+  if (header.includes('%PDF-') && !JSON_START.test(header)) {
+    const { lines, creator } = await readPdf(bytes);
+    const fields = parseLines(lines);
+    return creator === PRODUCT_NAME ? { ...fields, ...extractExportedFields(lines) } : fields;
+  }
   if (bytes.includes(ENCRYPTED_DOCX_STREAM_NAME)) throw new ApiError('encrypted_document');
   const text = decodeText(bytes).replace(PASTE_WRAPPER_LINE, '');
   return JSON_START.test(text) ? readJsonResume(text) : parseLines(readText(text));

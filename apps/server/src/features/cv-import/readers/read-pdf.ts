@@ -1,4 +1,4 @@
-import { getDocumentProxy } from 'unpdf';
+import { getDocumentProxy, getMeta } from 'unpdf';
 import { ApiError } from '../../../lib/api-error';
 import { IMPORT_LIMITS } from '../limits';
 import { type Line, updateFirstLine } from '../line';
@@ -12,7 +12,8 @@ const MAX_WATERMARK_CELL_COUNT = 1;
 const IMAGE_OBJECT = /\/Subtype\s*\/Image\b/;
 const PDF_OPTIONS = { verbosity: 0, maxImageSize: 0 };
 
-export async function readPdf(bytes: Buffer): Promise<Line[]> {
+/** `creator` names the program that made the document. */
+export async function readPdf(bytes: Buffer): Promise<{ lines: Line[]; creator: unknown }> {
   const pdf = await getDocumentProxy(new Uint8Array(bytes), PDF_OPTIONS).catch(rejectPdf);
   if (pdf.numPages > IMPORT_LIMITS.pageCount) throw new ApiError('document_too_large');
 
@@ -24,9 +25,11 @@ export async function readPdf(bytes: Buffer): Promise<Line[]> {
   if (!hasText && IMAGE_OBJECT.test(bytes.toString('latin1')))
     throw new ApiError('scanned_document');
 
-  return splitColumns(groupIntoRows(cells)).flatMap(({ rows, startsColumn }) =>
+  const lines = splitColumns(groupIntoRows(cells)).flatMap(({ rows, startsColumn }) =>
     updateFirstLine(convertRowsToLines(rows), { startsColumn }),
   );
+  const { info } = await getMeta(pdf);
+  return { lines, creator: info.Creator };
 }
 
 function rejectPdf(error: Error): never {

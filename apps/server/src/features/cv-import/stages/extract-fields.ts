@@ -43,21 +43,8 @@ export function extractFields(lines: Line[]): CvFields {
     phoneTexts: [...headerLines, ...summaryLines].map((line) => line.text),
     headerTexts: headerLines.filter((line) => !isProse(line)).map((line) => line.text),
     motivation: joinLines(motivationLines.filter((line) => !isContactDetail(line.text))),
-    experiences: listEntries('experience', JOB_VOCABULARY).map(
-      ({ title, organization, period, description }) => ({
-        title,
-        employer: organization,
-        ...period,
-        description,
-      }),
-    ),
-    education: listEntries('education', EDUCATION_VOCABULARY).map(
-      ({ title, organization, period }) => ({
-        title,
-        school: organization,
-        year: getFinalYear(period),
-      }),
-    ),
+    experiences: listEntries('experience', JOB_VOCABULARY).map(toExperience),
+    education: listEntries('education', EDUCATION_VOCABULARY).map(toEducation),
     skills: [
       ...skillSections.flatMap(extractSkills),
       ...extractCertificates([
@@ -68,6 +55,15 @@ export function extractFields(lines: Line[]): CvFields {
       ...listSections('languages').flatMap(extractLanguages),
     ],
   };
+}
+
+export function toExperience(entry: TitledEntry): CvFields['experiences'][number] {
+  const { title, organization, period, description } = entry;
+  return { title, employer: organization, ...period, description };
+}
+
+export function toEducation(entry: TitledEntry): CvFields['education'][number] {
+  return { title: entry.title, school: entry.organization, year: getFinalYear(entry.period) };
 }
 
 function isProse({ text }: Line): boolean {
