@@ -3,7 +3,6 @@ import { SECOND_MS } from '@onhand/core/durations';
 import { checkSameOrigin } from '../../http/origin';
 import type { Feature } from '../../lib/feature';
 import { startListener } from '../../lib/postgres-channels';
-import type { Services } from '../../lib/services';
 import { getCookieToken } from '../auth/credentials';
 import { type ContentLoaders, createUserEventHandler } from './deliver-events';
 import { SocketRegistry } from './socket-registry';
