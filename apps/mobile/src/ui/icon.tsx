@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from './tokens';
@@ -15,11 +15,15 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export function Icon({ icon: Glyph, size = 20, color = 'ink' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'ink',
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} />
     </View>
   );
-}
+});

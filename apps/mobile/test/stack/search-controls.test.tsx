@@ -51,6 +51,27 @@ describe('pickers', () => {
     expect(await screen.findByText('Inès')).toBeOnTheScreen();
   });
 
+  test('a row selects the city that it shows after a search', async () => {
+    await renderApp({ url: '/search' });
+    await pressControl('City');
+    await fillField('Search cities', 'villeurb');
+    await pressControl(/^Villeurbanne/, 'radio');
+
+    expect(screen.getByRole('button', { name: 'City, Villeurbanne' })).toBeOnTheScreen();
+  });
+
+  test('scrolling renders another page of rows', async () => {
+    await renderApp({ url: '/search' });
+    await pressControl('City');
+    const rows = await screen.findByTestId('picker-rows');
+    const pageRowCount = screen.getAllByRole('radio').length;
+    fireEvent.scroll(rows, {
+      nativeEvent: { contentOffset: { y: 10 }, contentSize: { height: 68 * pageRowCount } },
+    });
+
+    expect(screen.getAllByRole('radio')).toHaveLength(2 * pageRowCount);
+  });
+
   test('"Near me" chooses the city around the device', async () => {
     setLocationPermission(true);
     await renderApp({ url: '/search' });

@@ -35,6 +35,12 @@ function buildSearchIndex(): SearchIndex {
   };
 }
 
+/** Builds the index on first use. Calling it early keeps that work out of the first search. */
+export function loadCitySearchIndex(): SearchIndex {
+  searchIndex ??= buildSearchIndex();
+  return searchIndex;
+}
+
 /** A lone `st` is left as typed, since it also starts "Strasbourg". */
 function expandAbbreviations(words: string[]): string[] {
   return words.length > 1 ? words.map((word) => ABBREVIATIONS.get(word) ?? word) : words;
@@ -54,6 +60,14 @@ function listLargestCities(isInArea: AreaPredicate, limit: number): City[] {
   return cities;
 }
 
+function listIndexesOf(names: string[], name: string): number[] {
+  const indexes: number[] = [];
+  for (let index = names.indexOf(name); index !== -1; index = names.indexOf(name, index + 1)) {
+    indexes.push(index);
+  }
+  return indexes;
+}
+
 function searchArea(words: string[], isInArea: AreaPredicate, limit: number): City[] {
   const [longestWord] = [...words].sort((a, b) => b.length - a.length);
   if (longestWord === undefined) return listLargestCities(isInArea, limit);
@@ -64,7 +78,7 @@ function searchArea(words: string[], isInArea: AreaPredicate, limit: number): Ci
 
   const collectMatch = (name: string, rowIndex: number): void => {
     const isExact = name === fullName;
-    // Cheap rejection first, since this runs for every row on every keystroke.
+    // Cheap rejection first, since this can run for every row on a keystroke.
     if (!isExact && (matchingRows.size >= limit || !name.includes(longestWord))) return;
     if (!words.every((word) => hasWordPrefix(name, word))) return;
     if (!isInArea(getAreaAt(rowIndex))) return;
@@ -72,9 +86,12 @@ function searchArea(words: string[], isInArea: AreaPredicate, limit: number): Ci
     if (isExact) exactRows.add(rowIndex);
   };
 
-  searchIndex ??= buildSearchIndex();
-  searchIndex.names.forEach(collectMatch);
-  searchIndex.aliases.forEach(({ name, rowIndex }) => collectMatch(name, rowIndex));
+  const { names, aliases } = loadCitySearchIndex();
+  for (let rowIndex = 0; rowIndex < names.length && matchingRows.size < limit; rowIndex++) {
+    collectMatch(names[rowIndex] ?? '', rowIndex);
+  }
+  for (const rowIndex of listIndexesOf(names, fullName)) collectMatch(fullName, rowIndex);
+  aliases.forEach(({ name, rowIndex }) => collectMatch(name, rowIndex));
 
   const keptRows = new Set([...new Set([...exactRows, ...matchingRows])].slice(0, limit));
   return [...matchingRows].filter((rowIndex) => keptRows.has(rowIndex)).map(getCityAt);

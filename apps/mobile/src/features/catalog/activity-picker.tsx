@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/lib/i18n/locale';
 
-import { PickerList, type PickerRow } from './picker-list';
+import { PickerList } from './picker-list';
+import type { PickerRow } from './picker-option';
 import { PickerSheet, type PickerProps } from './picker-sheet';
 
 function toOptionRow({ id, name }: Activity, locale: Locale): PickerRow {

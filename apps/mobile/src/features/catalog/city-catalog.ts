@@ -1,7 +1,7 @@
 // Loaded only through `loadCityCatalog`. If a second `import()` reached the city table, Metro would
 // move the table into the common chunk, which every web page loads.
 import { describeCityArea, findCity, getCityName } from '@onhand/core/catalog/cities';
-import { searchCities } from '@onhand/core/catalog/city-search';
+import { loadCitySearchIndex, searchCities } from '@onhand/core/catalog/city-search';
 import { findNearestCity, listCitiesWithin } from '@onhand/core/catalog/geography';
 
 export const cityCatalog = {
@@ -10,6 +10,7 @@ export const cityCatalog = {
   findNearestCity,
   getCityName,
   listCitiesWithin,
+  loadCitySearchIndex,
   searchCities,
 };
 

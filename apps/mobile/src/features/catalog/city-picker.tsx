@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/lib/i18n/locale';
@@ -6,7 +6,8 @@ import { ErrorState } from '@/ui/error-state';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
 
 import type { CityCatalog } from './city-catalog';
-import { PickerList, type PickerRow } from './picker-list';
+import { PickerList } from './picker-list';
+import type { PickerRow } from './picker-option';
 import { PickerSheet, type PickerProps } from './picker-sheet';
 import { useCityCatalog } from './use-city-catalog';
 
@@ -25,6 +26,7 @@ function CityList({ catalog, ...pickerProps }: PickerProps & { catalog: CityCata
       })),
     [catalog, locale],
   );
+  useEffect(() => void catalog.loadCitySearchIndex(), [catalog]);
 
   return (
     <PickerList

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import * as Location from 'expo-location';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { loadCityCatalog } from './use-city-catalog';
 
 /** Resolves to null when permission is denied. The position never leaves the device. */
 async function locateCityId(): Promise<number | null> {
+  const Location = await import('expo-location');
   const permission = await Location.requestForegroundPermissionsAsync();
   if (!permission.granted) return null;
   const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low });

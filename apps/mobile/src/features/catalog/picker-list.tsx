@@ -1,25 +1,17 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { startTransition, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { useLatestCallback } from '@/lib/use-latest-callback';
 import { EmptyState } from '@/ui/empty-state';
-import { Icon } from '@/ui/icon';
-import { ListRow } from '@/ui/list';
 import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/use-is-wide';
 
+import { PickerOption, PickerRowsContext, type PickerRow } from './picker-option';
 import type { PickerProps } from './picker-sheet';
-
-export interface PickerRow {
-  type: 'heading' | 'option';
-  id: number;
-  title: string;
-  subtitle?: string;
-}
+import { useIncrementalRows } from './use-incremental-rows';
 
 interface PickerListProps extends PickerProps {
   searchLabel: string;
@@ -27,38 +19,9 @@ interface PickerListProps extends PickerProps {
   searchRows: (query: string) => PickerRow[];
 }
 
-interface PickerSearchFieldProps {
-  label: string;
-  onSearch: (text: string) => void;
-  onSubmit: (text: string) => void;
-}
+const ROW_HEIGHTS = { oneLine: 48, twoLines: 68 };
 
-/** Below FlashList's default, because each keystroke also replaces the off-screen rows. */
-const DRAW_DISTANCE = 120;
-
-/** Holds the text itself, so that a keystroke is painted before any row renders. */
-function PickerSearchField({ label, onSearch, onSubmit }: PickerSearchFieldProps): ReactNode {
-  const isWide = useIsWide();
-  const [text, setText] = useState('');
-
-  function changeText(newText: string): void {
-    setText(newText);
-    startTransition(() => onSearch(newText));
-  }
-
-  return (
-    <SearchField
-      // On a phone the keyboard would cover the suggestions.
-      autoFocus={isWide}
-      label={label}
-      value={text}
-      onChangeText={changeText}
-      onSubmitEditing={() => onSubmit(text)}
-    />
-  );
-}
-
-/** The search field and virtualised rows of a picker. */
+/** The search field and rows of a picker. */
 export function PickerList({
   searchLabel,
   emptyMessage,
@@ -70,15 +33,20 @@ export function PickerList({
   onClose,
 }: PickerListProps): ReactNode {
   const { t } = useTranslation('catalog');
-  const listRef = useRef<FlashListRef<PickerRow>>(null);
+  const isWide = useIsWide();
   const [query, setQuery] = useState('');
   const rows = useMemo(() => searchRows(query), [searchRows, query]);
+  const { renderedRowCount, scrollViewProps, resetToFirstPage } = useIncrementalRows(
+    rows.length,
+    rows[0]?.subtitle ? ROW_HEIGHTS.twoLines : ROW_HEIGHTS.oneLine,
+  );
   const isMultiple = maxCount !== undefined;
   const isFull = isMultiple && selectedIds.length >= maxCount;
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  function changeQuery(newQuery: string): void {
+    setQuery(newQuery);
+    resetToFirstPage();
+  }
 
   function selectOption(id: number): void {
     if (!isMultiple) {
@@ -91,56 +59,69 @@ export function PickerList({
     }
   }
 
-  function selectBestMatch(text: string): void {
-    const [bestMatch] = text.trim() === '' ? [] : searchRows(text);
-    if (bestMatch?.type === 'option') selectOption(bestMatch.id);
+  const selectRow = useLatestCallback((index: number) => {
+    const row = rows[index];
+    if (row?.type === 'option') selectOption(row.id);
+  });
+
+  function selectBestMatch(): void {
+    if (query.trim() !== '') selectRow(0);
   }
 
-  function renderRow({ type, id, title, subtitle }: PickerRow): ReactNode {
+  // Keyed by index, so that a keystroke changes the rows' text instead of replacing their views.
+  function renderRow({ type, id, title }: PickerRow, index: number): ReactNode {
     if (type === 'heading') {
       return (
-        <Text variant="smallStrong" color="brand" headingLevel={3} className="pb-1 pt-5">
+        <Text
+          key={index}
+          variant="smallStrong"
+          color="brand"
+          headingLevel={3}
+          className="pb-1 pt-5"
+        >
           {title}
         </Text>
       );
     }
     const isSelected = selectedIds.includes(id);
     return (
-      <View className="border-b border-line">
-        <ListRow
-          role={isMultiple ? 'checkbox' : 'radio'}
-          aria-checked={isSelected}
-          title={title}
-          subtitle={subtitle}
-          trailing={isSelected ? <Icon icon={Check} color="brand" /> : null}
-          isDisabled={isFull && !isSelected}
-          onPress={() => selectOption(id)}
-        />
-      </View>
+      <PickerOption
+        key={index}
+        role={isMultiple ? 'checkbox' : 'radio'}
+        index={index}
+        isSelected={isSelected}
+        isDisabled={isFull && !isSelected}
+        onSelect={selectRow}
+      />
     );
   }
 
   return (
     <>
       <View className="px-4 pb-2">
-        <PickerSearchField label={searchLabel} onSearch={setQuery} onSubmit={selectBestMatch} />
+        <SearchField
+          // On a phone the keyboard would cover the suggestions.
+          autoFocus={isWide}
+          label={searchLabel}
+          value={query}
+          onChangeText={changeQuery}
+          onSubmitEditing={selectBestMatch}
+        />
       </View>
-      <FlashList
-        ref={listRef}
-        data={rows}
-        keyExtractor={({ type, id }) => `${type}:${id}`}
-        getItemType={({ type }) => type}
-        renderItem={({ item }) => <View className="px-4">{renderRow(item)}</View>}
-        drawDistance={DRAW_DISTANCE}
+      <ScrollView
+        {...scrollViewProps}
+        testID="picker-rows"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          suggestions && query === '' ? <View className="px-4">{suggestions}</View> : null
-        }
-        ListEmptyComponent={
+        contentContainerClassName="px-4"
+      >
+        {query === '' && suggestions}
+        <PickerRowsContext value={rows}>
+          {rows.slice(0, renderedRowCount).map(renderRow)}
+        </PickerRowsContext>
+        {rows.length === 0 && (
           <EmptyState icon={SearchX} title={t('noMatch')} message={emptyMessage} />
-        }
-      />
+        )}
+      </ScrollView>
     </>
   );
 }
