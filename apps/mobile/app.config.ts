@@ -79,7 +79,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: LOCALES }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-image-picker', { microphonePermission: false }],

@@ -1,7 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+config.transformer.minifierPath = require.resolve('./metro-minifier');
+
+module.exports = withNativeWind(config, {
   input: './src/ui/global.css',
   configPath: './tailwind.config.ts',
   inlineRem: 16,

@@ -12,6 +12,10 @@ const { outputFiles } = buildSync({
 });
 const bundleText = outputFiles.map((file) => file.text).join('');
 
-export const { buildApiUrl, CHAT_CLIENT_SUITE, createLiveChatClient, EventSocket } = (await import(
-  `data:text/javascript,${encodeURIComponent(bundleText)}`
-)) as typeof AppExports;
+export const {
+  buildApiUrl,
+  CHAT_CLIENT_SUITE,
+  createEventEmitter,
+  createLiveChatClient,
+  EventSocket,
+} = (await import(`data:text/javascript,${encodeURIComponent(bundleText)}`)) as typeof AppExports;

@@ -26,8 +26,6 @@ interface WorkerFixtures {
 /** Runs in the page. */
 function throwOnPolicyViolation(): void {
   addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI }) => {
-    // A blocked eval throws by itself. Zod probes for eval, and catches that error.
-    if (blockedURI === 'eval') return;
     throw new Error(`The content security policy's ${effectiveDirective} blocked ${blockedURI}.`);
   });
 }

@@ -5,6 +5,7 @@ import { type Account, createRecruiter, createVisibleSeeker } from '../support/a
 import {
   buildApiUrl,
   CHAT_CLIENT_SUITE,
+  createEventEmitter,
   createLiveChatClient,
   EventSocket,
 } from '../support/app-modules';
@@ -13,17 +14,19 @@ import { test } from '../support/fixtures';
 const sockets: InstanceType<typeof EventSocket>[] = [];
 
 async function connectClient(origin: string, account: Account) {
+  const events = createEventEmitter();
   const socket = new EventSocket({
     // Node 20 has no WebSocket of its own, and ws declares its own event types.
     openSocket: () => new NodeWebSocket(origin + EVENTS_PATH) as unknown as WebSocket,
     getToken: () => account.token,
+    onEvent: events.emit,
     onSessionEnd() {
       throw new Error(`The server rejected the token of ${account.email}.`);
     },
   });
   sockets.push(socket);
   socket.connect();
-  await new Promise((resolve) => socket.subscribe(resolve));
+  await new Promise((resolve) => events.subscribe(resolve));
 
   const senders = {
     GET: account.get,
@@ -41,7 +44,7 @@ async function connectClient(origin: string, account: Account) {
       body,
     );
   }
-  return createLiveChatClient({ callApi, events: socket });
+  return createLiveChatClient({ callApi, events });
 }
 
 test.beforeEach(({ server }) => {

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { ACTIVITIES } from '@onhand/core/catalog/activities';
 import { PARIS, VILLEURBANNE } from '@onhand/core/testing/catalog-ids';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { createVisibleSeeker, LYON } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { getCards, WAITER_LYON_PATH } from '../support/stack-page';
 
+const LAST_ACTIVITY_NAME = ACTIVITIES.at(-1)?.name.en;
 const MALIK = { identity: { first_name: 'Malik' } };
 const MOTIVATION = { motivation: { motivation: 'I like a busy terrace. '.repeat(6) } };
 const ALWAYS_FREE = {
@@ -23,6 +25,13 @@ async function chooseFirstMatch(page: Page, pickerName: string, query: string) {
   await page.getByRole('button', { name: new RegExp(`^${pickerName}`) }).click();
   await page.getByRole('dialog').getByRole('textbox').fill(query);
   await page.keyboard.press('Enter');
+}
+
+async function scrollUntilVisible(page: Page, locator: Locator) {
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(locator).toBeInViewport({ timeout: 500 });
+  }).toPass();
 }
 
 test('"I\'m hiring" prompts for an activity and a city, without sign-in', async ({ page }) => {
@@ -148,11 +157,40 @@ test('scrolling loads the cards after the first 20', async ({ server, page }) =>
   await page.goto(WAITER_LYON_PATH);
   await getCards(page).first().hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(page.getByText('Malik')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollUntilVisible(page, page.getByText('Malik'));
 });
+
+test('returning from a CV keeps the scroll position', async ({ server, page }) => {
+  await createVisibleSeeker(server, MALIK);
+  await Promise.all(Array.from({ length: 25 }, () => createVisibleSeeker(server, MOTIVATION)));
+  await page.goto(WAITER_LYON_PATH);
+  await getCards(page).first().hover();
+  const lastCard = getCards(page).filter({ hasText: 'Malik' });
+  await scrollUntilVisible(page, lastCard);
+  // The tap directly follows a scroll, whose last event then arrives while the list is hidden.
+  const initialBox = await lastCard.evaluate(async (card: HTMLElement) => {
+    card.scrollIntoView({ block: 'end' });
+    await new Promise(requestAnimationFrame);
+    const { x, y, width, height } = card.getBoundingClientRect();
+    card.click();
+    return { x, y, width, height };
+  });
+  await page.getByRole('button', { name: 'Message', exact: true }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect.poll(() => lastCard.boundingBox()).toEqual(initialBox);
+});
+
+for (const fontSize of ['100%', '70%']) {
+  test(`a picker scrolls to its last row, with text at ${fontSize}`, async ({ page }) => {
+    await page.goto('/search');
+    await page.evaluate((size) => (document.documentElement.style.fontSize = size), fontSize);
+    await page.getByRole('button', { name: 'Activity' }).click();
+    await page.getByRole('radio', { name: 'Waiter', exact: true }).hover();
+
+    await scrollUntilVisible(page, page.getByRole('radio', { name: LAST_ACTIVITY_NAME }));
+  });
+}
 
 test('live changes leave the visible cards where they are', async ({ server, page }) => {
   const seeker = await createVisibleSeeker(server);

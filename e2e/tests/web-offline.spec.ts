@@ -38,6 +38,19 @@ test('a visited Stack opens offline in a new tab', async ({ server, page, contex
   await expect(offlinePage.getByText('Offline', { exact: true })).toBeVisible();
 });
 
+test('a screen and a language that were never opened load offline', async ({ page, context }) => {
+  await page.goto(WAITER_LYON_PATH);
+  await waitForServiceWorker(page);
+  await context.setOffline(true);
+  const session = await context.newCDPSession(page);
+  await session.send('Network.clearBrowserCache');
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('radio', { name: 'Français' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Réglages' })).toBeVisible();
+});
+
 test('the worker neither answers nor caches a server path', async ({ page }) => {
   await page.goto(WAITER_LYON_PATH);
   await waitForServiceWorker(page);

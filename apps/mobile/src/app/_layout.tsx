@@ -1,23 +1,20 @@
 import '@/ui/global.css';
 
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 
-import { ChatSync } from '@/features/chat/chat-sync';
-import { PushSync } from '@/features/notifications/push-sync';
-import { OfferSync } from '@/features/offers/offer-sync';
-import { SeekerSync } from '@/features/own-cv/seeker-sync';
+import { AccountSync } from '@/deferred-screens/screens';
 import { AppShell } from '@/features/shell/app-shell';
+import { useSessionStore } from '@/lib/session/session-store';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 
 export default function RootLayout(): ReactNode {
+  // `AccountSync` also cleans up after a session has ended.
+  const hasHadSession = useSessionStore(({ user, endReason }) => Boolean(user ?? endReason));
   return (
     <AppShell>
-      <SeekerSync />
-      <ChatSync />
-      <OfferSync />
-      <PushSync />
+      <Suspense>{hasHadSession && <AccountSync />}</Suspense>
       <Stack screenOptions={{ headerShown: false }} />
     </AppShell>
   );

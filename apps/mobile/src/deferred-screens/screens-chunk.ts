@@ -1,5 +1,8 @@
-// Every screen but Welcome, the Stack and a CV. Metro moves a module that two chunks import into the
-// common chunk, which the first web page loads, so these screens share one chunk.
+// Everything that a visitor's Welcome, Stack and CV do not need. Metro moves a module that two
+// chunks import into a common chunk, which the first web page loads, so these share one chunk.
+import '@/lib/configure-zod';
+
+export { AccountSync } from './account-sync';
 export { BlockedUsersScreen } from '@/features/chat/blocks/blocked-users-screen';
 export { BusinessScreen, RequireBusiness } from '@/features/contact/business-screen';
 export { ChangeEmailScreen } from '@/features/auth/change-email-screen';
@@ -16,6 +19,7 @@ export { MyCvScreen } from '@/features/cv-editor/my-cv-screen';
 export { NewOfferScreen } from '@/features/offers/form/new-offer-screen';
 export { RankScreen } from '@/features/home/rank-screen';
 export { RankingRulesScreen } from '@/features/insights/ranking-rules-screen';
+export { ReportSheet } from '@/features/report/report-sheet';
 export { ReportsScreen } from '@/features/report/reports-screen';
 export { SavedScreen } from '@/features/saved/saved-screen';
 export { SettingsScreen } from '@/features/settings/settings-screen';

@@ -18,6 +18,7 @@ function deferScreen<Props extends object>(
   };
 }
 
+export const AccountSync = deferScreen((screens) => screens.AccountSync);
 export const BlockedUsersScreen = deferScreen((screens) => screens.BlockedUsersScreen);
 export const BusinessScreen = deferScreen((screens) => screens.BusinessScreen);
 export const ChangeEmailScreen = deferScreen((screens) => screens.ChangeEmailScreen);
@@ -34,6 +35,7 @@ export const MyCvScreen = deferScreen((screens) => screens.MyCvScreen);
 export const NewOfferScreen = deferScreen((screens) => screens.NewOfferScreen);
 export const RankScreen = deferScreen((screens) => screens.RankScreen);
 export const RankingRulesScreen = deferScreen((screens) => screens.RankingRulesScreen);
+export const ReportSheet = deferScreen((screens) => screens.ReportSheet);
 export const ReportsScreen = deferScreen((screens) => screens.ReportsScreen);
 export const RequireBusiness = deferScreen((screens) => screens.RequireBusiness);
 export const SavedScreen = deferScreen((screens) => screens.SavedScreen);

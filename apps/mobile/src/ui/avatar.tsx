@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { resolveApiUrl } from '@/lib/api/api-url';
+
+import { CoverImage } from './cover-image';
 
 const TINT_CLASSES = ['bg-tint-rose', 'bg-tint-green', 'bg-tint-violet', 'bg-tint-blue'];
 
@@ -36,14 +37,10 @@ export function Avatar({
       style={{ width: size, height: size, borderRadius: size / (isRound ? 2 : 4) }}
     >
       {photoUrl && photoUrl !== failedUrl ? (
-        <Image
-          source={resolveApiUrl(photoUrl)}
-          placeholder={thumbnailUrl ? { uri: resolveApiUrl(thumbnailUrl) } : undefined}
-          placeholderContentFit="cover"
-          recyclingKey={photoUrl}
-          accessibilityLabel=""
+        <CoverImage
+          uri={resolveApiUrl(photoUrl)}
+          placeholderUri={thumbnailUrl ? resolveApiUrl(thumbnailUrl) : undefined}
           onError={() => setFailedUrl(photoUrl)}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         <Text

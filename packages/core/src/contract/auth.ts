@@ -4,7 +4,7 @@ import { userSchema } from './account';
 import { type Endpoint, ROLES } from './endpoint';
 
 export const SIGN_IN_CODE_LENGTH = 6;
-export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export { SIGN_IN_CODE_LIFETIME_MINUTES } from './constants';
 
 function parseSignInCode(text: string): string | null {
   const code = text.replace(/\s/g, '');

@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { ROLES } from './constants';
 import type { ErrorCode } from './errors';
 
-export const ROLES = ['seeker', 'recruiter'] as const;
+export { ROLES };
 export type Role = (typeof ROLES)[number];
 
 /**

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { LOCALES } from '../locale';
+import { LEGAL_DOCUMENT_NAMES } from './constants';
 import type { Endpoint } from './endpoint';
 
 export const MINIMUM_AGE = 16;
 
-export const LEGAL_DOCUMENT_NAMES = ['terms', 'privacy', 'credits', 'contact'] as const;
+export { LEGAL_DOCUMENT_NAMES };
 export type LegalDocumentName = (typeof LEGAL_DOCUMENT_NAMES)[number];
 
 const textSpanSchema = z.object({

@@ -1,26 +1,15 @@
 import * as z from 'zod';
-import { amountInputSchema, parseSalaryAmount } from '../validation/amount';
+import { parseSalaryAmount } from '../validation/amount';
 import { rejectField } from '../validation/field-errors';
-import { catalogIdSchema, uuidSchema } from '../validation/primitives';
+import { amountInputSchema, catalogIdSchema, uuidSchema } from '../validation/primitives';
 import { createTextSchema } from '../validation/text';
 import { candidateSummarySchema } from './candidates';
+import { OFFER_LIMITS } from './constants';
 import { createListSchema, cursorSchema, type Endpoint } from './endpoint';
 import { resolvedPeriodSchema } from './period';
 import { recruiterProfileSchema } from './recruiter';
 
-export const OFFER_LIMITS = {
-  durationHours: 16,
-  /** How far in the past `starts_at` may be, so that a shift for "now" survives the form. */
-  pastStartMinutes: 60,
-  places: 50,
-  inviteeCount: 100,
-  maxHourlyRate: 500,
-  addressLength: 200,
-  noteLength: 500,
-  invitationsPerDay: 300,
-  acceptancesPerHour: 30,
-  pageSize: 20,
-} as const;
+export { OFFER_LIMITS };
 
 const invitationSchema = z.object({
   status: z

@@ -1,16 +1,16 @@
 import * as z from 'zod';
 import { timeOfDaySchema } from '../validation/time-of-day';
+import { RELATIVE_PERIODS } from './constants';
 
-export const PERIOD_LIMITS = { durationHours: 72, horizonDays: 366 } as const;
+export { EVENING_HOURS, PERIOD_LIMITS } from './constants';
 export const NOW_DURATION_HOURS = 2;
-export const EVENING_HOURS = { start_time: '19:00', end_time: '23:00' } as const;
 
 const instantSchema = z.iso.datetime({ offset: true });
 
 /** One of three forms: `when`, `date`, or `free_from` with `free_to`. */
 export const periodQuerySchema = z.object({
   when: z
-    .enum(['now', 'tonight', 'tomorrow'])
+    .enum(RELATIVE_PERIODS)
     .optional()
     .describe(
       'now: the next two hours. tonight: the rest of 19:00 to 23:00, then the same as now.',

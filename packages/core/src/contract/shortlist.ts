@@ -2,8 +2,9 @@ import * as z from 'zod';
 import { uuidSchema } from '../validation/primitives';
 import { createTextSchema } from '../validation/text';
 import { candidateSummarySchema } from './candidates';
+import { MAX_POLLED_CARD_COUNT } from './constants';
 import { createListSchema, type Endpoint } from './endpoint';
-import { cardSchema, MAX_POLLED_CARD_COUNT } from './stack';
+import { cardSchema } from './stack';
 
 export const SHORTLIST_LIMITS = { entryCount: 200, noteLength: 500, savesPerHour: 600 } as const;
 

@@ -3,26 +3,24 @@ import { CONTRACT_TYPES, CV_SECTIONS, cvContentSchema } from '../cv/content';
 import { CV_LIMITS } from '../cv/limits';
 import { SALARY_PERIODS } from '../cv/salary';
 import { WEEKDAYS } from '../cv/slots';
-import { amountInputSchema, parseSalaryAmount } from '../validation/amount';
+import { parseSalaryAmount } from '../validation/amount';
 import { rejectField } from '../validation/field-errors';
 import {
+  amountInputSchema,
   catalogIdSchema,
   skillLabelSchema,
   uuidSchema,
   weekdaySchema,
 } from '../validation/primitives';
 import { createQueryListSchema, createQueryNumberSchema } from '../validation/query';
+import { MAX_POLLED_CARD_COUNT, MAX_RADIUS_KM, MAX_XP_FILTER } from './constants';
 import { createListSchema, cursorSchema, type Endpoint } from './endpoint';
 import { periodQuerySchema, resolvedPeriodSchema } from './period';
 
-export const STACK_PAGE_SIZE = 20;
+export { RADIUS_STEPS_KM, STACK_PAGE_SIZE } from './constants';
 /** Counting filtered matches scans the stack, so the count stops here. */
 export const FILTERED_TOTAL_CAP = 1000;
-const MAX_RADIUS_KM = 50;
-export const RADIUS_STEPS_KM = [10, 25, MAX_RADIUS_KM] as const;
-export const MAX_POLLED_CARD_COUNT = 25 * STACK_PAGE_SIZE;
 const MAX_OFFSET = 100_000;
-const MAX_XP_FILTER = 1_000_000;
 
 const stackKeySchema = z.object({
   activity_id: createQueryNumberSchema(catalogIdSchema),

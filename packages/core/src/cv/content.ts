@@ -1,27 +1,9 @@
 import * as z from 'zod';
+import { CONTRACT_TYPES, CV_SECTIONS } from './constants';
 import { SALARY_PERIODS } from './salary';
 
-export const CV_SECTIONS = [
-  'identity',
-  'activities',
-  'locations',
-  'contracts',
-  'salary',
-  'skills',
-  'experiences',
-  'education',
-  'motivation',
-  'slots',
-] as const;
+export { CONTRACT_TYPES, CV_SECTIONS };
 export type CvSection = (typeof CV_SECTIONS)[number];
-
-export const CONTRACT_TYPES = [
-  'long_term',
-  'short_term',
-  'freelance',
-  'seasonal',
-  'internship',
-] as const;
 export type ContractType = (typeof CONTRACT_TYPES)[number];
 
 const experienceSchema = z.object({

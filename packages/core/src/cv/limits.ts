@@ -17,3 +17,6 @@ export const CV_LIMITS = {
   maxYear: 2100,
   photoBytes: 10 * 1024 * 1024,
 } as const;
+
+/** The largest PostgreSQL `integer`. */
+export const MAX_CATALOG_ID = 2_147_483_647;

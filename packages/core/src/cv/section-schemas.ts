@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { getSkillKey } from '../catalog/skills';
 import { deduplicateBy } from '../collections';
-import { amountInputSchema, parseSalaryAmount } from '../validation/amount';
+import { parseSalaryAmount } from '../validation/amount';
 import { rejectField } from '../validation/field-errors';
 import { monthSchema, yearSchema } from '../validation/month';
 import { phoneSchema } from '../validation/phone';
 import {
+  amountInputSchema,
   catalogIdSchema,
   skillLabelSchema,
   uuidSchema,

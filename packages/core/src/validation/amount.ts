@@ -1,12 +1,7 @@
-import * as z from 'zod';
 import { CV_LIMITS } from '../cv/limits';
 import { fromCents, type SalaryPeriod, toCents } from '../cv/salary';
 import { cleanLine } from '../text/clean';
 import type { FieldError } from './field-errors';
-
-export const amountInputSchema = z
-  .union([z.number(), z.string().max(40)])
-  .describe('A number, or text such as "12,50", "1 800" or "1800 €"');
 
 type AmountResult = { amount: number; error?: undefined } | { error: FieldError };
 

@@ -1,17 +1,20 @@
 import * as z from 'zod';
-import { CV_LIMITS } from '../cv/limits';
+import { CV_LIMITS, MAX_CATALOG_ID } from '../cv/limits';
 import { cleanLine } from '../text/clean';
 import { type FieldErrorCode, rejectField } from './field-errors';
 import { createTextSchema } from './text';
 
-const MAX_POSTGRES_INTEGER = 2_147_483_647;
 const MAX_PARSED_TEXT_LENGTH = 254;
 
-export const catalogIdSchema = z.int().min(1).max(MAX_POSTGRES_INTEGER);
+export const catalogIdSchema = z.int().min(1).max(MAX_CATALOG_ID);
 
 export const uuidSchema = z.guid().toLowerCase();
 
 export const weekdaySchema = z.int().min(0).max(6);
+
+export const amountInputSchema = z
+  .union([z.number(), z.string().max(40)])
+  .describe('A number, or text such as "12,50", "1 800" or "1800 €"');
 
 export const skillLabelSchema = createTextSchema({
   minLength: 1,

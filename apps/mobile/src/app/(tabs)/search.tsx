@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { renderCvReportButton } from '@/features/report/report-button';
+import { renderCvReportButton } from '@/deferred-screens/cv-report-button';
 import { StackScreen } from '@/features/stack/stack-screen';
 
 export default function StackRoute(): ReactNode {

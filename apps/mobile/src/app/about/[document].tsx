@@ -1,4 +1,4 @@
-import { LEGAL_DOCUMENT_NAMES } from '@onhand/core/contract/legal';
+import { LEGAL_DOCUMENT_NAMES } from '@onhand/core/contract/constants';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 

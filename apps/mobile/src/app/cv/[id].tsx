@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { renderCvReportButton } from '@/deferred-screens/cv-report-button';
 import { CvDetailScreen } from '@/features/cv-detail/cv-detail-screen';
-import { renderCvReportButton } from '@/features/report/report-button';
 
 export default function CvDetailRoute(): ReactNode {
   return <CvDetailScreen renderCvActions={renderCvReportButton} />;

@@ -1,4 +1,4 @@
-import { CV_SECTIONS } from '@onhand/core/cv/content';
+import { CV_SECTIONS } from '@onhand/core/cv/constants';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 

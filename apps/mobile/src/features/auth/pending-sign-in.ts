@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@onhand/core/contract/auth';
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@onhand/core/contract/constants';
 import { MINUTE_MS } from '@onhand/core/durations';
 
 import { callApi } from '@/lib/api/call-api';

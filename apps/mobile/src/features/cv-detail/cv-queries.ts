@@ -1,22 +1,20 @@
 import type { PublicCv } from '@onhand/core/contract/candidates';
 import type { Card } from '@onhand/core/contract/stack';
 import { SECOND_MS } from '@onhand/core/durations';
-import { uuidSchema } from '@onhand/core/validation/primitives';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 
 import { callApi } from '@/lib/api/call-api';
-import { hasErrorCode } from '@/lib/api/errors';
+import { isUnknownIdError } from '@/lib/api/errors';
 import { queryClient } from '@/lib/query/query-client';
 
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
 
 async function fetchPublicCv(id: string, signal: AbortSignal): Promise<PublicCv | null> {
-  if (!uuidSchema.safeParse(id).success) return null;
   try {
     return await callApi('GET /candidates/:id', { params: { id }, signal });
   } catch (error) {
-    if (hasErrorCode(error, 'not_found')) return null;
+    if (isUnknownIdError(error)) return null;
     throw error;
   }
 }

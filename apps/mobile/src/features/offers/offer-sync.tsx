@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
-import type { ServerEvent } from '@/lib/events/event-socket';
-import { serverEvents } from '@/lib/events/server-events';
+import { serverEvents, type ServerEvent } from '@/lib/events/server-events';
 import { refreshQueries } from '@/lib/query/refresh-queries';
 
 import { offerKeys, refreshOffer } from './offer-cache';

@@ -1,4 +1,4 @@
-import { OFFER_LIMITS } from '@onhand/core/contract/offer';
+import { OFFER_LIMITS } from '@onhand/core/contract/constants';
 
 import { ApiError } from '@/lib/api/errors';
 import { i18n } from '@/lib/i18n/i18n';

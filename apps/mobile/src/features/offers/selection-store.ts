@@ -1,4 +1,5 @@
-import { OFFER_LIMITS, type Offer } from '@onhand/core/contract/offer';
+import { OFFER_LIMITS } from '@onhand/core/contract/constants';
+import type { Offer } from '@onhand/core/contract/offer';
 import { create } from 'zustand';
 
 import { getFieldErrorMessage } from '@/lib/i18n/error-messages';

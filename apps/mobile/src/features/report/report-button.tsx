@@ -1,15 +1,20 @@
-import type { PublicCv } from '@onhand/core/contract/candidates';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState, type ReactNode } from 'react';
+import { Suspense, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUser } from '@/lib/session/session-store';
 import { IconButton } from '@/ui/button';
 
-import { ReportSheet, type ReportTarget } from './report-sheet';
+import type { ReportSheetProps, ReportTarget } from './report-sheet';
+
+interface ReportButtonProps {
+  target: ReportTarget;
+  /** Passed in, so that the first web page can download the form when it opens. */
+  Sheet: ComponentType<ReportSheetProps>;
+}
 
 /** For a screen's header. Renders nothing on the user's own CV. */
-export function ReportButton({ target }: { target: ReportTarget }): ReactNode {
+export function ReportButton({ target, Sheet }: ReportButtonProps): ReactNode {
   const { t } = useTranslation('trust');
   const [isOpen, setIsOpen] = useState(false);
   if (useUser()?.id === target.target_id) return null;
@@ -21,11 +26,7 @@ export function ReportButton({ target }: { target: ReportTarget }): ReactNode {
         label={t(`report.titles.${target.kind}`)}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <ReportSheet target={target} onClose={() => setIsOpen(false)} />}
+      <Suspense>{isOpen && <Sheet target={target} onClose={() => setIsOpen(false)} />}</Suspense>
     </>
   );
-}
-
-export function renderCvReportButton(cv: PublicCv): ReactNode {
-  return <ReportButton target={{ kind: 'cv', target_id: cv.id }} />;
 }

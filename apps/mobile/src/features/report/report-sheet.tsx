@@ -21,7 +21,7 @@ const formSchema = z.object({
 
 export type ReportTarget = Pick<NewReport, 'kind' | 'target_id'>;
 
-interface ReportSheetProps {
+export interface ReportSheetProps {
   target: ReportTarget | undefined;
   /** Offers to block the author too. It must also leave the screen, which the block hides. */
   blockAuthor?: () => Promise<void>;

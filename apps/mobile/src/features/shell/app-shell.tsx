@@ -5,7 +5,6 @@ import { useEffect, type ReactNode } from 'react';
 
 import { UpdatePrompt } from '@/features/app-update/update-prompt';
 import { startConnectivityMonitor } from '@/lib/connectivity';
-import { useServerEventsConnection } from '@/lib/events/server-events';
 import { startCachePersistence } from '@/lib/query/cache-persistence';
 import { queryClient } from '@/lib/query/query-client';
 import { useLocaleSync } from '@/lib/session/use-locale-sync';
@@ -23,7 +22,6 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => startConnectivityMonitor(), []);
   useEffect(() => startCachePersistence(), []);
   useLocaleSync();
-  useServerEventsConnection();
 
   const isReady = useStartup();
   useEffect(() => {

@@ -14,12 +14,15 @@ async function restoreAccount(): Promise<void> {
   if (mayHaveToken) refreshUser().catch(noop);
 }
 
-/** Loads what the first screen needs, and returns true once done. A failed step keeps defaults. */
+/** Loads what the first screen needs, and returns true once done. */
 export function useStartup(): boolean {
   const [isReady, setIsReady] = useState(false);
+  const [error, setError] = useState<Error>();
   useEffect(() => {
-    const steps = [loadFonts(), restoreLocale(), restoreAccount()];
-    void Promise.allSettled(steps).then(() => setIsReady(true));
+    // The app works with default fonts and without its session, but not without its texts.
+    const optionalSteps = Promise.allSettled([loadFonts(), restoreAccount()]);
+    Promise.all([restoreLocale(), optionalSteps]).then(() => setIsReady(true), setError);
   }, []);
+  if (error) throw error;
   return isReady;
 }

@@ -1,5 +1,5 @@
 import type { CandidateMarks, ShortlistEntry } from '@onhand/core/contract/shortlist';
-import { MAX_POLLED_CARD_COUNT } from '@onhand/core/contract/stack';
+import { MAX_POLLED_CARD_COUNT } from '@onhand/core/contract/constants';
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';

@@ -1,12 +1,15 @@
 import { getSkillKey } from '@onhand/core/catalog/skills';
 import { deduplicateBy } from '@onhand/core/collections';
+import { stackQuerySchema } from '@onhand/core/contract/stack';
 import { SALARY_PERIODS, type SalaryPeriod } from '@onhand/core/cv/salary';
 import type { Locale } from '@onhand/core/locale';
 import { parseSalaryAmount } from '@onhand/core/validation/amount';
 import { rejectField } from '@onhand/core/validation/field-errors';
 import * as z from 'zod';
 
-import { SEARCH_FIELD_SCHEMAS, type StackFilters } from './stack-search';
+import type { StackFilters } from './stack-search';
+
+const SEARCH_FIELD_SCHEMAS = stackQuerySchema.in.shape;
 
 export interface SkillInput {
   labels: string[];

@@ -1,9 +1,9 @@
-import { EVENING_HOURS, PERIOD_LIMITS, type ResolvedPeriod } from '@onhand/core/contract/period';
+import { EVENING_HOURS, PERIOD_LIMITS } from '@onhand/core/contract/constants';
+import type { ResolvedPeriod } from '@onhand/core/contract/period';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as z from 'zod';
 
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
@@ -12,6 +12,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TimeField } from '@/ui/time-field';
 
+import { parseDate } from './route-values';
 import { NO_PERIOD, type StackPeriod } from './stack-search';
 import { changeSearch } from './use-stack-search';
 
@@ -43,7 +44,7 @@ function PeriodForm({ period, resolvedPeriod, onClose }: PeriodFormProps): React
   const [values, setValues] = useState({ date, start_time, end_time });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isDateValid =
-    z.iso.date().safeParse(values.date).success && values.date >= today && values.date <= maxDate;
+    parseDate(values.date) !== undefined && values.date >= today && values.date <= maxDate;
 
   function applyPeriod(newPeriod: StackPeriod): void {
     changeSearch({ ...NO_PERIOD, ...newPeriod });

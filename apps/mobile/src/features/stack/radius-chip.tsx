@@ -1,4 +1,4 @@
-import { RADIUS_STEPS_KM } from '@onhand/core/contract/stack';
+import { RADIUS_STEPS_KM } from '@onhand/core/contract/constants';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,4 @@
 import type { Card } from '@onhand/core/contract/stack';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { useCandidateMarks } from '@/features/shortlist/shortlist-queries';
 import { ErrorBanner } from '@/ui/error-banner';
 
 import { CandidateCard } from './candidate-card';
+import { CardList, type CardListRef } from './card-list';
 import { CardSkeletons } from './card-skeletons';
 import { NewProfilesPill } from './new-profiles-pill';
 import { StackPlaceholder } from './stack-placeholder';
@@ -43,7 +43,7 @@ export function StackList({
   highlightedId,
   onPressCard,
 }: StackListProps): ReactNode {
-  const listRef = useRef<FlashListRef<Card>>(null);
+  const listRef = useRef<CardListRef>(null);
   useScrollToTop(listRef);
   const removedIds = new Set(stack.changes?.removed_ids);
   const candidateIds = stack.cards.map((card) => card.id);
@@ -58,7 +58,7 @@ export function StackList({
 
   return (
     <View className="flex-1">
-      <FlashList
+      <CardList
         ref={listRef}
         data={stack.cards}
         keyExtractor={(card) => card.id}
@@ -75,8 +75,6 @@ export function StackList({
           </View>
         )}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_INSET }}
-        // After a refresh the list must show its new first card, not follow the previous one.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={stack.isRefreshing}
         onRefresh={stack.refreshPages}
         onEndReached={stack.loadNextPage}

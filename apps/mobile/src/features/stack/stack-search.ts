@@ -1,7 +1,21 @@
 import { findActivity } from '@onhand/core/catalog/activities';
-import { stackQuerySchema, type SearchQuery } from '@onhand/core/contract/stack';
-import { parseSalaryAmount } from '@onhand/core/validation/amount';
-import type * as z from 'zod';
+import { MAX_RADIUS_KM, MAX_XP_FILTER, RELATIVE_PERIODS } from '@onhand/core/contract/constants';
+import type { SearchQuery } from '@onhand/core/contract/stack';
+import { CONTRACT_TYPES } from '@onhand/core/cv/constants';
+import { CV_LIMITS, MAX_CATALOG_ID } from '@onhand/core/cv/limits';
+import { SALARY_PERIODS } from '@onhand/core/cv/salary';
+import { WEEKDAYS } from '@onhand/core/cv/slots';
+
+import {
+  parseDate,
+  parseInteger,
+  parseList,
+  parseNumber,
+  parseOption,
+  parseSalary,
+  parseSkill,
+  parseTime,
+} from './route-values';
 
 export type StackFilters = Pick<
   SearchQuery,
@@ -16,8 +30,6 @@ export type StackSearch = StackFilters &
 export type CompleteSearch = StackSearch & Pick<SearchQuery, 'activity_id' | 'city_id'>;
 
 type RouteParams = Record<string, unknown>;
-
-export const SEARCH_FIELD_SCHEMAS = stackQuerySchema.in.shape;
 
 export const NO_FILTERS: StackFilters = {
   contract_type: [],
@@ -35,48 +47,36 @@ export const NO_PERIOD: StackPeriod = {
   end_time: undefined,
 };
 
-function parseValue<Value>(schema: z.ZodType<Value>, input: unknown): Value | undefined {
-  return schema.safeParse(input).data;
-}
-
-/** Keeps the distinct valid items of a repeatable parameter. */
-function parseList<Item>(listSchema: z.ZodType<Item[]>, input: unknown): Item[] {
-  const items = [input].flat().flatMap((item) => parseValue(listSchema, item) ?? []);
-  return parseValue(listSchema, [...new Set(items)]) ?? [];
-}
-
 function parsePeriod(params: RouteParams): StackPeriod {
-  const when = parseValue(SEARCH_FIELD_SCHEMAS.when, params.when);
-  const date = when ? undefined : parseValue(SEARCH_FIELD_SCHEMAS.date, params.date);
-  const start_time = parseValue(SEARCH_FIELD_SCHEMAS.start_time, params.start_time);
-  const end_time = parseValue(SEARCH_FIELD_SCHEMAS.end_time, params.end_time);
+  const when = parseOption(params.when, RELATIVE_PERIODS);
+  const date = when ? undefined : parseDate(params.date);
+  const start_time = parseTime(params.start_time);
+  const end_time = parseTime(params.end_time);
   const acceptsHours = when === 'tomorrow' || date !== undefined;
   if (acceptsHours && start_time && end_time) return { when, date, start_time, end_time };
   return { ...NO_PERIOD, when, date };
 }
 
 function parseFilters(params: RouteParams): StackFilters {
-  const amount = parseValue(SEARCH_FIELD_SCHEMAS.max_salary, params.max_salary);
-  const period = parseValue(SEARCH_FIELD_SCHEMAS.salary_period, params.salary_period);
-  const salary = amount && period ? parseSalaryAmount(amount, period) : undefined;
-  const hasSalary = salary !== undefined && !salary.error;
+  const salaryPeriod = parseOption(params.salary_period, SALARY_PERIODS);
+  const maxSalary = salaryPeriod && parseSalary(params.max_salary, salaryPeriod);
   return {
-    contract_type: parseList(SEARCH_FIELD_SCHEMAS.contract_type, params.contract_type),
-    skill: parseList(SEARCH_FIELD_SCHEMAS.skill, params.skill),
-    weekday: parseList(SEARCH_FIELD_SCHEMAS.weekday, params.weekday),
-    max_salary: hasSalary ? salary.amount : undefined,
-    salary_period: hasSalary ? period : undefined,
-    min_xp: parseValue(SEARCH_FIELD_SCHEMAS.min_xp, params.min_xp) || undefined,
+    contract_type: parseList(params.contract_type, (item) => parseOption(item, CONTRACT_TYPES)),
+    skill: parseList(params.skill, parseSkill).slice(0, CV_LIMITS.skillCount),
+    weekday: parseList(params.weekday, (item) => parseInteger(item, WEEKDAYS.length - 1)),
+    max_salary: maxSalary,
+    salary_period: maxSalary === undefined ? undefined : salaryPeriod,
+    min_xp: parseInteger(params.min_xp, MAX_XP_FILTER) || undefined,
   };
 }
 
 /** Reads route parameters, which any link can set, and drops the invalid ones. */
 export function parseSearch(params: RouteParams): StackSearch {
-  const activityId = parseValue(SEARCH_FIELD_SCHEMAS.activity_id, params.activity_id);
+  const activityId = parseInteger(params.activity_id, MAX_CATALOG_ID);
   return {
-    activity_id: activityId && findActivity(activityId)?.id,
-    city_id: parseValue(SEARCH_FIELD_SCHEMAS.city_id, params.city_id),
-    radius_km: parseValue(SEARCH_FIELD_SCHEMAS.radius_km, params.radius_km) || undefined,
+    activity_id: activityId ? findActivity(activityId)?.id : undefined,
+    city_id: parseInteger(params.city_id, MAX_CATALOG_ID) || undefined,
+    radius_km: parseNumber(params.radius_km, MAX_RADIUS_KM) || undefined,
     ...parsePeriod(params),
     ...parseFilters(params),
   };

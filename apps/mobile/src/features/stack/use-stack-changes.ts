@@ -1,10 +1,5 @@
-import {
-  MAX_POLLED_CARD_COUNT,
-  STACK_PAGE_SIZE,
-  type LoadedCards,
-  type StackChanges,
-  type StackPage,
-} from '@onhand/core/contract/stack';
+import { MAX_POLLED_CARD_COUNT, STACK_PAGE_SIZE } from '@onhand/core/contract/constants';
+import type { LoadedCards, StackChanges, StackPage } from '@onhand/core/contract/stack';
 import { SECOND_MS } from '@onhand/core/durations';
 import { skipToken, useQuery } from '@tanstack/react-query';
 

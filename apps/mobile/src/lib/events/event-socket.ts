@@ -7,17 +7,17 @@ import {
 } from '@onhand/core/contract/events';
 import { SECOND_MS } from '@onhand/core/durations';
 
+import type { ServerEvent } from './server-events';
+
 const RESPONSE_TIMEOUT_MS = 12 * SECOND_MS;
 const IDLE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + RESPONSE_TIMEOUT_MS;
 const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
-
-/** `resync` also follows each connection: events may have been lost, so listeners must refetch. */
-export type ServerEvent = Exclude<ServerFrame, { type: 'ready' | 'ping' | 'pong' }>;
 
 interface EventSocketOptions {
   openSocket: () => WebSocket;
   /** Returns null when a cookie authenticates the socket. */
   getToken: () => string | null;
+  onEvent: (event: ServerEvent) => void;
   onSessionEnd: () => void;
 }
 
@@ -38,7 +38,6 @@ function getReconnectDelayMs(failureCount: number): number {
 /** The server's event stream. Between `connect` and `disconnect` it reconnects by itself. */
 export class EventSocket {
   private readonly options: EventSocketOptions;
-  private readonly listeners = new Set<(event: ServerEvent) => void>();
   private socket: WebSocket | undefined;
   /** The timeout of the open socket, or else the delay before the next attempt. */
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -46,12 +45,6 @@ export class EventSocket {
 
   constructor(options: EventSocketOptions) {
     this.options = options;
-  }
-
-  /** Returns a function that unsubscribes. */
-  subscribe(listener: (event: ServerEvent) => void): () => void {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
   }
 
   /** Opens a socket unless there is one, without waiting for a scheduled attempt. */
@@ -89,9 +82,9 @@ export class EventSocket {
         return;
       case 'ready':
         this.failureCount = 0;
-        return this.emitEvent({ type: 'resync' });
+        return this.options.onEvent({ type: 'resync' });
       default:
-        return this.emitEvent(frame);
+        return this.options.onEvent(frame);
     }
   }
 
@@ -114,9 +107,5 @@ export class EventSocket {
 
   private sendFrame(frame: ClientFrame): void {
     this.socket?.send(JSON.stringify(frame));
-  }
-
-  private emitEvent(event: ServerEvent): void {
-    for (const listener of this.listeners) listener(event);
   }
 }

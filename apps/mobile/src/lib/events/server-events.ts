@@ -1,34 +1,28 @@
-import { EVENTS_PATH } from '@onhand/core/contract/events';
-import { useEffect } from 'react';
+import type { ServerFrame } from '@onhand/core/contract/events';
 
-import { resolveApiUrl } from '../api/api-url';
-import { useIsOnline } from '../connectivity';
-import { useIsForeground } from '../query/use-is-foreground';
-import { credentials } from '../session/credentials';
-import { expireSession, useUser } from '../session/session-store';
-import { EventSocket } from './event-socket';
+/** `resync` also follows each connection: events may have been lost, so listeners must refetch. */
+export type ServerEvent = Exclude<ServerFrame, { type: 'ready' | 'ping' | 'pong' }>;
 
-/** The app's only socket. Features call `subscribe`, and the shell manages the connection. */
-export const serverEvents = new EventSocket({
-  openSocket: () => new WebSocket(resolveApiUrl(EVENTS_PATH).replace(/^http/, 'ws')),
-  getToken: () => credentials.getToken(),
-  onSessionEnd: () => void expireSession(),
-});
+type Listener = (event: ServerEvent) => void;
 
-/** Keeps the socket connected while a user is signed in and the app is in the foreground. */
-export function useServerEventsConnection(): void {
-  const userId = useUser()?.id;
-  const isOnline = useIsOnline();
-  const shouldConnect = useIsForeground() && userId !== undefined;
-
-  useEffect(() => {
-    if (!shouldConnect) return;
-    serverEvents.connect();
-    return () => serverEvents.disconnect();
-  }, [shouldConnect, userId]);
-
-  // Skips the remaining backoff once the server answers again.
-  useEffect(() => {
-    if (shouldConnect && isOnline) serverEvents.connect();
-  }, [isOnline, shouldConnect]);
+interface ServerEventEmitter {
+  /** Returns a function that unsubscribes. */
+  subscribe: (listener: Listener) => () => void;
+  emit: Listener;
 }
+
+export function createEventEmitter(): ServerEventEmitter {
+  const listeners = new Set<Listener>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit(event) {
+      for (const listener of listeners) listener(event);
+    },
+  };
+}
+
+/** Features subscribe here. The socket is apart, so that a visitor does not download its schemas. */
+export const serverEvents = createEventEmitter();

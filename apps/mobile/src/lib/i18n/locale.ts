@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 import { createStoredValue } from '../storage';
-import { i18n } from './i18n';
+import { i18n, loadTranslations } from './i18n';
 
 interface LocaleState {
   locale: Locale;
@@ -35,13 +35,15 @@ function getDeviceLocale(): Locale {
 }
 
 async function applyLocale(state: LocaleState): Promise<void> {
+  await loadTranslations(state.locale);
   useLocaleStore.setState(state);
   if (Platform.OS === 'web') document.documentElement.lang = state.locale;
   await i18n.changeLanguage(state.locale);
 }
 
+/** Rejects only when the translations fail to load. */
 export async function restoreLocale(): Promise<void> {
-  const locale = await storedLocale.read();
+  const locale = await storedLocale.read().catch(() => null);
   await applyLocale({ locale: locale ?? getDeviceLocale(), isUserChoice: locale !== null });
 }
 

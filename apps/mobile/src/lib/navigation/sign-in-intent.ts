@@ -1,4 +1,5 @@
-import { ROLES, type Role } from '@onhand/core/contract/endpoint';
+import { ROLES } from '@onhand/core/contract/constants';
+import type { Role } from '@onhand/core/contract/endpoint';
 import type { Href } from 'expo-router';
 
 import { parseInternalPath } from './internal-path';

@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 import { CallButton } from '@/features/call/call-button';
 import { requestPushPermissionOnce } from '@/features/notifications/push-permission';
 import { ReportButton } from '@/features/report/report-button';
+import { ReportSheet } from '@/features/report/report-sheet';
 import { isUnknownIdError } from '@/lib/api/errors';
 import { useUser } from '@/lib/session/session-store';
 import { EmptyState } from '@/ui/empty-state';
@@ -78,7 +79,10 @@ function LoadedThread({
         counterpart ? (
           counterpartActions
         ) : (
-          <ReportButton target={{ kind: 'thread', target_id: conversation.id }} />
+          <ReportButton
+            target={{ kind: 'thread', target_id: conversation.id }}
+            Sheet={ReportSheet}
+          />
         )
       }
       isScrollable={false}

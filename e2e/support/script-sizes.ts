@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getCards, WAITER_LYON_PATH } from './stack-page';
 
 export interface ScriptSizes {
   /** Gzipped bytes of the scripts that the page cannot show its content without. */
@@ -18,11 +19,10 @@ async function sumGzippedBytes(page: Page, urls: string[]): Promise<number> {
   return totalBytes;
 }
 
-/** Opens `path`, and sizes every script that is requested until `contentSelector` is visible. */
+/** Sizes every script that is requested during `visit`. */
 export async function measureScripts(
   page: Page,
-  path: string,
-  contentSelector: string,
+  visit: (page: Page) => Promise<void>,
 ): Promise<ScriptSizes> {
   const blockingUrls: string[] = [];
   const cityTableUrls: string[] = [];
@@ -33,10 +33,16 @@ export async function measureScripts(
   // The request stays pending, which proves that the content does not wait for it.
   await page.route(CITY_TABLE_URL, () => undefined);
 
-  await page.goto(path, { waitUntil: 'commit' });
-  await page.locator(contentSelector).first().waitFor();
+  await visit(page);
   return {
     blockingBytes: await sumGzippedBytes(page, blockingUrls),
     cityTableBytes: await sumGzippedBytes(page, cityTableUrls),
   };
+}
+
+/** Opens a shared search, then its first CV, in either language. */
+export async function visitSharedSearch(page: Page): Promise<void> {
+  await page.goto(WAITER_LYON_PATH, { waitUntil: 'commit' });
+  await getCards(page).first().click();
+  await page.getByRole('button', { name: /^(Message|Écrire)$/ }).waitFor();
 }
