@@ -2,7 +2,7 @@ import type { PublicCv } from '@onhand/core/contract/candidates';
 import type { Card } from '@onhand/core/contract/stack';
 import type { UseQueryResult } from '@tanstack/react-query';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/ui/empty-state';
@@ -19,6 +19,18 @@ interface CvContentProps {
   card: Card | undefined;
   /** Offered when the CV is hidden or unknown. */
   unavailableAction?: ReactNode;
+}
+
+/** Mounts one render late, so that the header is painted first. */
+function SectionSkeletons(): ReactNode {
+  if (!useDeferredValue(true, false)) return null;
+  return (
+    <SkeletonGroup className="gap-4">
+      <Skeleton className="h-24" />
+      <Skeleton className="h-6 w-32" />
+      <Skeleton className="h-44" />
+    </SkeletonGroup>
+  );
 }
 
 /** A public CV in each of its states. */
@@ -43,15 +55,7 @@ export function CvContent({ cvQuery, card, unavailableAction }: CvContentProps):
   return (
     <>
       {card && <CvHeader summary={toCvSummary(card)} />}
-      {error ? (
-        <ErrorState error={error} onRetry={() => void refetch()} />
-      ) : (
-        <SkeletonGroup className="gap-4">
-          <Skeleton className="h-24" />
-          <Skeleton className="h-6 w-32" />
-          <Skeleton className="h-44" />
-        </SkeletonGroup>
-      )}
+      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <SectionSkeletons />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useUser } from '@/lib/session/session-store';
+import { useLatestCallback } from '@/lib/use-latest-callback';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Logo } from '@/ui/logo';
 import { useIsWide } from '@/ui/use-is-wide';
@@ -21,12 +22,12 @@ export function TabBar({ state, navigation, insets, badgeCounts }: TabBarProps):
   const isWide = useIsWide();
   const audience = useUser()?.role ?? 'visitor';
 
-  function openTab(name: TabName): void {
+  const openTab = useLatestCallback((name: TabName) => {
     const route = state.routes.find((tabRoute) => tabRoute.name === name);
     // `useScrollToTop` listens for this event.
     navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
     navigation.navigate(name, route?.params);
-  }
+  });
 
   const tabList = (
     <View role="tablist" className={isWide ? 'w-56 gap-1 px-3' : 'flex-row px-1'}>
@@ -36,7 +37,7 @@ export function TabBar({ state, navigation, insets, badgeCounts }: TabBarProps):
           name={name}
           isSelected={state.routes[state.index]?.name === name}
           badgeCount={badgeCounts[name] ?? 0}
-          onPress={() => openTab(name)}
+          onPress={openTab}
         />
       ))}
     </View>

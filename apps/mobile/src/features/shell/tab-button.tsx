@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -19,10 +19,16 @@ interface TabButtonProps {
   name: TabName;
   isSelected: boolean;
   badgeCount: number;
-  onPress: () => void;
+  onPress: (name: TabName) => void;
 }
 
-export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): ReactNode {
+/** Memoised, because the tab bar renders before each screen that opens. */
+export const TabButton = memo(function TabButton({
+  name,
+  isSelected,
+  badgeCount,
+  onPress,
+}: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { width } = useWindowDimensions();
@@ -35,7 +41,7 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
       role="tab"
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? t('tabs.withUnread', { label, count: badgeCount }) : label}
-      onPress={onPress}
+      onPress={() => onPress(name)}
       className={clsx(
         'items-center rounded-control',
         isWide ? 'flex-row gap-3 p-3' : 'flex-1 gap-0.5 py-2',
@@ -57,4 +63,4 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
       </View>
     </Touchable>
   );
-}
+});

@@ -12,8 +12,8 @@ import type { CardListProps } from './card-list-types';
 
 export type CardListRef = FlatList<Card>;
 
-/** The visible screen, and two on either side. */
-const RENDERED_SCREEN_COUNT = 5;
+/** The visible screen, and one on either side. */
+const RENDERED_SCREEN_COUNT = 3;
 /** About one screen. FlatList never unmounts these. */
 const INITIAL_CARD_COUNT = 6;
 
