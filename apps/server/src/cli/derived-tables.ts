@@ -36,7 +36,9 @@ async function hashDerivedRows(db: Database, candidateIds: string[]): Promise<Ma
     select user_id, md5(row(
       xp,
       completion_pct,
-      array(select (key, points) from xp_events where candidate_id = user_id order by key),
+      array(
+        select (key, award_count, points) from xp_events where candidate_id = user_id order by key
+      ),
       array(
         select stack_entries from stack_entries
         where candidate_id = user_id order by activity_id, city_id

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { recalculateAllCandidates } from '../../src/features/xp/recalculate-all';
+import { checkDerivedTables } from '../../src/cli/derived-tables';
 import { LYON, WAITER } from '../support/accounts';
 import { listStackIds, STACK_URL } from '../support/stack';
 import { setUpTestServer } from '../support/test-server';
@@ -29,7 +29,7 @@ async function insertWaiters(count: number, cityIds: number[]) {
     from users, unnest(${cityIds}::integer[]) with ordinality as city (city_id, position)`.execute(
     server.db,
   );
-  await recalculateAllCandidates(server.services);
+  await checkDerivedTables(server.db, { now: server.clock.now(), shouldRebuild: true });
 }
 
 async function getTotal(filterQuery: string) {

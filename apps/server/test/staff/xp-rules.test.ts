@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { runTransaction } from '../../src/db/transaction';
 import { createUser } from '../../src/features/auth/users';
+import { recalculateCandidates } from '../../src/features/xp/recalculate';
 import { recalculateXpJob, retuneXpRules } from '../../src/features/xp/recalculate-all';
 import { loadXpRules } from '../../src/features/xp/rules';
 import { createVisibleSeeker } from '../support/accounts';
@@ -21,10 +22,13 @@ function createSeekers() {
         locale: 'en',
       });
     }
-    await context.db
+    const rows = await context.db
       .updateTable('candidates')
       .set({ motivation: 'a'.repeat(100) })
+      .returning('user_id')
       .execute();
+    const candidateIds = rows.map((row) => row.user_id);
+    await recalculateCandidates(context.db, candidateIds, context.now);
   });
 }
 

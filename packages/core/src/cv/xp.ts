@@ -36,10 +36,17 @@ export function toXpRules(items: readonly { key: XpRuleKey; points: number }[]):
 }
 
 export function scoreCv(cv: ScoredCv, rules: XpRules): CvScore {
-  const qualifyingCounts = countQualifyingItems(cv);
+  return scoreItemCounts(countQualifyingItems(cv), rules);
+}
+
+/** A score's own award counts are valid `itemCounts`, so it can be redone under other rules. */
+export function scoreItemCounts(
+  itemCounts: Partial<Record<CvSection, number>>,
+  rules: XpRules,
+): CvScore {
   const sections = CV_SECTIONS.map((section) => {
     const maxAwardCount = MAX_AWARD_COUNTS[section] ?? 1;
-    const awardCount = Math.min(qualifyingCounts[section], maxAwardCount);
+    const awardCount = Math.min(itemCounts[section] ?? 0, maxAwardCount);
     return { section, awardCount, maxAwardCount, pointsPerAward: rules[section] };
   });
 

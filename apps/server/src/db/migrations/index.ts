@@ -17,6 +17,7 @@ import { rateLimitLockMigration } from './016-rate-limit-lock';
 import { stackVersionsMigration } from './017-stack-versions';
 import { skillHashesMigration } from './018-skill-hashes';
 import { coveringArrivalsIndexMigration } from './019-covering-arrivals-index';
+import { awardCountsMigration } from './020-award-counts';
 
 /** SQL scripts, applied in name order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -39,4 +40,5 @@ export const MIGRATIONS: Record<string, string> = {
   '017-stack-versions': stackVersionsMigration,
   '018-skill-hashes': skillHashesMigration,
   '019-covering-arrivals-index': coveringArrivalsIndexMigration,
+  '020-award-counts': awardCountsMigration,
 };

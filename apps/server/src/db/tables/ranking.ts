@@ -4,6 +4,8 @@ export interface XpEvent {
   reason: 'section_complete' | 'reward';
   /** Unique per candidate, such as `experiences` or `streak:1`. */
   key: string;
+  /** `points` is the sum for this many awards. A reward is one award. */
+  award_count: number;
   points: number;
 }
 

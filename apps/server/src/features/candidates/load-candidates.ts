@@ -24,6 +24,12 @@ function selectList<Field extends keyof CvContent>(
   )`;
 }
 
+export const XP_EVENTS_SUBQUERY = sql<XpEvent[]>`(
+  select coalesce(json_agg(event), '[]') from (
+    select reason, key, award_count, points from xp_events where candidate_id = candidates.user_id
+  ) as event
+)`;
+
 const CHILD_COLUMNS = [
   selectList<'activity_ids'>('candidate_activities', sql`activity_id`).as('activity_ids'),
   selectList<'city_ids'>('candidate_locations', sql`city_id`).as('city_ids'),
@@ -56,10 +62,7 @@ const CHILD_COLUMNS = [
     select coalesce(json_agg(json_build_array(starts_at, ends_at) order by starts_at), '[]')
     from bookings where candidate_id = candidates.user_id
   )`.as('bookings'),
-  sql<XpEvent[]>`(
-    select coalesce(json_agg(json_build_object('reason', reason, 'key', key, 'points', points)), '[]')
-    from xp_events where candidate_id = candidates.user_id
-  )`.as('xp_events'),
+  XP_EVENTS_SUBQUERY.as('xp_events'),
   sql<boolean>`exists (select from suspensions where user_id = candidates.user_id)`.as(
     'is_suspended',
   ),

@@ -3,6 +3,7 @@ import { isAnyOf, selectJsonRows } from '../../db/bulk';
 import type { StackEntry } from '../../db/tables/ranking';
 import type { Transaction } from '../../db/transaction';
 import { insertArrivals } from './arrivals';
+import { UPDATE_COUNTS } from './update-counts';
 import { renewVersions } from './versions';
 
 type KeyColumn = 'candidate_id' | 'activity_id' | 'city_id';
@@ -44,24 +45,10 @@ export async function replaceStackEntries(
   const changedStacks = sql`table deleted_entries union all table written_entries`;
   const addedEntries = sql`
     select ${KEY_COLUMNS} from new_entries except select ${KEY_COLUMNS} from old_entries`;
-  // The counts change in one upsert in key order: separate decrements and increments would deadlock.
   await sql`
     with old_entries as (select ${KEY_COLUMNS}, negated_xp from stack_entries where ${isReplaced}),
     new_entries as (${selectJsonRows('stack_entries', entries)}),
-    updated_counts as (
-      insert into stack_counts (activity_id, city_id, xp, entry_count)
-      select activity_id, city_id, -negated_xp as xp, sum(change)
-      from (
-        select activity_id, city_id, negated_xp, -1 as change from old_entries
-        union all
-        select activity_id, city_id, negated_xp, 1 from new_entries
-      ) as changes
-      group by activity_id, city_id, xp
-      having sum(change) <> 0
-      order by activity_id, city_id, xp
-      on conflict (activity_id, city_id, xp)
-        do update set entry_count = stack_counts.entry_count + excluded.entry_count
-    ),
+    updated_counts as (${UPDATE_COUNTS}),
     deleted_entries as (
       delete from stack_entries
       where ${isReplaced} and (${KEY_COLUMNS}) not in (select ${KEY_COLUMNS} from new_entries)

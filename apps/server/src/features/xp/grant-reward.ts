@@ -14,7 +14,13 @@ export async function grantReward(
   if (xpEvents.some(({ key }) => key === reward.key)) return false;
   await db
     .insertInto('xp_events')
-    .values({ ...reward, candidate_id: candidateId, reason: 'reward', created_at: now })
+    .values({
+      ...reward,
+      candidate_id: candidateId,
+      reason: 'reward',
+      award_count: 1,
+      created_at: now,
+    })
     .execute();
   await recalculateCandidates(db, [candidateId], now);
   return true;

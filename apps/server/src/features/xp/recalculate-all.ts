@@ -2,16 +2,17 @@ import { XP_RULE_KEYS, type XpRules } from '@onhand/core/cv/xp';
 import type { CompleteRow } from '../../db/bulk';
 import type { Database } from '../../db/database';
 import type { Transaction } from '../../db/transaction';
+import { splitIntoChunks } from '../../lib/chunks';
 import { enqueueJob, type Job } from '../../lib/jobs';
 import type { Services } from '../../lib/services';
 import { lockCandidates } from '../candidates/load-candidates';
-import { recalculateCandidates } from './recalculate';
+import { rescoreCandidates } from './rescore';
 import { loadXpRules, updateXpRules } from './rules';
 
-/** Small enough that a save never waits long for a chunk's locks. */
-const CHUNK_SIZE = 200;
-/** A job takes one chunk at a time, because its process also answers requests. */
-const COMMAND_BATCH_SIZE = 3 * CHUNK_SIZE;
+/** Small enough that no request waits long for a chunk's locks, or for the event loop. */
+const CHUNK_SIZE = 100;
+/** A batch's chunks run concurrently. More of them would take the CPU time that requests need. */
+const BATCH_SIZE = 2 * CHUNK_SIZE;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 export type Recalculation = CompleteRow<'xp_recalculation'>;
@@ -58,14 +59,11 @@ async function recalculateInChunks(
   candidateIds: string[],
   now: Date,
 ): Promise<void> {
-  const chunks = Array.from({ length: Math.ceil(candidateIds.length / CHUNK_SIZE) }, (_, index) =>
-    candidateIds.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
-  );
   await Promise.all(
-    chunks.map((chunk) =>
+    splitIntoChunks(candidateIds, CHUNK_SIZE).map((chunk) =>
       pool.transaction().execute(async (db) => {
         await lockCandidates(db, chunk);
-        await recalculateCandidates(db, chunk, now);
+        await rescoreCandidates(db, chunk, now);
       }),
     ),
   );
@@ -75,10 +73,7 @@ async function recalculateInChunks(
  * Commits one batch, then the new position, so the stack stays up and any process can
  * resume. Resolves to the count of CVs done so far, or to null if no recalculation was in progress.
  */
-function recalculateNextBatch(
-  services: Pick<Services, 'db' | 'clock'>,
-  batchSize: number,
-): Promise<number | null> {
+function recalculateNextBatch(services: Pick<Services, 'db' | 'clock'>): Promise<number | null> {
   return services.db.transaction().execute(async (db) => {
     const position = await db
       .selectFrom('xp_recalculation')
@@ -93,7 +88,7 @@ function recalculateNextBatch(
       .select('user_id')
       .where('user_id', '>', position.last_candidate_id)
       .orderBy('user_id')
-      .limit(batchSize)
+      .limit(BATCH_SIZE)
       .execute();
     const candidateIds = rows.map((row) => row.user_id);
     const now = services.clock.now();
@@ -105,7 +100,7 @@ function recalculateNextBatch(
       .set({
         last_candidate_id: candidateIds.at(-1),
         processed_count: processedCount,
-        finished_at: rows.length < batchSize ? now : null,
+        finished_at: rows.length < BATCH_SIZE ? now : null,
       })
       .execute();
     return processedCount;
@@ -117,7 +112,7 @@ export const recalculateXpJob: Job = {
   name: 'recalculate_xp',
   schedule: '*/5 * * * *',
   async run(services) {
-    const processedCount = await recalculateNextBatch(services, CHUNK_SIZE);
+    const processedCount = await recalculateNextBatch(services);
     if (processedCount !== null) await queueRecalculation(services.db, services.clock.now());
   },
 };
@@ -133,7 +128,7 @@ export async function recalculateAllCandidates(
 ): Promise<void> {
   await restartRecalculation(services.db);
   for (;;) {
-    const processedCount = await recalculateNextBatch(services, COMMAND_BATCH_SIZE);
+    const processedCount = await recalculateNextBatch(services);
     if (processedCount === null) return;
     reportProgress?.(processedCount);
   }

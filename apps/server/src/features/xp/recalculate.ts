@@ -1,4 +1,4 @@
-import type { XpRules } from '@onhand/core/cv/xp';
+import type { CvScore } from '@onhand/core/cv/xp';
 import type { XpEvent } from '../../db/tables/ranking';
 import type { Transaction } from '../../db/transaction';
 import { type Candidate, scoreCandidate } from '../candidates/candidate';
@@ -6,11 +6,11 @@ import { loadCandidates } from '../candidates/load-candidates';
 import { buildStackEntries } from '../stack/build-entries';
 import { replaceStackEntries } from '../stack/replace-entries';
 import { loadXpRules } from './rules';
-import { storeXp } from './store-xp';
+import { type CandidateXp, storeXp } from './store-xp';
 
 /**
- * The only writer of derived data: rewrites XP and stack entries from CV content and the current
- * rules. Call it once, last, in any transaction that changes a CV, after `lockCandidates`.
+ * Rewrites XP and stack entries from CV content and the current rules. Call it once, last, in any
+ * transaction that changes a CV, after `lockCandidates`.
  */
 export async function recalculateCandidates(
   db: Transaction,
@@ -30,7 +30,7 @@ export async function recalculateLoadedCandidates(
   const rules = await loadXpRules(db);
   const changes = storedCandidates.map((before) => ({
     before,
-    after: applyXpRules(before, rules),
+    after: applyScore(before, scoreCandidate(before, rules)),
   }));
   await storeXp(db, changes, now);
 
@@ -41,13 +41,14 @@ export async function recalculateLoadedCandidates(
   return candidates;
 }
 
-function applyXpRules(candidate: Candidate, rules: XpRules): Candidate {
-  const score = scoreCandidate(candidate, rules);
+/** Replaces the section events and the totals. Rewards keep their points. */
+export function applyScore<Scored extends CandidateXp>(candidate: Scored, score: CvScore): Scored {
   const sectionEvents = score.sections
     .filter(({ awardCount }) => awardCount > 0)
     .map(({ section, awardCount, pointsPerAward }): XpEvent => ({
       reason: 'section_complete',
       key: section,
+      award_count: awardCount,
       points: awardCount * pointsPerAward,
     }));
   const rewardEvents = candidate.xpEvents.filter((event) => event.reason === 'reward');

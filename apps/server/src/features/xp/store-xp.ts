@@ -1,11 +1,14 @@
 import { sql } from 'kysely';
 import { isAnyOf, selectJsonRows } from '../../db/bulk';
+import type { XpEvent } from '../../db/tables/ranking';
 import type { Transaction } from '../../db/transaction';
 import type { Candidate } from '../candidates/candidate';
 
+export type CandidateXp = Pick<Candidate, 'id' | 'xp' | 'completionPct' | 'xpEvents'>;
+
 interface XpChange {
-  before: Candidate;
-  after: Candidate;
+  before: CandidateXp;
+  after: CandidateXp;
 }
 
 /** Writes only the events and totals that differ. */
@@ -15,14 +18,19 @@ export async function storeXp(db: Transaction, changes: XpChange[], now: Date): 
   await updateChangedTotals(db, changes);
 }
 
-function findPoints({ xpEvents }: Candidate, key: string): number | undefined {
-  return xpEvents.find((event) => event.key === key)?.points;
+function findEvent({ xpEvents }: CandidateXp, key: string): XpEvent | undefined {
+  return xpEvents.find((event) => event.key === key);
+}
+
+function hasEqualEvent(candidate: CandidateXp, { key, award_count, points }: XpEvent): boolean {
+  const event = findEvent(candidate, key);
+  return event?.award_count === award_count && event.points === points;
 }
 
 async function deleteLostEvents(db: Transaction, changes: XpChange[]): Promise<void> {
   for (const { before, after } of changes) {
     const keys = before.xpEvents.map(({ key }) => key);
-    const lostKeys = keys.filter((key) => findPoints(after, key) === undefined);
+    const lostKeys = keys.filter((key) => !findEvent(after, key));
     if (lostKeys.length === 0) continue;
     await db
       .deleteFrom('xp_events')
@@ -35,13 +43,14 @@ async function deleteLostEvents(db: Transaction, changes: XpChange[]): Promise<v
 async function upsertChangedEvents(db: Transaction, changes: XpChange[], now: Date): Promise<void> {
   const events = changes.flatMap(({ before, after }) =>
     after.xpEvents
-      .filter(({ key, points }) => points !== findPoints(before, key))
+      .filter((event) => !hasEqualEvent(before, event))
       .map((event) => ({ ...event, candidate_id: after.id, created_at: now })),
   );
   if (events.length === 0) return;
   await sql`
     insert into xp_events ${selectJsonRows('xp_events', events)}
-    on conflict (candidate_id, key) do update set points = excluded.points`.execute(db);
+    on conflict (candidate_id, key)
+      do update set award_count = excluded.award_count, points = excluded.points`.execute(db);
 }
 
 async function updateChangedTotals(db: Transaction, changes: XpChange[]): Promise<void> {

@@ -38,7 +38,7 @@ export async function grantStreakReward(
 
   const rules = await loadXpRules(db);
   const key = `${REWARD_KEY_PREFIX}${rewardCount + 1}`;
-  const reward: XpEvent = { reason: 'reward', key, points: rules.streak };
+  const reward: XpEvent = { reason: 'reward', key, award_count: 1, points: rules.streak };
   await db
     .insertInto('xp_events')
     .values({ ...reward, candidate_id: candidate.id, created_at: now })
