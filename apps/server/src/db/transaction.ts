@@ -11,12 +11,15 @@ const MAX_DEADLOCK_RETRIES = 2;
 
 type AfterCommitCallback = (services: Services) => Promise<void>;
 
-/** The services of one unit of work: `db` is its transaction, and `now` is when it began. */
-export interface TransactionContext extends Services {
-  db: Transaction;
+/** The services of one unit of work. `now` is when it began. */
+export interface WriteContext extends Services {
   now: Date;
   /** For side effects outside PostgreSQL. A failure is logged, since the commit stands. */
   runAfterCommit(callback: AfterCommitCallback): void;
+}
+
+export interface TransactionContext extends WriteContext {
+  db: Transaction;
 }
 
 /** `work` runs again if PostgreSQL aborts it to break a deadlock, so it must only write to `db`. */
@@ -24,7 +27,17 @@ export function runTransaction<Result>(
   services: Services,
   work: (context: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
-  return pRetry(() => runTransactionOnce(services, work), {
+  return runWrite(services, (context) =>
+    services.db.transaction().execute((db) => work({ ...context, db, now: services.clock.now() })),
+  );
+}
+
+/** Like `runTransaction`, for `work` that commits once by itself, as a single statement does. */
+export function runWrite<Result>(
+  services: Services,
+  work: (context: WriteContext) => Promise<Result>,
+): Promise<Result> {
+  return pRetry(() => runWriteOnce(services, work), {
     retries: MAX_DEADLOCK_RETRIES,
     minTimeout: 0,
     shouldRetry({ error }) {
@@ -35,19 +48,16 @@ export function runTransaction<Result>(
   });
 }
 
-async function runTransactionOnce<Result>(
+async function runWriteOnce<Result>(
   services: Services,
-  work: (context: TransactionContext) => Promise<Result>,
+  work: (context: WriteContext) => Promise<Result>,
 ): Promise<Result> {
   const callbacks: AfterCommitCallback[] = [];
-  const result = await services.db.transaction().execute((db) =>
-    work({
-      ...services,
-      db,
-      now: services.clock.now(),
-      runAfterCommit: (callback) => callbacks.push(callback),
-    }),
-  );
+  const result = await work({
+    ...services,
+    now: services.clock.now(),
+    runAfterCommit: (callback) => callbacks.push(callback),
+  });
 
   const logFailure = (err: unknown): void =>
     services.logger.error({ err }, 'after-commit callback failed');

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@onhand/core/durations';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { createPerDatabaseCache } from '../db/database';
-import type { TransactionContext } from '../db/transaction';
+import type { WriteContext } from '../db/transaction';
 import { createBatcher } from './batcher';
 import type { Services } from './services';
 
@@ -35,11 +35,7 @@ const getNotifier = createPerDatabaseCache((db) =>
 );
 
 /** NOTIFY inside the transaction would serialise commits. `payload` must be under 8,000 bytes. */
-export function notifyAfterCommit(
-  context: TransactionContext,
-  channel: string,
-  payload: object,
-): void {
+export function notifyAfterCommit(context: WriteContext, channel: string, payload: object): void {
   context.runAfterCommit(({ db }) => getNotifier(db)({ channel, payload }));
 }
 

@@ -21,16 +21,6 @@ function sendConcurrently(sender: Account, conversationId: string, messageCount:
   return Promise.all(createRange(1, messageCount).map(() => sendText(sender, conversationId)));
 }
 
-test('concurrent messages from both members get consecutive seqs', async () => {
-  const { recruiter, seeker, id } = await createConversation(server);
-  const responses = await Promise.all([
-    sendConcurrently(recruiter, id, 10),
-    sendConcurrently(seeker, id, 10),
-  ]);
-  const seqs = responses.flat().map(({ body }) => body.seq);
-  expect(seqs.sort((left, right) => left - right)).toEqual(createRange(2, 21));
-});
-
 test('concurrent retries of one client_id all return the one stored message', async () => {
   const { recruiter, url } = await createEmptyConversation(server);
   const message = { client_id: randomUUID(), text: 'Free tonight?' };
@@ -68,26 +58,74 @@ describe('a retry', () => {
   });
 });
 
-test('a message that waits for the locks of a block is refused once it commits', async () => {
-  const { recruiter, seeker, id } = await createConversation(server);
-  const { response } = await runTransaction(server.services, async (context) => {
-    await lockUsersExclusively(context.db, seeker.id, [recruiter.id]);
-    const pendingResponse = sendText(recruiter, id);
-    await waitUntil(async () => {
-      const { rows: waitingBackends } = await sql`
+// A message to push takes a transaction, and any other after the first takes one statement.
+describe.each([
+  ['with push devices', true],
+  ['without push devices', false],
+])('between members %s', (_name, hasDevices) => {
+  async function createOngoingConversation() {
+    const conversation = await createConversation(server);
+    for (const { id, put } of hasDevices ? [conversation.recruiter, conversation.seeker] : []) {
+      expect((await put('/me/device', { push_token: `ExponentPushToken[${id}]` })).status).toBe(
+        204,
+      );
+    }
+    return conversation;
+  }
+
+  test('concurrent messages from both members get consecutive seqs', async () => {
+    const { recruiter, seeker, id } = await createOngoingConversation();
+    const responses = await Promise.all([
+      sendConcurrently(recruiter, id, 10),
+      sendConcurrently(seeker, id, 10),
+    ]);
+    const seqs = responses.flat().map(({ body }) => body.seq);
+    expect(seqs.sort((left, right) => left - right)).toEqual(createRange(2, 21));
+  });
+
+  test('each concurrent message adds to the unread total', async () => {
+    const { recruiter, seeker, id } = await createOngoingConversation();
+    await sendConcurrently(seeker, id, 10);
+    expect((await recruiter.get('/me/unread-count')).body).toEqual({ unread_count: 10 });
+  });
+
+  test('concurrent retries of a reply all return the one stored message', async () => {
+    const { seeker, url } = await createOngoingConversation();
+    const message = { client_id: randomUUID(), text: 'Yes' };
+    const responses = await Promise.all(
+      createRange(1, 5).map(() => seeker.post(`${url}/messages`, message)),
+    );
+    const { items } = (await seeker.get(`${url}/messages?after_seq=1`)).body;
+    for (const { body } of responses) expect([body]).toEqual(items);
+  });
+
+  test('the 61st concurrent reply is refused', async () => {
+    const { seeker, id } = await createOngoingConversation();
+    const responses = await sendConcurrently(seeker, id, 61);
+    expect(responses.filter(({ status }) => status !== 200)).toMatchObject([{ status: 429 }]);
+  });
+
+  test('a message that waits for the locks of a block is refused once it commits', async () => {
+    const { recruiter, seeker, id } = await createOngoingConversation();
+    const { response } = await runTransaction(server.services, async (context) => {
+      await lockUsersExclusively(context.db, seeker.id, [recruiter.id]);
+      const pendingResponse = sendText(recruiter, id);
+      await waitUntil(async () => {
+        const { rows: waitingBackends } = await sql`
         select from pg_stat_activity
         where datname = current_database() and wait_event_type = 'Lock'`.execute(server.db);
-      expect(waitingBackends).toHaveLength(1);
+        expect(waitingBackends).toHaveLength(1);
+      });
+      await applyBlockChange(context, {
+        recruiterId: recruiter.id,
+        candidateId: seeker.id,
+        blockerRole: 'seeker',
+        isBlocking: true,
+      });
+      return { response: pendingResponse };
     });
-    await applyBlockChange(context, {
-      recruiterId: recruiter.id,
-      candidateId: seeker.id,
-      blockerRole: 'seeker',
-      isBlocking: true,
-    });
-    return { response: pendingResponse };
+    expect((await response).body.code).toBe('conversation_closed');
   });
-  expect((await response).body.code).toBe('conversation_closed');
 });
 
 test('a message appended in a transaction that rolls back leaves no gap in seq', async () => {

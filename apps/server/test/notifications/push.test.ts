@@ -56,6 +56,12 @@ test('a message is pushed by a job, not by its request', async () => {
   ]);
 });
 
+test('every message of a conversation is pushed', async () => {
+  const { recruiter, id } = await queuePush('First');
+  await sendText(recruiter, id, 'Second');
+  expect((await deliverPushes()).map(({ body }) => body).sort()).toEqual(['First', 'Second']);
+});
+
 test("the longest message fits the push service's 4,096 bytes", async () => {
   await queuePush('😀'.repeat(2000));
   const [push] = await deliverPushes();

@@ -1,4 +1,4 @@
-import type { TransactionContext } from '../../db/transaction';
+import type { WriteContext } from '../../db/transaction';
 import { type Listener, notifyAfterCommit, startListener } from '../../lib/postgres-channels';
 import type { Services } from '../../lib/services';
 import { publishUserEvent, type UserEvent } from '../realtime/user-events';
@@ -11,14 +11,16 @@ type ChatEvent = Extract<
   { type: 'message.new' | 'message.read' | 'conversation.changed' }
 >;
 
-export function publishSupportEvent(context: TransactionContext, event: ChatEvent): void {
+export type EventMembership = Pick<Membership, 'user_id' | 'counterpart_id' | 'is_closed' | 'kind'>;
+
+export function publishSupportEvent(context: WriteContext, event: ChatEvent): void {
   notifyAfterCommit(context, SUPPORT_EVENTS_CHANNEL, event);
 }
 
 /** Notifies the member's own devices, and the counterpart unless it has closed the conversation. */
 export function publishChatEvent(
-  context: TransactionContext,
-  membership: Membership,
+  context: WriteContext,
+  membership: EventMembership,
   event: ChatEvent,
 ): void {
   const { user_id, counterpart_id, is_closed, kind } = membership;

@@ -95,7 +95,7 @@ export async function lockConversation(db: Transaction, conversationId: string):
 
 /** Also locks the members, because after a lock wait PostgreSQL rereads only the locked rows. */
 export function selectLockedMembership(
-  db: Transaction,
+  db: Database,
   member: Member,
   conversationId: string,
 ): MembershipQuery {

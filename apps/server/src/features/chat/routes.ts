@@ -1,11 +1,12 @@
 import { chatEndpoints, getHireConversationId } from '@onhand/core/contract/chat';
-import { runTransaction } from '../../db/transaction';
+import { runTransaction, runWrite } from '../../db/transaction';
 import { defineRoute } from '../../http/route';
 import { ApiError } from '../../lib/api-error';
 import { markRead } from './mark-read';
 import { openHireConversations, openSupportConversation } from './open-conversations';
 import { countUnreadMessages, listConversations, loadConversation } from './read-conversations';
 import { listMessages } from './read-messages';
+import { trySendInOneStatement } from './send-in-one-statement';
 import { sendMessage } from './send-message';
 
 export const chatRoutes = [
@@ -31,9 +32,14 @@ export const chatRoutes = [
     listMessages(services.db, session.user, params.id, query),
   ),
 
-  defineRoute(chatEndpoints.sendMessage, ({ services, session, params, body }) =>
-    runTransaction(services, (context) => sendMessage(context, session.user, params.id, body)),
-  ),
+  defineRoute(chatEndpoints.sendMessage, async ({ services, session: { user }, params, body }) => {
+    const message = await runWrite(services, (context) =>
+      trySendInOneStatement(context, user, params.id, body),
+    );
+    return (
+      message ?? runTransaction(services, (context) => sendMessage(context, user, params.id, body))
+    );
+  }),
 
   defineRoute(chatEndpoints.markRead, ({ services, session, params, body }) =>
     runTransaction(services, (context) => markRead(context, session.user, params.id, body.seq)),

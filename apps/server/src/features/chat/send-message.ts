@@ -9,17 +9,17 @@ import { hasActiveDevice } from '../notifications/devices';
 import { consumeRateLimits, type RateLimit } from '../rate-limits/rate-limits';
 import { publishChatEvent } from './chat-events';
 import { type Membership, selectLockedMembership, type SUPPORT_MEMBER } from './memberships';
-import { getMailDueAt, queueMessagePush } from './message-notifications';
+import { queueMessagePush } from './message-notifications';
+import { buildMessageWrites, type MessageContent } from './message-writes';
 import { checkCandidatesVisible } from './open-conversations';
 import { toMessage } from './read-messages';
 
-const SEND_LIMIT: RateLimit = {
+export const SEND_LIMIT: RateLimit = {
   name: 'messages',
   maxCount: CHAT_LIMITS.messagesPerMinute,
   windowMs: MINUTE_MS,
 };
 
-type MessageContent = Omit<Message, 'conversation_id' | 'seq' | 'sender_role' | 'created_at'>;
 type MessageRow = CompleteRow<'messages'>;
 
 /** Sends a text message and its push. A repeated `client_id` returns the original message. */
@@ -80,36 +80,16 @@ function findOriginalMessage(
     .executeTakeFirst();
 }
 
-/** Also advances the conversation and both members. A repeated `client_id` changes nothing. */
 async function insertMessage(
   { db, now }: TransactionContext,
-  { conversation_id, last_seq, role, counterpart_role }: Membership,
-  { client_id, kind, text, offer_id }: MessageContent,
+  { conversation_id, role, last_seq }: Membership,
+  content: MessageContent,
 ): Promise<MessageRow | undefined> {
-  // Only the first of consecutive unread messages schedules a mail.
   const { rows } = await sql<MessageRow>`
-    with message as (
-      insert into messages
-        (conversation_id, seq, client_id, sender_role, kind, text, offer_id, created_at)
-      values (${conversation_id}, ${last_seq + 1}, ${client_id}, ${role},
-        ${kind}, ${text}, ${offer_id ?? null}, ${now})
-      on conflict (conversation_id, client_id, sender_role) do nothing
-      returning *
+    with sender (conversation_id, role, last_seq) as (
+      values (${conversation_id}, ${role}, ${last_seq}::integer)
     ),
-    conversation as (
-      update conversations set last_seq = message.seq from message where id = ${conversation_id}
-    ),
-    sender as (
-      update conversation_members as member set listed_at = message.created_at, has_written = true
-      from message where member.conversation_id = ${conversation_id} and role = ${role}
-    ),
-    counterpart as (
-      update conversation_members as member set
-        listed_at = message.created_at,
-        unread_count = unread_count + 1,
-        mail_due_at = case when unread_count = 0 then ${getMailDueAt(now)} else mail_due_at end
-      from message where member.conversation_id = ${conversation_id} and role = ${counterpart_role}
-    )
+    ${buildMessageWrites(content, now)}
     select * from message`.execute(db);
   return rows[0];
 }

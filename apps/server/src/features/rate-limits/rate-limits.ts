@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@onhand/core/contract/errors';
 import { addMilliseconds, SECOND_MS } from '@onhand/core/durations';
 import { type RawBuilder, sql } from 'kysely';
-import type { TransactionContext } from '../../db/transaction';
+import type { TransactionContext, WriteContext } from '../../db/transaction';
 import { ApiError } from '../../lib/api-error';
 import { computeKeyedHash } from '../../lib/keyed-hash';
 
@@ -26,17 +26,32 @@ function getEventCount(bucket: RateLimitBucket): number {
   return bucket.batch?.size ?? 1;
 }
 
-export function hashRateLimitSubject({ config }: TransactionContext, subject: string[]): string {
+export function hashRateLimitSubject({ config }: WriteContext, subject: string[]): string {
   return computeKeyedHash(config, 'rate-limit', ...subject);
 }
 
-function getBucketKey(context: TransactionContext, { limit, subject }: RateLimitBucket): string {
+function getBucketKey(context: WriteContext, { limit, subject }: RateLimitBucket): string {
   return `${limit.name}:${hashRateLimitSubject(context, subject)}`;
 }
 
-/** Selects the bucket's `event_count`, under a lock that is held until the transaction ends. */
-function selectLockedCount(key: string, now: Date): RawBuilder<{ event_count: number }> {
-  return sql`select lock_and_count_rate_limit_events(${key}, ${now}) as event_count`;
+/** Counts the bucket's events, under a lock that is held until the transaction ends. */
+export function buildLockedEventCount(
+  context: WriteContext,
+  bucket: RateLimitBucket,
+): RawBuilder<number> {
+  return sql`lock_and_count_rate_limit_events(${getBucketKey(context, bucket)}, ${context.now})`;
+}
+
+/** Inserts one event for each row of `source`, which is a FROM list. */
+export function buildEventInsert(
+  context: WriteContext,
+  bucket: RateLimitBucket,
+  source: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  const expiresAt = addMilliseconds(context.now, bucket.limit.windowMs);
+  return sql`
+    insert into rate_limit_events (key, expires_at)
+    select ${getBucketKey(context, bucket)}, ${expiresAt} from ${source}`;
 }
 
 /** Take the lock before deciding whether an action counts. Returns the bucket's event count. */
@@ -44,8 +59,8 @@ export async function lockRateLimitBucket(
   context: TransactionContext,
   bucket: RateLimitBucket,
 ): Promise<number> {
-  const key = getBucketKey(context, bucket);
-  const { rows } = await selectLockedCount(key, context.now).execute(context.db);
+  const { rows } = await sql<{ event_count: number }>`
+    select ${buildLockedEventCount(context, bucket)} as event_count`.execute(context.db);
   return rows[0]?.event_count ?? 0;
 }
 
@@ -89,15 +104,11 @@ async function checkBucketCapacity(
 
 /** Locks the bucket and adds its events. Returns the count of the events that it held before. */
 async function insertEvents(context: TransactionContext, bucket: RateLimitBucket): Promise<number> {
-  const key = getBucketKey(context, bucket);
-  const expiresAt = addMilliseconds(context.now, bucket.limit.windowMs);
   // With a parameter as the series' end, PostgreSQL would plan each execution again.
+  const source = sql`bucket, generate_series(1, ${sql.lit(getEventCount(bucket))})`;
   const { rows } = await sql<{ event_count: number }>`
-    with bucket as (${selectLockedCount(key, context.now)}),
-    inserted as (
-      insert into rate_limit_events (key, expires_at)
-      select ${key}, ${expiresAt} from bucket, generate_series(1, ${sql.lit(getEventCount(bucket))})
-    )
+    with bucket as (select ${buildLockedEventCount(context, bucket)} as event_count),
+    inserted as (${buildEventInsert(context, bucket, source)})
     select event_count from bucket`.execute(context.db);
   return rows[0]?.event_count ?? 0;
 }

@@ -1,5 +1,5 @@
 import type { ServerFrame } from '@onhand/core/contract/events';
-import type { TransactionContext } from '../../db/transaction';
+import type { WriteContext } from '../../db/transaction';
 import { splitIntoChunks } from '../../lib/chunks';
 import { notifyAfterCommit } from '../../lib/postgres-channels';
 
@@ -18,11 +18,7 @@ export interface UserEventPayload {
 }
 
 /** Sends `event` to every socket of `userIds`, on any process, once the transaction commits. */
-export function publishUserEvent(
-  context: TransactionContext,
-  userIds: string[],
-  event: UserEvent,
-): void {
+export function publishUserEvent(context: WriteContext, userIds: string[], event: UserEvent): void {
   for (const chunk of splitIntoChunks(userIds, USER_IDS_PER_PAYLOAD)) {
     const payload: UserEventPayload = { userIds: chunk, event };
     notifyAfterCommit(context, USER_EVENTS_CHANNEL, payload);
