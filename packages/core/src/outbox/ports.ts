@@ -17,7 +17,7 @@ export interface ErrorResponse extends Pick<ErrorBody, 'code' | 'fields'> {
 
 export type CvResponse = { cv: OwnCv; error?: undefined } | { error: ErrorResponse };
 
-export type SaveBody = SectionContent & { base_revision: number };
+type SaveBody = SectionContent & { base_revision: number };
 
 /** Each method rejects when no response arrives. */
 export interface OutboxSender {
