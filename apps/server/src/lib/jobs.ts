@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@onhand/core/durations';
 import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Services } from './services';
 
@@ -10,6 +10,8 @@ const JOB_CONCURRENCY = 4;
 const DEFAULT_MAX_ATTEMPTS = 10;
 const JOB_LOCK_TIMEOUT_MS = 5 * MINUTE_MS;
 const HEARTBEAT_INTERVAL_MS = MINUTE_MS;
+/** How late a job with a future run time can start. */
+const POLL_INTERVAL_MS = 500;
 const RESTART_DELAY_MS = SECOND_MS;
 
 /** Background work. It runs again if it fails or its process is killed, so it must be idempotent. */
@@ -27,22 +29,31 @@ interface EnqueueOptions {
   key?: string;
 }
 
-/** Given a transaction, the job exists only if that transaction commits. */
-export async function enqueueJob<Payload>(
-  db: Database,
+/** Builds an expression that adds the job when it is evaluated. */
+export function buildJobInsert<Payload>(
   job: Job<Payload>,
   payload: Payload,
   { runAt, key }: EnqueueOptions,
-): Promise<void> {
-  await sql`
-    select from graphile_worker.add_job(
+): RawBuilder<unknown> {
+  return sql`
+    graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
       run_at => ${runAt},
       max_attempts => ${job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS},
       job_key => ${key ?? null},
       job_key_mode => 'preserve_run_at'
-    )`.execute(db);
+    )`;
+}
+
+/** Given a transaction, the job exists only if that transaction commits. */
+export async function enqueueJob<Payload>(
+  db: Database,
+  job: Job<Payload>,
+  payload: Payload,
+  options: EnqueueOptions,
+): Promise<void> {
+  await sql`select from ${buildJobInsert(job, payload, options)}`.execute(db);
 }
 
 async function recordHeartbeat({ db, logger }: Services, runnerId: string | null): Promise<void> {
@@ -75,6 +86,7 @@ export function createRunnerOptions(services: Services, jobs: Job[]): RunnerOpti
     connectionString: services.config.databaseUrl,
     concurrency: JOB_CONCURRENCY,
     maxPoolSize: JOB_CONCURRENCY,
+    pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(services, job)])),
     parsedCronItems: parseCronItems(

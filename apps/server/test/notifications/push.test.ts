@@ -1,4 +1,5 @@
-import { DAY_MS, MINUTE_MS } from '@onhand/core/durations';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@onhand/core/durations';
+import { sql } from 'kysely';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { runTransaction } from '../../src/db/transaction';
 import { type Notification, notifyUsers } from '../../src/features/notifications/notify-user';
@@ -26,19 +27,32 @@ async function queuePush(text?: string) {
 }
 
 /** Each notification's title is its recipient's id. */
-function queueNotifications(userIds: string[]) {
+function queueNotifications(userIds: string[], senderId?: string) {
   const notifications = userIds.map((userId): Notification => {
     const text = { title: userId, body: 'Hello' };
-    return { userId, channel: 'push', texts: { en: text, fr: text }, data: { path: '/home' } };
+    return {
+      userId,
+      senderId,
+      channel: 'push',
+      texts: { en: text, fr: text },
+      data: { path: '/home' },
+    };
   });
   return runTransaction(server.services, (context) => notifyUsers(context, notifications));
 }
 
-function listRows(table: 'devices' | 'pending_notifications') {
+async function queueRecruiterNotification() {
+  const conversation = await createConversationWithDevice();
+  await queueNotifications([conversation.seeker.id], conversation.recruiter.id);
+  return conversation;
+}
+
+function listRows(table: 'devices' | 'pending_notifications' | 'pending_message_pushes') {
   return server.db.selectFrom(table).selectAll().execute();
 }
 
 async function deliverPushes() {
+  server.clock.advanceTime(SECOND_MS);
   await runDueJobs(server);
   return server.pushes;
 }
@@ -60,6 +74,27 @@ test('every message of a conversation is pushed', async () => {
   const { recruiter, id } = await queuePush('First');
   await sendText(recruiter, id, 'Second');
   expect((await deliverPushes()).map(({ body }) => body).sort()).toEqual(['First', 'Second']);
+});
+
+test('messages that are sent together share one job', async () => {
+  const { recruiter, id } = await queuePush();
+  await sendText(recruiter, id);
+  const { rows } = await sql`select task_identifier from graphile_worker.jobs`.execute(server.db);
+  expect(rows).toEqual([{ task_identifier: 'push_messages' }]);
+});
+
+test('a later message gets a job of its own', async () => {
+  const { recruiter, id } = await queuePush('First');
+  await deliverPushes();
+  await sendText(recruiter, id, 'Second');
+  expect((await deliverPushes()).map(({ body }) => body)).toEqual(['First', 'Second']);
+});
+
+test("a message is not pushed to its sender's device", async () => {
+  const { recruiter, id } = await createConversationWithDevice();
+  await recruiter.put('/me/device', { push_token: 'ExponentPushToken[recruiter]' });
+  await sendText(recruiter, id);
+  expect(await deliverPushes()).toMatchObject([{ to: PUSH_TOKEN }]);
 });
 
 test("the longest message fits the push service's 4,096 bytes", async () => {
@@ -91,13 +126,17 @@ test("in a shared request, each push goes to its own recipient's device", async 
 });
 
 test('a job with the payload of release 0.1.0 is delivered', async () => {
-  await queuePush();
+  const { seeker } = await createConversationWithDevice();
+  await queueNotifications([seeker.id]);
   const [{ id }] = await listRows('pending_notifications');
   await sendPushJob.run(server.services, { notificationId: id });
   expect(server.pushes).toHaveLength(1);
 });
 
-describe('a queued push is cancelled', () => {
+describe.each([
+  ['message', queuePush],
+  ['notification', queueRecruiterNotification],
+])('the queued push of a %s is cancelled', (_kind, queuePush) => {
   test('by the settings toggle', async () => {
     const { seeker } = await queuePush();
     await seeker.put('/me/settings', { notifications_enabled: false });
@@ -129,11 +168,17 @@ describe('a queued push is cancelled', () => {
     expect(await deliverPushes()).toEqual([]);
   });
 
-  test("and erased when the sender's account is deleted", async () => {
+  test("when the sender's account is deleted", async () => {
     const { recruiter } = await queuePush();
     await recruiter.delete('/me');
-    expect(await listRows('pending_notifications')).toEqual([]);
+    expect(await deliverPushes()).toEqual([]);
   });
+});
+
+test("a notification's text is erased with its sender's account", async () => {
+  const { recruiter } = await queueRecruiterNotification();
+  await recruiter.delete('/me');
+  expect(await listRows('pending_notifications')).toEqual([]);
 });
 
 test('an expired session gets no push', async () => {
@@ -146,8 +191,8 @@ test('an expired session gets no push', async () => {
 test('a failed push is dropped and its token is kept', async () => {
   vi.spyOn(server.services.push, 'sendPushMessages').mockRejectedValue(new Error('Status 500'));
   await queuePush();
-  await runDueJobs(server);
-  expect(await listRows('pending_notifications')).toEqual([]);
+  await deliverPushes();
+  expect(await listRows('pending_message_pushes')).toEqual([]);
   expect(await listRows('devices')).toHaveLength(1);
 });
 
@@ -156,14 +201,14 @@ test('a token is deleted when its ticket says unregistered', async () => {
     { status: 'unregistered' },
   ]);
   await queuePush();
-  await runDueJobs(server);
+  await deliverPushes();
   expect(await listRows('devices')).toEqual([]);
 });
 
 describe('receipts', () => {
   async function pushAndCheckReceipt() {
     await queuePush();
-    await runDueJobs(server);
+    await deliverPushes();
     server.clock.advanceTime(15 * MINUTE_MS);
     await runScheduledJob(server, 'check_push_receipts');
   }

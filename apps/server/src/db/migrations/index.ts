@@ -18,6 +18,7 @@ import { stackVersionsMigration } from './017-stack-versions';
 import { skillHashesMigration } from './018-skill-hashes';
 import { coveringArrivalsIndexMigration } from './019-covering-arrivals-index';
 import { awardCountsMigration } from './020-award-counts';
+import { messagePushesMigration } from './021-message-pushes';
 
 /** SQL scripts, applied in name order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -41,4 +42,5 @@ export const MIGRATIONS: Record<string, string> = {
   '018-skill-hashes': skillHashesMigration,
   '019-covering-arrivals-index': coveringArrivalsIndexMigration,
   '020-award-counts': awardCountsMigration,
+  '021-message-pushes': messagePushesMigration,
 };

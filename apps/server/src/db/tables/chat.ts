@@ -40,5 +40,6 @@ export interface ChatTables {
     offer_id: string | null;
     created_at: Date;
   };
+  pending_message_pushes: Pick<Message, 'conversation_id' | 'seq'> & { due_at: Date };
   phone_reveals: { recruiter_id: string; candidate_id: string; revealed_at: Date };
 }

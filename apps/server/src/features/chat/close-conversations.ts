@@ -64,7 +64,9 @@ export async function closeUserConversations(
     else deletedIds.push(id);
   }
 
-  await publishChanges(context, [...keptIds, ...deletedIds]);
+  const allIds = [...keptIds, ...deletedIds];
+  await publishChanges(context, allIds);
+  await db.deleteFrom('pending_message_pushes').where(isAnyOf('conversation_id', allIds)).execute();
   await db
     .updateTable('conversations')
     .set({ closed_at: now })

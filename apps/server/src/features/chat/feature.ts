@@ -4,12 +4,13 @@ import {
   closeUserConversations,
   deleteClosedConversationsJob,
 } from './close-conversations';
-import { mailUnreadMessagesJob } from './message-notifications';
+import { pushMessagesJob } from './message-pushes';
 import { chatRoutes } from './routes';
+import { mailUnreadMessagesJob } from './unread-mails';
 
 export const chatFeature: Feature = {
   routes: chatRoutes,
-  jobs: [mailUnreadMessagesJob, deleteClosedConversationsJob],
+  jobs: [pushMessagesJob, mailUnreadMessagesJob, deleteClosedConversationsJob],
   handleBlockChange: applyBlockChange,
   eraseUserData: closeUserConversations,
 

@@ -1,7 +1,7 @@
 import type { TransactionContext } from '../../db/transaction';
 import { publishChatEvent } from './chat-events';
 import { lockMembership, type Member } from './memberships';
-import { getMailDueAt } from './message-notifications';
+import { getMailDueAt } from './unread-mails';
 
 /** Moves the member's read position forward, to the last message at most. */
 export async function markRead(

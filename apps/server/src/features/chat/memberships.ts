@@ -30,6 +30,8 @@ type MembershipQuery = SelectQueryBuilder<
   Membership
 >;
 
+export const IS_CLOSED = sql<boolean>`conversations.closed_at is not null or counterpart.is_blocking`;
+
 /** Excludes what is hidden from a member: a blocked conversation, or a seeker's empty one. */
 export function selectAllMemberships(db: Database): MembershipQuery {
   return db
@@ -45,7 +47,7 @@ export function selectAllMemberships(db: Database): MembershipQuery {
       'conversations.kind',
       'conversations.last_seq',
       'conversations.created_at',
-      sql<boolean>`conversations.closed_at is not null or counterpart.is_blocking`.as('is_closed'),
+      IS_CLOSED.as('is_closed'),
       'counterpart.role as counterpart_role',
       'counterpart.user_id as counterpart_id',
       'counterpart.read_seq as counterpart_read_seq',

@@ -1,6 +1,7 @@
 import type { Message } from '@onhand/core/contract/chat';
 import { type RawBuilder, sql } from 'kysely';
-import { getMailDueAt } from './message-notifications';
+import { buildPushInsert } from './message-pushes';
+import { getMailDueAt } from './unread-mails';
 
 export type MessageContent = Omit<
   Message,
@@ -8,8 +9,9 @@ export type MessageContent = Omit<
 >;
 
 /**
- * Builds the CTEs that insert `message` for the locked membership in the CTE `sender`, and advance
- * the conversation and both members. A repeated `client_id` leaves `message` empty and changes nothing.
+ * Builds the CTEs that insert `message` for the locked membership in the CTE `sender`, advance the
+ * conversation and both members, and queue a text's push. A repeated `client_id` leaves `message`
+ * empty and changes nothing.
  */
 export function buildMessageWrites(
   { client_id, kind, text, offer_id }: MessageContent,
@@ -38,5 +40,6 @@ export function buildMessageWrites(
         unread_count = unread_count + 1,
         mail_due_at = case when unread_count = 0 then ${getMailDueAt(now)} else mail_due_at end
       from message where member.conversation_id = message.conversation_id and role <> sender_role
-    )`;
+    ),
+    queued_push as (${buildPushInsert(now)})`;
 }

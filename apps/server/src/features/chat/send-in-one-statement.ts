@@ -3,7 +3,6 @@ import type { Message } from '@onhand/core/contract/chat';
 import { sql } from 'kysely';
 import type { CompleteRow } from '../../db/bulk';
 import type { WriteContext } from '../../db/transaction';
-import { hasActiveDevice } from '../notifications/devices';
 import { buildEventInsert, buildLockedEventCount } from '../rate-limits/rate-limits';
 import { type EventMembership, publishChatEvent } from './chat-events';
 import { selectLockedMembership } from './memberships';
@@ -13,7 +12,7 @@ import { SEND_LIMIT } from './send-message';
 
 /**
  * The fast path of `sendMessage`, with the same locks in one round trip. It writes nothing and
- * returns undefined for a first message, a message to push, a retry, or any refusal.
+ * returns undefined for a first message, a retry, or any refusal.
  */
 export async function trySendInOneStatement(
   context: WriteContext,
@@ -23,9 +22,11 @@ export async function trySendInOneStatement(
 ): Promise<Message | undefined> {
   const { db, now } = context;
   const bucket = { limit: SEND_LIMIT, subject: [user.email] };
-  const membership = selectLockedMembership(db, user, conversationId)
-    .where('conversations.last_seq', '>', 0)
-    .where(sql<boolean>`not ${hasActiveDevice('counterpart.user_id', now)}`);
+  const membership = selectLockedMembership(db, user, conversationId).where(
+    'conversations.last_seq',
+    '>',
+    0,
+  );
   const { rows } = await sql<CompleteRow<'messages'> & { sender: EventMembership }>`
     with membership as materialized ${membership},
     sender as (

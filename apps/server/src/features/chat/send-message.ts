@@ -5,11 +5,9 @@ import { sql } from 'kysely';
 import type { CompleteRow } from '../../db/bulk';
 import type { TransactionContext } from '../../db/transaction';
 import { ApiError } from '../../lib/api-error';
-import { hasActiveDevice } from '../notifications/devices';
 import { consumeRateLimits, type RateLimit } from '../rate-limits/rate-limits';
 import { publishChatEvent } from './chat-events';
-import { type Membership, selectLockedMembership, type SUPPORT_MEMBER } from './memberships';
-import { queueMessagePush } from './message-notifications';
+import { lockMembership, type Membership, type SUPPORT_MEMBER } from './memberships';
 import { buildMessageWrites, type MessageContent } from './message-writes';
 import { checkCandidatesVisible } from './open-conversations';
 import { toMessage } from './read-messages';
@@ -22,16 +20,14 @@ export const SEND_LIMIT: RateLimit = {
 
 type MessageRow = CompleteRow<'messages'>;
 
-/** Sends a text message and its push. A repeated `client_id` returns the original message. */
+/** Sends a text message within its limit. A repeated `client_id` returns the original message. */
 export async function sendMessage(
   context: TransactionContext,
   member: User | typeof SUPPORT_MEMBER,
   conversationId: string,
   content: Pick<Message, 'client_id' | 'text'>,
 ): Promise<Message> {
-  const sender = await selectLockedMembership(context.db, member, conversationId)
-    .select(hasActiveDevice('counterpart.user_id', context.now).as('has_counterpart_device'))
-    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+  const sender = await lockMembership(context.db, member, conversationId);
   const message = await appendMessage(context, sender, { ...content, kind: 'text' });
   const isRetry = message.seq <= sender.last_seq;
   if (isRetry) return message;
@@ -40,12 +36,11 @@ export async function sendMessage(
   if (member.role !== 'support') {
     await consumeRateLimits(context, [{ limit: SEND_LIMIT, subject: [member.email] }]);
   }
-  if (sender.has_counterpart_device) await queueMessagePush(context, sender, message.text);
   return message;
 }
 
 /**
- * Stores and publishes a message of any kind, with no push. `sender` comes from `lockMembership`,
+ * Stores and publishes a message of any kind. `sender` comes from `lockMembership`,
  * and serves one call. A repeated `client_id` returns the original, even in a closed conversation.
  */
 export async function appendMessage(
@@ -82,12 +77,12 @@ function findOriginalMessage(
 
 async function insertMessage(
   { db, now }: TransactionContext,
-  { conversation_id, role, last_seq }: Membership,
+  { conversation_id, role, last_seq, counterpart_id }: Membership,
   content: MessageContent,
 ): Promise<MessageRow | undefined> {
   const { rows } = await sql<MessageRow>`
-    with sender (conversation_id, role, last_seq) as (
-      values (${conversation_id}, ${role}, ${last_seq}::integer)
+    with sender (conversation_id, role, last_seq, counterpart_id) as (
+      values (${conversation_id}, ${role}, ${last_seq}::integer, ${counterpart_id}::uuid)
     ),
     ${buildMessageWrites(content, now)}
     select * from message`.execute(db);

@@ -11,7 +11,7 @@ import {
 } from '../../lib/ports';
 import type { Services } from '../../lib/services';
 import { listActiveDevices } from './devices';
-import { defineDeliveryJob } from './pending-notifications';
+import { defineDeliveryJob, type PendingNotification } from './pending-notifications';
 
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 /** In code points. Keeps a push well under the service's limit of 4,096 bytes. */
@@ -53,27 +53,33 @@ async function handleTickets(
     )`.execute(db);
 }
 
+/** Sends each notification to its user's devices. */
+export async function sendPushes(
+  services: Services,
+  notifications: Pick<PendingNotification, 'user_id' | 'title' | 'body' | 'data'>[],
+): Promise<void> {
+  const userIds = notifications.map((notification) => notification.user_id);
+  const devices = await listActiveDevices(services, userIds);
+  const messages = notifications.flatMap(({ user_id, title, body, data }) => {
+    const content = { title: truncateText(title), body: truncateText(body), data };
+    return devices
+      .filter((device) => device.user_id === user_id)
+      .map((device) => ({ to: device.push_token, ...content }));
+  });
+
+  for (const chunk of splitIntoChunks(messages, MAX_PUSH_MESSAGES_PER_REQUEST)) {
+    // A failed push is not retried: it may have arrived, and a late one has no value.
+    const tickets = await services.push.sendPushMessages(chunk).catch((err: unknown) => {
+      services.logger.warn({ err }, 'push dropped');
+      return [];
+    });
+    await handleTickets(services, chunk, tickets);
+  }
+}
+
 export const sendPushJob = defineDeliveryJob(
   { name: 'send_push', batchSize: MAX_PUSH_MESSAGES_PER_REQUEST },
-  async (services, notifications) => {
-    const userIds = notifications.map((notification) => notification.user_id);
-    const devices = await listActiveDevices(services, userIds);
-    const messages = notifications.flatMap(({ user_id, title, body, data }) => {
-      const content = { title: truncateText(title), body: truncateText(body), data };
-      return devices
-        .filter((device) => device.user_id === user_id)
-        .map((device) => ({ to: device.push_token, ...content }));
-    });
-
-    for (const chunk of splitIntoChunks(messages, MAX_PUSH_MESSAGES_PER_REQUEST)) {
-      // A failed push is not retried: it may have arrived, and a late one has no value.
-      const tickets = await services.push.sendPushMessages(chunk).catch((err: unknown) => {
-        services.logger.warn({ err }, 'push dropped');
-        return [];
-      });
-      await handleTickets(services, chunk, tickets);
-    }
-  },
+  sendPushes,
 );
 
 /** Returns the number of receipts checked. */
