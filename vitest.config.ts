@@ -7,6 +7,6 @@ const MAX_WORKER_COUNT = 3;
 export default defineConfig({
   test: {
     projects: ['packages/core', 'apps/server'],
-    maxWorkers: Math.min(Math.ceil(availableParallelism() / 2), MAX_WORKER_COUNT),
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   },
 });
