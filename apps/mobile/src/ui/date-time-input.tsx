@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { DATE_TEMPLATE } from '@/lib/dates';
 import { formatDate } from '@/lib/i18n/format';
 import { useLocale } from '@/lib/i18n/locale';
 
@@ -16,7 +17,12 @@ import { Sheet } from './sheet';
 import { useColors } from './use-colors';
 
 const MODES = {
-  date: { icon: Calendar, template: 'YYYY-MM-DD', placeholder: '--/--/----', iosDisplay: 'inline' },
+  date: {
+    icon: Calendar,
+    template: DATE_TEMPLATE,
+    placeholder: '--/--/----',
+    iosDisplay: 'inline',
+  },
   time: { icon: Clock, template: 'HH:mm', placeholder: '--:--', iosDisplay: 'spinner' },
 } as const;
 

@@ -2,7 +2,6 @@ import {
   availabilityEndpoints,
   type AvailabilityException,
 } from '@onhand/core/contract/availability';
-import { PERIOD_LIMITS } from '@onhand/core/contract/period';
 import { rejectField } from '@onhand/core/validation/field-errors';
 import { useStore } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
@@ -10,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { addDays, getMaxStartDate } from '@/lib/dates';
 import { useAppForm } from '@/lib/form/use-app-form';
 import { formatDate } from '@/lib/i18n/format';
 import { useLocale } from '@/lib/i18n/locale';
@@ -19,7 +19,7 @@ import { DateField } from '@/ui/date-field';
 import { Field } from '@/ui/field';
 import { FieldRow } from '@/ui/field-row';
 
-import { addDays, WHOLE_DAY } from './exception-presets';
+import { WHOLE_DAY } from './exception-presets';
 import { saveException } from './exception-queries';
 
 const KINDS = ['away', 'blocked', 'free'] as const;
@@ -49,8 +49,7 @@ function getDateRange(
 ): { minDate: string; maxDate: string } {
   return {
     minDate: kind === 'away' ? addDays(today, 1) : today,
-    // Overnight hours on the last date must also end within the horizon.
-    maxDate: addDays(today, PERIOD_LIMITS.horizonDays - 2),
+    maxDate: getMaxStartDate(today),
   };
 }
 

@@ -2,6 +2,8 @@ import type { AvailabilityException, ExceptionList } from '@onhand/core/contract
 import { EVENING_HOURS } from '@onhand/core/contract/period';
 import dayjs from 'dayjs';
 
+import { addDays } from '@/lib/dates';
+
 /** In Day.js, weekday 0 is Sunday. */
 const SATURDAY = 6;
 /** Once the evening has ended, a "tonight" search covers the next two hours. */
@@ -15,10 +17,6 @@ export interface ExceptionPreset {
   fields: ExceptionFields;
   /** The id of the saved exception that has these fields. */
   savedId: string | undefined;
-}
-
-export function addDays(date: string, dayCount: number): string {
-  return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
 }
 
 function getExceptionKey({ kind, date, start_time, end_time }: ExceptionFields): string {

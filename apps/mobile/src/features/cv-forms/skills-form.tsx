@@ -5,7 +5,6 @@ import {
   searchSkills,
   translateSkill,
 } from '@onhand/core/catalog/skills';
-import { deduplicateBy } from '@onhand/core/collections';
 import { CV_LIMITS } from '@onhand/core/cv/limits';
 import { sectionSchemas } from '@onhand/core/cv/section-schemas';
 import { createTextSchema } from '@onhand/core/validation/text';
@@ -15,6 +14,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { appendSkill } from '@/lib/form/append-skill';
 import { useLocale } from '@/lib/i18n/locale';
 import { IconButton } from '@/ui/button';
 import { Chip, ChipGroup, RemovableChip } from '@/ui/chip';
@@ -32,10 +32,6 @@ interface SkillsValues {
 }
 
 const typedSkillSchema = createTextSchema({ maxLength: CV_LIMITS.skillLength });
-
-function appendSkill(skills: string[], label: string): string[] {
-  return label === '' ? skills : deduplicateBy([...skills, label], getSkillKey);
-}
 
 /** A skill that was typed but not yet added is saved with the others. */
 const skillsFormSchema = z

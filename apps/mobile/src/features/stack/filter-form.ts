@@ -1,11 +1,12 @@
-import { getSkillKey } from '@onhand/core/catalog/skills';
-import { deduplicateBy } from '@onhand/core/collections';
 import { stackQuerySchema } from '@onhand/core/contract/stack';
 import { SALARY_PERIODS, type SalaryPeriod } from '@onhand/core/cv/salary';
 import type { Locale } from '@onhand/core/locale';
 import { parseSalaryAmount } from '@onhand/core/validation/amount';
 import { rejectField } from '@onhand/core/validation/field-errors';
 import * as z from 'zod';
+
+import { appendSkill } from '@/lib/form/append-skill';
+import { formatAmountInput } from '@/lib/i18n/format';
 
 import type { StackFilters } from './stack-search';
 
@@ -24,17 +25,12 @@ interface FilterValues extends Pick<StackFilters, 'contract_type' | 'weekday'> {
   min_xp: string;
 }
 
-/** Ignores a blank `label`, and one that names a skill already in `labels`. */
-export function appendSkill(labels: string[], label: string): string[] {
-  return label.trim() === '' ? labels : deduplicateBy([...labels, label.trim()], getSkillKey);
-}
-
 export function toFilterValues(filters: StackFilters, locale: Locale): FilterValues {
   return {
     contract_type: filters.contract_type,
     weekday: filters.weekday,
     skill: { labels: filters.skill, draft: '' },
-    max_salary: filters.max_salary?.toLocaleString(locale, { useGrouping: false }) ?? '',
+    max_salary: formatAmountInput(filters.max_salary, locale),
     salary_period: filters.salary_period ?? 'hour',
     min_xp: filters.min_xp?.toString() ?? '',
   };

@@ -1,10 +1,10 @@
-import { EVENING_HOURS, PERIOD_LIMITS } from '@onhand/core/contract/constants';
+import { EVENING_HOURS } from '@onhand/core/contract/constants';
 import type { ResolvedPeriod } from '@onhand/core/contract/period';
-import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { addDays, getDeviceDate, getMaxStartDate } from '@/lib/dates';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
 import { FieldRow } from '@/ui/field-row';
@@ -25,16 +25,11 @@ interface PeriodFormProps {
   onClose: () => void;
 }
 
-function addDays(date: string | undefined, dayCount: number): string {
-  return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
-}
-
 function PeriodForm({ period, resolvedPeriod, onClose }: PeriodFormProps): ReactNode {
   const { t } = useTranslation('stack');
-  const today = addDays(resolvedPeriod?.today, 0);
+  const today = resolvedPeriod?.today ?? getDeviceDate();
   const tomorrow = addDays(today, 1);
-  // Hours that start on `maxDate` may end on the next day, which must be within the horizon.
-  const maxDate = addDays(today, PERIOD_LIMITS.horizonDays - 2);
+  const maxDate = getMaxStartDate(today);
   const {
     date = period.when === 'tomorrow' ? tomorrow : today,
     start_time = EVENING_HOURS.start_time,

@@ -7,6 +7,8 @@ import { parseText } from '@onhand/core/validation/parse-text';
 import { parseTimeOfDay } from '@onhand/core/validation/parse-time-of-day';
 import dayjs from 'dayjs';
 
+import { DATE_TEMPLATE } from '@/lib/dates';
+
 export function parseNumber(input: unknown, maxValue: number): number | undefined {
   const value = typeof input === 'string' && input.trim() !== '' ? Number(input) : input;
   return typeof value === 'number' && value >= 0 && value <= maxValue ? value : undefined;
@@ -26,7 +28,7 @@ export function parseOption<Option>(
 
 export function parseDate(input: unknown): string | undefined {
   if (typeof input !== 'string' || !/^\d{4}-/.test(input)) return undefined;
-  return dayjs(input).format('YYYY-MM-DD') === input ? input : undefined;
+  return dayjs(input).format(DATE_TEMPLATE) === input ? input : undefined;
 }
 
 export function parseTime(input: unknown): string | undefined {

@@ -9,12 +9,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { appendSkill } from '@/lib/form/append-skill';
 import { useBoundField } from '@/lib/form/form-context';
 import { useLocale } from '@/lib/i18n/locale';
 import { Chip, ChipGroup, RemovableChip } from '@/ui/chip';
 import { SearchField } from '@/ui/search-field';
 
-import { appendSkill, type SkillInput } from './filter-form';
+import type { SkillInput } from './filter-form';
 
 const MAX_SUGGESTION_COUNT = 8;
 

@@ -1,6 +1,5 @@
 import { findActivity } from '@onhand/core/catalog/activities';
 import { OFFER_LIMITS } from '@onhand/core/contract/offer';
-import dayjs from 'dayjs';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { View } from 'react-native';
 import { ActivityPicker } from '@/features/catalog/activity-picker';
 import { CityPicker } from '@/features/catalog/city-picker';
 import { useCityNames } from '@/features/catalog/use-city-catalog';
+import { getDeviceDate } from '@/lib/dates';
 import { useBoundField } from '@/lib/form/form-context';
 import { useLocale } from '@/lib/i18n/locale';
 import { IconButton } from '@/ui/button';
@@ -77,8 +77,9 @@ export function CatalogSelectField({ kind }: { kind: keyof typeof PICKERS }): Re
 
 export function ShiftDateField(): ReactNode {
   const { t } = useTranslation('offers');
-  const minDate = dayjs().format('YYYY-MM-DD');
-  return <DateField label={t('form.date')} minDate={minDate} {...useBoundField<string>()} />;
+  return (
+    <DateField label={t('form.date')} minDate={getDeviceDate()} {...useBoundField<string>()} />
+  );
 }
 
 export function PlacesField(): ReactNode {

@@ -6,6 +6,7 @@ import { timeOfDaySchema } from '@onhand/core/validation/time-of-day';
 import dayjs from 'dayjs';
 import * as z from 'zod';
 
+import { DATE_TEMPLATE } from '@/lib/dates';
 import { formatAmountInput } from '@/lib/i18n/format';
 
 /** The fields of `POST /offers`, with local hours in place of instants. */
@@ -53,7 +54,7 @@ export type OfferParams = z.output<typeof offerParamsSchema>;
 /** Today, or tomorrow once `startTime` has passed. */
 function getNextDate(startTime: string): string {
   const now = dayjs();
-  return now.add(now.format('HH:mm') > startTime ? 1 : 0, 'day').format('YYYY-MM-DD');
+  return now.add(now.format('HH:mm') > startTime ? 1 : 0, 'day').format(DATE_TEMPLATE);
 }
 
 /** `template` is the offer to repeat, or else the latest one. It fills what `params` leave open. */
