@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { SECOND_MS } from '@onhand/core/durations';
 import { sql } from 'kysely';
+import pRetry from 'p-retry';
 import pg from 'pg';
 import { createPerDatabaseCache } from '../db/database';
 import type { WriteContext } from '../db/transaction';
@@ -9,8 +10,11 @@ import type { Services } from './services';
 
 const DEFAULT_PROBE_INTERVAL_MS = 5 * SECOND_MS;
 const RECONNECT_DELAY_MS = 500;
-/** Each NOTIFY statement wakes every listener, so a busy process sends them in batches. */
+/** Each NOTIFY statement signals every listener, so a busy process sends them in batches. */
 const NOTIFY_INTERVAL_MS = 10;
+const MAX_NOTIFY_RETRIES = 3;
+/** Doubles for each further retry. */
+const NOTIFY_RETRY_DELAY_MS = 250;
 
 interface ListenerOptions {
   /** Payload handlers, keyed by channel name. */
@@ -36,7 +40,14 @@ const getNotifier = createPerDatabaseCache((db) =>
 
 /** NOTIFY inside the transaction would serialise commits. `payload` must be under 8,000 bytes. */
 export function notifyAfterCommit(context: WriteContext, channel: string, payload: object): void {
-  context.runAfterCommit(({ db }) => getNotifier(db)({ channel, payload }));
+  // A failed statement may still have run, so a listener can receive `payload` twice.
+  context.runAfterCommit(({ db, logger }) =>
+    pRetry(() => getNotifier(db)({ channel, payload }), {
+      retries: MAX_NOTIFY_RETRIES,
+      minTimeout: NOTIFY_RETRY_DELAY_MS,
+      onFailedAttempt: ({ error }) => logger.warn({ err: error, channel }, 'NOTIFY failed'),
+    }),
+  );
 }
 
 /** Keeps a dedicated LISTEN connection open. Resolves after the first attempt, even a failed one. */

@@ -15,7 +15,7 @@ import { type Notification, notifyUsers } from '../notifications/notify-user';
 import { getRequestedCity } from '../stack/search';
 import { recordNewMatches } from './record-matches';
 
-/** Small enough that building a batch's notifications never holds up this process's requests. */
+/** Small enough that building a batch's notifications does not block the event loop for long. */
 const BATCH_SIZE = 50;
 const CONCURRENCY = 2;
 /** Leaves CPU time to requests, and stays under the push service's limit of 600 a second. */
