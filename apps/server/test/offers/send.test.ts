@@ -13,7 +13,7 @@ import { deliverMails } from '../support/notifications';
 import { createAcceptedOffer, createOffer, OFFER, sendOffer } from '../support/offers';
 import { setUpTestServer } from '../support/test-server';
 
-const SUMMARY = 'Waiter · Lyon · Mon, Jan 2 · 19:00–23:00 · €14.50/h';
+const SUMMARY = 'Waiter · Lyon · Mon 2 Jan · 19:00–23:00 · €14.50/h';
 
 const server = await setUpTestServer();
 

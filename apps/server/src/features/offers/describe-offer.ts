@@ -6,8 +6,11 @@ import type { Locale } from '@onhand/core/locale';
 import { getLocalDateTime } from '../periods/local-time';
 import type { StoredOffer } from './stored-offer';
 
+/** The day comes before the month, as in the app. */
+const DATE_LOCALES: Record<Locale, string> = { en: 'en-GB', fr: 'fr' };
+
 /**
- * Returns "Waiter · Lyon · Mon, Jan 2 · 19:00–23:00 · €14.50/h". It omits the address and the note,
+ * Returns "Waiter · Lyon · Mon 2 Jan · 19:00–23:00 · €14.50/h". It omits the address and the note,
  * so that nobody can mail their own text from the operator's address.
  */
 export function describeOffer(offer: StoredOffer, locale: Locale): string {
@@ -17,7 +20,7 @@ export function describeOffer(offer: StoredOffer, locale: Locale): string {
   const parts = [
     findActivity(offer.activity_id)?.name[locale],
     city && getCityName(city, locale),
-    starts_at.toLocaleDateString(locale, {
+    starts_at.toLocaleDateString(DATE_LOCALES[locale], {
       weekday: 'short',
       day: 'numeric',
       month: 'short',
