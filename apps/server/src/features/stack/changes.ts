@@ -54,5 +54,9 @@ async function readChanges(
     ...total,
     period: search.period,
   };
-  return { json: new SerializedJson(JSON.stringify(changes)), total: changes.total };
+  return {
+    json: new SerializedJson(JSON.stringify(changes)),
+    total: changes.total,
+    hasPeriod: Boolean(search.period),
+  };
 }

@@ -13,9 +13,8 @@ export function buildFilterConditions(query: SearchQuery): Expression<SqlBool>[]
     const weekdayMask = toBitMask(query.weekday);
     conditions.push(sql`weekday_mask & ${weekdayMask} = ${weekdayMask}`);
   }
-  if (query.skill.length > 0) {
-    conditions.push(sql`skill_hashes @> ${query.skill.map(hashSkill)}`);
-  }
+  // The planner would take `@>` for the cheapest test, and run it first.
+  for (const label of query.skill) conditions.push(sql`${hashSkill(label)} = any(skill_hashes)`);
   if (query.max_salary && query.salary_period) {
     const maxSalary = toComparableSalary(query.max_salary, query.salary_period);
     conditions.push(sql`comparable_salary <= ${maxSalary}`);

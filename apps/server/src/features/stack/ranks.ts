@@ -10,18 +10,20 @@ function selectFirstTiedTime(direction: 'asc' | 'desc'): RawBuilder<number> {
   return sql`(select negated_active_ms from ${TIED_ENTRIES} order by 1 ${sql.raw(direction)} limit 1)`;
 }
 
-function countTiedEntries(operator: '<' | '>='): RawBuilder<number> {
+/** Two ranges, because one row comparison costs more for each entry. */
+function countTiedEntries(timeOperator: '<' | '>', idOperator: '<' | '>='): RawBuilder<number> {
+  const count = sql`select count(*) from ${TIED_ENTRIES} and negated_active_ms`;
   return sql`(
-    select count(*) from ${TIED_ENTRIES}
-      and (negated_active_ms, candidate_id) ${sql.raw(operator)} (${RANKED_TIME}, ranked.user_id))`;
+    (${count} ${sql.raw(timeOperator)} ${RANKED_TIME})
+    + (${count} = ${RANKED_TIME} and candidate_id ${sql.raw(idOperator)} ranked.user_id))`;
 }
 
 /** A tie can hold thousands of entries, so it is counted from the end that is nearer in time. */
 const TIED_AHEAD_COUNT = sql`case
   when 2 * ${RANKED_TIME} > ${selectFirstTiedTime('asc')} + ${selectFirstTiedTime('desc')}
   then (select entry_count from stack_counts where ${IS_IN_STACK} and xp = ranked.xp)
-    - ${countTiedEntries('>=')}
-  else ${countTiedEntries('<')} end`;
+    - ${countTiedEntries('>', '>=')}
+  else ${countTiedEntries('<', '<')} end`;
 
 /**
  * A lateral subquery that ranks a row named `ranked`: higher XP comes from `stack_counts`, and the

@@ -40,7 +40,7 @@ async function readPage({ db, clock }: Services, query: StackQuery): Promise<Sta
     ...total,
     period: search.period,
   });
-  return { json, total: total.total };
+  return { json, total: total.total, hasPeriod: Boolean(search.period) };
 }
 
 /** Cards are stored as JSON, so they are joined without being parsed. */

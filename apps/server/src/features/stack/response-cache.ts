@@ -12,6 +12,7 @@ const MAX_TOTAL_BYTES = 16 * 1024 * 1024;
 export interface StackResponse {
   json: SerializedJson;
   total: number;
+  hasPeriod: boolean;
 }
 
 interface CachedResponse extends StackResponse {
@@ -28,7 +29,8 @@ const responsesByRequest = new LRUCache<string, CachedResponse>({
 
 /**
  * Repeats the last response to `requestKey` if PostgreSQL confirms that no entry in the query's
- * area has changed since. `buildResponse` may depend only on the request, those entries and the time.
+ * area has changed since. `buildResponse` may depend only on the request, those entries and, with
+ * a period, the time.
  */
 export async function getCurrentResponse(
   { db, clock }: Services,
@@ -39,7 +41,8 @@ export async function getCurrentResponse(
   const areaVersion = await readAreaVersion(db, getSearchArea(query));
   const minute = Math.floor(clock.now().getTime() / MINUTE_MS);
   const cached = responsesByRequest.get(requestKey);
-  if (cached?.areaVersion === areaVersion && cached.minute === minute) return cached;
+  const hasExpired = cached?.hasPeriod && cached.minute !== minute;
+  if (cached?.areaVersion === areaVersion && !hasExpired) return cached;
 
   const response = await buildResponse();
   responsesByRequest.set(requestKey, { areaVersion, minute, ...response });
