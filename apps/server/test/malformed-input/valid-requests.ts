@@ -135,7 +135,7 @@ export const REQUEST_BUILDERS: Record<string, RequestBuilder> = {
     return toBodies(offer, { ...offer, hourly_rate: '14,50 €', client_id: randomUUID() });
   },
   'GET /offers': ({ offerId }) =>
-    toQueries({ period: 'past', cursor: new Cursor([OFFER.starts_at, offerId]) }),
+    toQueries({ period: 'past', cursor: new Cursor([TIME_MS, offerId]) }),
   'POST /offers/:id/invitees': ({ seeker }) => toBodies({ candidate_ids: [seeker.id] }),
   'POST /reports': ({ seeker, recruiter, conversationId, offerId }) =>
     Object.entries({
