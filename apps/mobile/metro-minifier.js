@@ -1,19 +1,19 @@
-const minifyWithTerser = require('metro-minify-terser');
-
-const LETTERS = 'etnrioslacudfpmhgvybwxkjqzETNRIOSLACUDFPMHGVYBWXKJQZ';
-
-function getIdentifier(index) {
-  const letter = LETTERS[index % LETTERS.length];
-  const quotient = Math.floor(index / LETTERS.length);
-  return quotient === 0 ? letter : letter + getIdentifier(quotient - 1);
-}
+const remapping = require('@jridgewell/remapping');
+const { minifySync } = require('oxc-minify');
 
 /**
- * Metro minifies each module alone, and Terser names variables by that module's letter frequency.
- * The same names in every module save 10 kB of gzip. Terser's option is a function, which
- * `minifierConfig` cannot carry to Metro's worker processes.
+ * Oxc makes the web app smaller than Metro's Terser does, in a fraction of the time. Phone releases
+ * are not minified, because Hermes compiles them.
  */
-module.exports = function minifyModule({ config, ...input }) {
-  const mangle = { ...config.mangle, nth_identifier: { get: getIdentifier } };
-  return minifyWithTerser({ ...input, config: { ...config, mangle } });
+module.exports = function minifyModule({ code, map, filename, reserved }) {
+  // Oxc chooses its syntax by extension, and `code` is JavaScript whatever its source was.
+  const result = minifySync(`${filename}.js`, code, {
+    compress: { target: 'es2020' },
+    mangle: { reserved },
+    codegen: { asciiOnly: true, legalComments: 'inline' },
+    sourcemap: true,
+  });
+  const [error] = result.errors;
+  if (error) throw new Error(`Cannot minify ${filename}: ${error.message}`);
+  return { code: result.code, map: remapping([result.map, map], () => null) };
 };
