@@ -82,7 +82,9 @@ export function registerEnrollmentRoutes(app: FastifyInstance, services: Service
   async function renderEnrollment(token: string): Promise<VNode> {
     const member = await loadEnrollingMember(services, token);
     const totp = await decryptTotp(services.config, member);
-    const qrCodeUrl = await QRCode.toDataURL(totp.toString());
+    // Not a PNG, whose encoding blocks the event loop.
+    const qrCodeSvg = await QRCode.toString(totp.toString(), { type: 'svg' });
+    const qrCodeUrl = `data:image/svg+xml,${encodeURIComponent(qrCodeSvg)}`;
     return (
       <EnrollmentPage email={member.email} setupKey={totp.secret.base32} qrCodeUrl={qrCodeUrl} />
     );

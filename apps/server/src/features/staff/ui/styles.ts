@@ -85,7 +85,7 @@ export const COMPONENT_STYLES = /* css */ `
   }
   .avatar.large { width: 72px; height: 72px; border-radius: var(--radius-card); font-size: var(--text-2xl); }
   .photo, .qr-code { width: 100%; max-width: 240px; border-radius: var(--radius-control); }
-  .qr-code { justify-self: center; image-rendering: pixelated; }
+  .qr-code { justify-self: center; }
 
   label, legend { font-size: var(--text-sm); font-weight: 600; }
   .input {
