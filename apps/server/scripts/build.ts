@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import packageJson from '../package.json';
+import { BUNDLE_OPTIONS } from './bundle-options';
 
 const OUTPUT_DIRECTORY = 'dist';
 const WEB_EXPORT_DIRECTORY = '../mobile/dist';
@@ -11,20 +12,9 @@ const COMPRESSIBLE_FILE = /\.(js|css|html|json|svg|ttf)$/;
 
 async function bundleServer(): Promise<void> {
   await build({
-    entryPoints: {
-      main: 'src/main.ts',
-      admin: 'src/cli/admin.ts',
-      // run-parser.ts and run-renderer.ts fork these files by name, from their own directory.
-      'parser-process': 'src/features/cv-import/parser-process.ts',
-      'renderer-process': 'src/features/cv-export/renderer-process.ts',
-    },
+    ...BUNDLE_OPTIONS,
     outdir: OUTPUT_DIRECTORY,
-    bundle: true,
-    splitting: true,
     sourcemap: true,
-    platform: 'node',
-    target: 'node20',
-    format: 'esm',
     // Core is TypeScript source, so it is the one dependency that is bundled.
     external: Object.keys(packageJson.dependencies).filter((name) => name !== '@onhand/core'),
   });

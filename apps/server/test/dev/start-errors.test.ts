@@ -21,7 +21,7 @@ test.each([
   ['a refused login', { DATABASE_URL: unknownUserUrl.href }, 'PostgreSQL refused the login'],
 ])('npm run dev reports %s in one line', async (_problem, settings, expectedText) => {
   const PORT = `${await probeFreePort()}`;
-  expect(await runEntryPoint('dev/main.ts', { PORT, ...settings })).toEqual({
+  expect(await runEntryPoint('apps/server/dev/main', { PORT, ...settings })).toEqual({
     exitCode: 1,
     errorLines: [expect.stringContaining(expectedText)],
   });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import type { Message } from '@onhand/core/contract/chat';
 import { CLOSE_CODES } from '@onhand/core/contract/events';
 import fc from 'fast-check';
@@ -8,7 +9,6 @@ import { createEmptyConversation } from '../support/chat';
 import { type ServerProcess, startServerProcess } from '../support/server-process';
 import { openAuthenticatedSocket } from '../support/sockets';
 import { setUpTestServer } from '../support/test-server';
-import { waitUntil } from '../support/wait-until';
 
 const CONVERSATION_COUNT = 20;
 /** Within one sender's limit for a minute. */
@@ -34,7 +34,7 @@ async function sendAllMessages({ serverProcess, account, messagesUrl, faultIndex
     const body = { client_id: randomUUID(), text };
     if (faultIndexes.has(index)) await serverProcess.sendRequest(account, messagesUrl, body);
     const response = await serverProcess.sendRequest(account, messagesUrl, body);
-    expect(await response.json()).toMatchObject({ seq: index + 1 });
+    expect(response.body).toMatchObject({ seq: index + 1 });
   }
 }
 
@@ -53,7 +53,7 @@ async function receiveAllMessages({
     );
     // A seeker cannot see the conversation before its first message.
     if (response.status === 404) return;
-    messages.push(...(await response.json()).items);
+    messages.push(...response.body.items);
   }
   async function connectSocket() {
     const newClient = await openAuthenticatedSocket(serverProcess.origin, account);
@@ -63,7 +63,7 @@ async function receiveAllMessages({
 
   let client = await connectSocket();
   while (messages.length < TEXTS.length) {
-    await waitUntil(() => expect(client.frames).not.toHaveLength(0));
+    if (client.frames.length === 0) await once(client.socket, 'message');
     const frame = client.frames.shift();
     if (frame?.type !== 'message.new') continue;
 

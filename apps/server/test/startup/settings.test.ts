@@ -43,7 +43,7 @@ test.each([
 });
 
 test('the server exits, naming every missing setting', async () => {
-  expect(await runEntryPoint('src/main.ts', {})).toEqual({
+  expect(await runEntryPoint('main', {})).toEqual({
     exitCode: 1,
     errorLines: Object.keys(REQUIRED_SETTINGS).map((name) => `${name} is not set.`),
   });
@@ -54,7 +54,7 @@ test.each([
   ['PHOTO_DIR', 'a file', 'package.json'],
   ['DATABASE_URL', 'a missing database', REQUIRED_SETTINGS.DATABASE_URL],
 ])('the server exits with one line when %s is %s', async (name, _problem, value) => {
-  expect(await runEntryPoint('src/main.ts', { ...REQUIRED_SETTINGS, [name]: value })).toEqual({
+  expect(await runEntryPoint('main', { ...REQUIRED_SETTINGS, [name]: value })).toEqual({
     exitCode: 1,
     errorLines: [expect.stringContaining(name)],
   });
@@ -62,7 +62,7 @@ test.each([
 
 test('S3_URL requires its keys instead of PHOTO_DIR', async () => {
   const settings = { ...REQUIRED_SETTINGS, PHOTO_DIR: '', S3_URL: 'https://s3.onhand.test/photos' };
-  expect((await runEntryPoint('src/main.ts', settings)).errorLines).toEqual([
+  expect((await runEntryPoint('main', settings)).errorLines).toEqual([
     'S3_ACCESS_KEY_ID is not set.',
     'S3_SECRET_ACCESS_KEY is not set.',
   ]);

@@ -1,18 +1,19 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import http from 'node:http';
+import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import type { Account } from './accounts';
+import { getBundlePath } from './bundle-path';
 import type { TestServer } from './test-server';
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** Runs another server on the same database until the test ends. Its clock does not advance. */
 export async function startServerProcess({ services, photoDirectory }: TestServer) {
-  const child = fork(
-    new URL('server-process-main.ts', import.meta.url),
-    [JSON.stringify({ config: services.config, photoDirectory })],
-    { execArgv: ['--import', 'tsx'] },
-  );
+  const child = fork(getBundlePath('server-process'), [
+    JSON.stringify({ config: services.config, photoDirectory }),
+  ]);
   const exit = once(child, 'exit');
   onTestFinished(async () => {
     child.kill();
@@ -22,12 +23,14 @@ export async function startServerProcess({ services, photoDirectory }: TestServe
   if (typeof origin !== 'string') throw new Error('The server process exited before listening.');
 
   /** Sends a POST when given `body`, or else a GET. */
-  function sendRequest(account: Account, path: string, body?: object) {
-    return fetch(`${origin}${path}`, {
+  async function sendRequest(account: Account, path: string, body?: object) {
+    // Not `fetch`, which takes several times the CPU.
+    const request = http.request(`${origin}${path}`, {
       method: body ? 'POST' : 'GET',
       headers: { authorization: `Bearer ${account.token}`, 'content-type': 'application/json' },
-      body: JSON.stringify(body),
     });
+    const [response] = await once(request.end(JSON.stringify(body)), 'response');
+    return { status: response.statusCode, body: JSON.parse(await text(response)) };
   }
   return { origin, sendRequest };
 }
