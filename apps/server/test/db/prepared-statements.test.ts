@@ -3,7 +3,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createDatabase } from '../../src/db/database';
 import { setUpTestServer } from '../support/test-server';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ hasOwnDatabase: true });
 
 test('a repeated statement is prepared once', () =>
   server.db.connection().execute(async (db) => {

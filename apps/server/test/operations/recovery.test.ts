@@ -18,7 +18,7 @@ import { waitUntil } from '../support/wait-until';
 
 const NO_MISMATCHES = { candidateIds: [], countRowCount: 0 };
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ hasOwnDatabase: true });
 
 function runCheck({ shouldRebuild = false } = {}) {
   return checkDerivedTables(server.db, { now: server.clock.now(), shouldRebuild });

@@ -3,11 +3,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeEach, inject } from 'vitest';
-import { createNamedDatabase, dropNamedDatabase, getDatabaseUrl } from '../../dev/postgres-server';
 import { createDiskPhotoStore } from '../../src/adapters/disk-photo-store';
 import { buildApp } from '../../src/app';
-import { createDatabase } from '../../src/db/database';
-import { loadXpRules } from '../../src/features/xp/rules';
 import { createLogger } from '../../src/lib/logger';
 import type { Mail, PushMessage } from '../../src/lib/ports';
 import type { Services } from '../../src/lib/services';
@@ -15,16 +12,20 @@ import { createApiClient } from './api-client';
 import { createJobQueuePool } from './job-queue-pool';
 import { resetDatabase } from './reset-database';
 import { createTestClock } from './test-clock';
+import { openNewDatabase, openWorkerDatabase } from './test-database';
 import { createTestPushSender } from './test-push-sender';
 
 export type TestServer = Awaited<ReturnType<typeof setUpTestServer>>;
 
+interface TestServerOptions {
+  /** For a file that changes what the reset does not restore: the schema, connections or job locks. */
+  hasOwnDatabase?: boolean;
+}
+
 /** Call once at the top of a test file. Every test starts with no users, mails or photos. */
-export async function setUpTestServer() {
-  const templateName = inject('templateDatabaseName');
-  const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
-  await createNamedDatabase(databaseName, templateName);
-  const databaseUrl = getDatabaseUrl(databaseName);
+export async function setUpTestServer({ hasOwnDatabase = false }: TestServerOptions = {}) {
+  const openDatabase = hasOwnDatabase ? openNewDatabase : openWorkerDatabase;
+  const { databaseUrl, db, closeDatabase } = await openDatabase();
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'onhand-photos-'));
 
   const mails: Mail[] = [];
@@ -32,7 +33,6 @@ export async function setUpTestServer() {
   const logLines: string[] = [];
   const clock = createTestClock();
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
-  const db = createDatabase(databaseUrl, logger);
   const jobQueuePool = createJobQueuePool(databaseUrl, logger);
   const services: Services = {
     config: {
@@ -49,10 +49,9 @@ export async function setUpTestServer() {
     logger,
   };
   const app = await buildApp(services);
-  const defaultXpRules = await loadXpRules(db);
 
   async function resetState() {
-    await resetDatabase(db, defaultXpRules);
+    await resetDatabase(db, inject('defaultXpRules'));
     await rm(photoDirectory, { recursive: true, force: true });
     await createDiskPhotoStore(photoDirectory);
     clock.setTime();
@@ -64,9 +63,8 @@ export async function setUpTestServer() {
   beforeEach(resetState);
   afterAll(async () => {
     await app.close();
-    await db.destroy();
     await jobQueuePool.end();
-    await dropNamedDatabase(databaseName);
+    await closeDatabase();
     await rm(photoDirectory, { recursive: true, force: true });
   });
 

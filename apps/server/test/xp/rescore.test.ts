@@ -12,7 +12,7 @@ import { createVisibleSeeker } from '../support/accounts';
 import { STACK_URL } from '../support/stack';
 import { setUpTestServer } from '../support/test-server';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ hasOwnDatabase: true });
 
 function createTypicalSeeker(overrides = {}) {
   const sections = CV_SECTIONS.map((section) => [section, pickSection(TYPICAL_CV, section)]);
