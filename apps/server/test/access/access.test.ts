@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ALL_ENDPOINTS, ENDPOINT_GROUPS } from '@onhand/core/contract/all-endpoints';
 import type { Endpoint } from '@onhand/core/contract/endpoint';
 import { describe, expect, test } from 'vitest';
-import { signIn } from '../support/accounts';
+import { createAccount } from '../support/accounts';
 import type { ApiClient } from '../support/api-client';
 import { setUpTestServer } from '../support/test-server';
 import type { OtherUserCases } from './other-user-cases';
@@ -35,7 +35,7 @@ describe.each(ALL_ENDPOINTS)('$method $path', (endpoint) => {
 
   if (access === 'seeker' || access === 'recruiter') {
     test('refuses the wrong role', async () => {
-      const account = await signIn(server, access === 'seeker' ? 'recruiter' : 'seeker');
+      const account = await createAccount(server, access === 'seeker' ? 'recruiter' : 'seeker');
       expect((await callEndpoint(account, endpoint)).body.code).toBe('forbidden');
     });
   }

@@ -1,7 +1,7 @@
 import { ALL_ENDPOINTS } from '@onhand/core/contract/all-endpoints';
 import { expect, test } from 'vitest';
 import { ALL_ROUTES } from '../../src/all-features';
-import { createVisibleSeeker, readLatestCode, signIn } from '../support/accounts';
+import { readLatestCode, signIn } from '../support/accounts';
 import { setUpTestServer } from '../support/test-server';
 
 const server = await setUpTestServer();
@@ -51,7 +51,8 @@ test.each([
 
 test('logs hold no code, token, email or phone', async () => {
   const identity = { first_name: 'Inès', phone: '+33698765432' };
-  const seeker = await createVisibleSeeker(server, { identity });
+  const seeker = await signIn(server, 'seeker');
+  expect((await seeker.put('/me/cv/identity', identity)).status).toBe(200);
   const log = server.logLines.join('');
   expect(log).toContain('/me/cv/identity');
   expect(log).not.toMatch(new RegExp(`\\b${readLatestCode(server, seeker.email)}\\b`));

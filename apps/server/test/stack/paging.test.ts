@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createVisibleSeeker } from '../support/accounts';
+import { createVisibleSeekers } from '../support/accounts';
 import { listStackIds, STACK_URL } from '../support/stack';
 import { setUpTestServer } from '../support/test-server';
 
@@ -7,9 +7,7 @@ const server = await setUpTestServer();
 
 /** All tie on XP and time, so their stack order is their id order. */
 async function createTiedSeekers(count: number) {
-  const seekers = await Promise.all(
-    Array.from({ length: count }, () => createVisibleSeeker(server)),
-  );
+  const seekers = await createVisibleSeekers(server, count);
   return seekers.sort((first, second) => (first.id < second.id ? -1 : 1));
 }
 

@@ -1,7 +1,7 @@
 import { findCity } from '@onhand/core/catalog/cities';
 import { listCitiesWithin } from '@onhand/core/catalog/geography';
 import { expect, test } from 'vitest';
-import { createVisibleSeeker, LYON, WAITER } from '../support/accounts';
+import { createVisibleSeeker, createVisibleSeekers, LYON, WAITER } from '../support/accounts';
 import { listStackIds, STACK_URL } from '../support/stack';
 import { setUpTestServer } from '../support/test-server';
 import { createSlot, GIVORS, VILLEURBANNE } from './search-fixtures';
@@ -87,7 +87,7 @@ test('changes name who switched off and count who arrived', async () => {
 });
 
 test('cards on pages not yet loaded are not new', async () => {
-  await Promise.all(Array.from({ length: 21 }, () => createVisibleSeeker(server)));
+  await createVisibleSeekers(server, 21);
   const { body: page } = await server.anonymous.get(STACK_URL);
   expect(await getChanges(page)).toMatchObject({ removed_ids: [], new_count: 0, total: 21 });
 });

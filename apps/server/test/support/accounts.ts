@@ -1,14 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@onhand/core/contract/endpoint';
-import type { CvSection } from '@onhand/core/cv/content';
 import { LYON, PARIS, WAITER } from '@onhand/core/testing/catalog-ids';
 import { expect } from 'vitest';
+import { runTransaction } from '../../src/db/transaction';
 import { createApiClient } from './api-client';
+import { insertSeekers, insertUser, type SectionBodies } from './insert-users';
 import type { TestServer } from './test-server';
 
 export { LYON, PARIS, WAITER };
 
-export type Account = Awaited<ReturnType<typeof signIn>>;
+export type Account = ReturnType<typeof createAccountClient>;
+
+function createAccountClient(
+  server: TestServer,
+  user: { id: string; email: string; token: string },
+) {
+  const headers = { authorization: `Bearer ${user.token}` };
+  return { ...createApiClient(server.app, { headers }), ...user };
+}
 
 export function readLatestCode(server: TestServer, email: string) {
   return server.mails.findLast((mail) => mail.to === email)?.subject.match(/\d{6}/)?.[0];
@@ -24,27 +33,35 @@ export async function signIn(
   await client.post('/auth/request-code', { email });
   const code = readLatestCode(server, email);
   const { body } = await client.post('/auth/verify', { email, code, role });
-  const token: string = body.token;
-  const id: string = body.user.id;
-  const headers = { authorization: `Bearer ${token}` };
-  return { ...createApiClient(server.app, { headers }), id, email, token };
+  return createAccountClient(server, { id: body.user.id, email, token: body.token });
 }
 
-/** Creates a seeker in the Waiter · Lyon stack. `sections` adds or replaces section bodies. */
-export async function createVisibleSeeker(
+/** Like `signIn` with a new email, but faster, because it skips the sign-in endpoints. */
+export async function createAccount(server: TestServer, role: Role) {
+  const user = await runTransaction(server.services, (context) => insertUser(context, role));
+  return createAccountClient(server, user);
+}
+
+/** Creates seekers in the Waiter · Lyon stack. `sections` adds or replaces section bodies. */
+export async function createVisibleSeekers(
   server: TestServer,
-  sections: Partial<Record<CvSection, object>> = {},
+  seekerCount: number,
+  sections: SectionBodies = {},
 ) {
-  const seeker = await signIn(server, 'seeker');
   const bodies = {
     identity: { first_name: 'Inès' },
     activities: { activity_ids: [WAITER] },
     locations: { city_ids: [LYON] },
     ...sections,
   };
-  for (const [section, body] of Object.entries(bodies)) {
-    expect(await seeker.put(`/me/cv/${section}`, body)).toMatchObject({ status: 200 });
-  }
+  const users = await runTransaction(server.services, (context) =>
+    insertSeekers(context, seekerCount, bodies),
+  );
+  return users.map((user) => createAccountClient(server, user));
+}
+
+export async function createVisibleSeeker(server: TestServer, sections?: SectionBodies) {
+  const [seeker] = await createVisibleSeekers(server, 1, sections);
   return seeker;
 }
 

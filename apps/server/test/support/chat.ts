@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { type Account, createVisibleSeeker, signIn } from './accounts';
+import { type Account, createAccount, createVisibleSeekers, signIn } from './accounts';
 import type { TestServer } from './test-server';
 
 export const RECRUITER_PROFILE = {
@@ -10,18 +10,21 @@ export const RECRUITER_PROFILE = {
 };
 
 export async function createRecruiter(server: TestServer, email?: string) {
-  const recruiter = await signIn(server, 'recruiter', email);
+  const recruiter = email
+    ? await signIn(server, 'recruiter', email)
+    : await createAccount(server, 'recruiter');
   await recruiter.put('/me/recruiter-profile', RECRUITER_PROFILE);
   return recruiter;
 }
 
-export function createCallableSeeker(server: TestServer) {
-  const identity = { first_name: 'Inès', phone: '06 12 34 56 78', allow_phone: true };
-  return createVisibleSeeker(server, { identity });
+export async function createCallableSeeker(server: TestServer) {
+  const [seeker] = await createCallableSeekers(server, 1);
+  return seeker;
 }
 
 export function createCallableSeekers(server: TestServer, seekerCount: number) {
-  return Promise.all(Array.from({ length: seekerCount }, () => createCallableSeeker(server)));
+  const identity = { first_name: 'Inès', phone: '06 12 34 56 78', allow_phone: true };
+  return createVisibleSeekers(server, seekerCount, { identity });
 }
 
 export function openConversation(recruiter: Account, seeker: Account) {
