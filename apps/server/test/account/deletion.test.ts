@@ -1,7 +1,7 @@
 import { ROLES } from '@onhand/core/contract/endpoint';
 import { DAY_MS } from '@onhand/core/durations';
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { ALL_JOBS } from '../../src/all-features';
 import { hashEmail } from '../../src/lib/keyed-hash';
 import { changeEmail, signIn } from '../support/accounts';
@@ -12,6 +12,7 @@ import { fillAccounts } from './fill-accounts';
 
 const server = await setUpTestServer();
 
+const LONGEST_RETENTION_DAYS = 3 * 365;
 const MODERATION_TABLES = ['audit_entries', 'reports'];
 const THREAD_TABLES = ['conversation_members', 'conversations', 'messages'];
 /** A recruiter's offers are the cards of the closed thread. */
@@ -44,15 +45,19 @@ async function readAllTables() {
   );
 }
 
-async function searchTables(terms: string[]) {
+type Tables = Awaited<ReturnType<typeof readAllTables>>;
+
+function searchTables(tables: Tables, terms: string[]) {
   const isMatch = (row: string) => terms.some((term) => row.includes(term.toLowerCase()));
-  return (await readAllTables())
+  return tables
     .map(({ name, rows }) => ({ name, rows: rows.filter(isMatch) }))
     .filter(({ rows }) => rows.length > 0);
 }
 
-async function listMatchingTables(terms: string[]) {
-  return (await searchTables(terms)).map(({ name }) => name).sort();
+function listMatchingTables(tables: Tables, terms: string[]) {
+  return searchTables(tables, terms)
+    .map(({ name }) => name)
+    .sort();
 }
 
 async function runScheduledJobsAfter(dayCount: number) {
@@ -82,53 +87,71 @@ test('a mail job that used up its attempts keeps no address after a week', async
   await changeEmail(server, seeker);
   await sql`select from graphile_worker.permanently_fail_jobs(
     array(select id from graphile_worker.jobs))`.execute(server.db);
-  expect(await listMatchingTables([seeker.email])).toEqual(['_private_jobs']);
+  expect(listMatchingTables(await readAllTables(), [seeker.email])).toEqual(['_private_jobs']);
   await runScheduledJobsAfter(7);
-  expect(await listMatchingTables([seeker.email])).toEqual([]);
+  expect(listMatchingTables(await readAllTables(), [seeker.email])).toEqual([]);
 });
 
 describe.each(ROLES)('a deleted %s', (role) => {
-  async function deleteFullAccount() {
-    const accounts = await fillAccounts(server);
-    expect((await accounts[role].delete('/me')).status).toBe(204);
-    return { ...accounts[role], conversationId: accounts.conversationId };
+  /** Records the state now and `dayCount` days later. */
+  async function recordOutcome(dayCount: number) {
+    const log = server.logLines.join('');
+    const tables = await readAllTables();
+    await runScheduledJobsAfter(dayCount);
+    return { log, tables, laterTables: await readAllTables() };
+  }
+
+  async function deleteOwnAccount() {
+    await server.resetState();
+    const { conversationId, [role]: account } = await fillAccounts(server);
+    expect((await account.delete('/me')).status).toBe(204);
+    return { ...account, conversationId, ...(await recordOutcome(30)) };
   }
 
   async function deleteSuspendedAccount() {
+    await server.resetState();
     const { admin, [role]: account } = await fillAccounts(server);
     await admin.submitForm(`/staff/users/${account.id}/suspend`, { reason: account.email });
     await admin.submitForm(`/staff/users/${account.id}/delete`);
-    return account;
+    const emailHash = hashEmail(server.services.config, account.email);
+    return { ...account, emailHash, ...(await recordOutcome(LONGEST_RETENTION_DAYS)) };
   }
 
+  let ownDeletion: Awaited<ReturnType<typeof deleteOwnAccount>>;
+  let staffDeletion: Awaited<ReturnType<typeof deleteSuspendedAccount>>;
+
+  // Filling the accounts is slow, so each deletion runs once and the tests read its outcome.
+  beforeAll(async () => {
+    ownDeletion = await deleteOwnAccount();
+    staffDeletion = await deleteSuspendedAccount();
+  });
+
   test.each([
-    ['by themselves', deleteFullAccount],
-    ['by staff, while suspended', deleteSuspendedAccount],
-  ])('%s remains only in the closed thread, reports and the audit log', async (_name, erase) => {
-    const { searchTerms } = await erase();
-    expect(await listMatchingTables(searchTerms)).toEqual(
+    ['by themselves', () => ownDeletion],
+    ['by staff, while suspended', () => staffDeletion],
+  ])('%s remains only in the closed thread, reports and the audit log', (_name, getDeletion) => {
+    const { tables, searchTerms } = getDeletion();
+    expect(listMatchingTables(tables, searchTerms)).toEqual(
       [...MODERATION_TABLES, ...CLOSED_THREAD_TABLES[role]].sort(),
     );
   });
 
-  test('leaves no support chat and no empty conversation', async () => {
-    const { id, conversationId } = await deleteFullAccount();
-    expect(await searchTables([id])).toContainEqual({
+  test('leaves no support chat and no empty conversation', () => {
+    const { tables, id, conversationId } = ownDeletion;
+    expect(searchTables(tables, [id])).toContainEqual({
       name: 'conversations',
       rows: [expect.stringContaining(conversationId)],
     });
   });
 
-  test('remains only in reports and the audit log after 30 days', async () => {
-    const { searchTerms } = await deleteFullAccount();
-    await runScheduledJobsAfter(30);
-    expect(await listMatchingTables(searchTerms)).toEqual(MODERATION_TABLES);
+  test('remains only in reports and the audit log after 30 days', () => {
+    const { laterTables, searchTerms } = ownDeletion;
+    expect(listMatchingTables(laterTables, searchTerms)).toEqual(MODERATION_TABLES);
   });
 
-  test('leaves the hash of their email only in blocks, links, reports and a suspension', async () => {
-    const { email } = await deleteSuspendedAccount();
-    const emailHash = hashEmail(server.services.config, email);
-    expect(await listMatchingTables([emailHash])).toEqual([
+  test('leaves the hash of their email only in blocks, links, reports and a suspension', () => {
+    const { tables, emailHash } = staffDeletion;
+    expect(listMatchingTables(tables, [emailHash])).toEqual([
       'blocks',
       'linked_emails',
       'reports',
@@ -136,16 +159,13 @@ describe.each(ROLES)('a deleted %s', (role) => {
     ]);
   });
 
-  test('leaves nothing after the longest retention period', async () => {
-    const { email, searchTerms } = await deleteSuspendedAccount();
-    await runScheduledJobsAfter(3 * 365);
-    const emailHash = hashEmail(server.services.config, email);
-    expect(await listMatchingTables([...searchTerms, emailHash])).toEqual([]);
+  test('leaves nothing after the longest retention period', () => {
+    const { laterTables, searchTerms, emailHash } = staffDeletion;
+    expect(listMatchingTables(laterTables, [...searchTerms, emailHash])).toEqual([]);
   });
 
-  test('was never named in the log', async () => {
-    const { searchTerms } = await deleteFullAccount();
-    const log = server.logLines.join('');
+  test('was never named in the log', () => {
+    const { log, searchTerms } = ownDeletion;
     expect(searchTerms.filter((term) => log.includes(term))).toEqual([]);
   });
 });
