@@ -48,18 +48,18 @@ function generateCandidate(
 }
 
 /** Returns the same people on every call. Only the dates in their CVs follow `now`. */
-export function generateCandidates(now: Date): DemoCandidate[] {
+export function generateCandidates(now: Date, maxCount = Infinity): DemoCandidate[] {
   const faker = new SimpleFaker({ seed: RANDOM_SEED });
   const candidates: DemoCandidate[] = [];
   for (const { cityId, candidateCount } of AREAS) {
     const area = getArea(cityId);
     for (const trade of TRADES) {
       const endIndex = candidates.length + Math.round((candidateCount * trade.sharePct) / 100);
-      for (let index = candidates.length; index < endIndex; index++) {
+      for (let index = candidates.length; index < Math.min(endIndex, maxCount); index++) {
         const persona = generatePersona(faker, area, trade, index);
         candidates.push(generateCandidate(faker, persona, index, now));
       }
     }
   }
-  return [DEMO_SEEKER, ...candidates];
+  return [DEMO_SEEKER, ...candidates].slice(0, maxCount);
 }

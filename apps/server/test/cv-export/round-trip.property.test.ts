@@ -154,8 +154,15 @@ function summarizeCv(cv: CvContent | CvDraft) {
   };
 }
 
-function exportPdf(cv: CvContent, locale: Locale) {
-  return renderCvPdf({ cv, cvUrl, locale, photo: null });
+/** Both PDF suites export the same CVs, and rendering is most of their work. */
+const pdfsByInput = new Map<string, Buffer>();
+
+async function exportPdf(cv: CvContent, locale: Locale) {
+  const key = JSON.stringify([cv, locale]);
+  const pdf = pdfsByInput.get(key) ?? (await renderCvPdf({ cv, cvUrl, locale, photo: null }));
+  pdfsByInput.set(key, pdf);
+  // A copy, because callers change it.
+  return Buffer.from(pdf);
 }
 
 /** Like a PDF that was printed to a file again, which the general rules must read. */

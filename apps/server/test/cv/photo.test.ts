@@ -77,7 +77,9 @@ test.each([
 });
 
 test('an image with too many pixels is refused', async () => {
-  const upload = await createImage(8000, 7000).jpeg({ quality: 1 }).toBuffer();
+  // 8,000 by 7,000 pixels. Extending an image is much faster than creating a large one.
+  const image = createImage(40, 40).extend({ right: 7960, bottom: 6960 });
+  const upload = await image.jpeg({ optimiseCoding: false }).toBuffer();
   expect((await seeker.put('/me/photo', upload)).body.code).toBe('photo_too_large');
 });
 

@@ -11,7 +11,7 @@ import { createStaffBrowser, submitStaffCodes } from '../support/staff';
 import { setUpTestServer } from '../support/test-server';
 
 const server = await setUpTestServer();
-const candidates = generateCandidates(new Date()).slice(0, 12);
+const candidates = generateCandidates(new Date(), 12);
 
 async function runSeeding() {
   const reportProgress = vi.fn();

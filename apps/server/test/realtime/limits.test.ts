@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { CLOSE_CODES, HEARTBEAT_INTERVAL_MS } from '@onhand/core/contract/events';
 import { SECOND_MS } from '@onhand/core/durations';
 import { expect, test } from 'vitest';
@@ -79,7 +80,8 @@ test('a client that stops reading is dropped', async () => {
   await waitUntil(async () => {
     await runTransaction(server.services, async (context) => {
       for (let index = 0; index < 100; index += 1) {
-        publishUserEvent(context, [seeker.id], {
+        // PostgreSQL delivers equal payloads of one transaction once, so each names another user.
+        publishUserEvent(context, [seeker.id, randomUUID()], {
           type: 'message.new',
           conversation_id: id,
           seq: 1,
