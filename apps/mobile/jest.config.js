@@ -13,46 +13,75 @@ const UNCOMPILED_PACKAGES = [
 const COMPILED_DIRECTORIES = [
   '@react-native/babel-preset',
   'expo-router/build',
-  'react-native-reanimated/plugin',
+  'react-native/Libraries/Renderer/implementations',
+  'react-native-screens/lib/commonjs',
+];
+
+// These render nothing, and the code that they test has no platform branch.
+const PLATFORM_INDEPENDENT_TESTS = [
+  'chat/chat-client.test.ts',
+  'chat/thread-reducer.test.ts',
+  'lib/format.test.ts',
+  'lib/translations.test.ts',
+  'stack/stack-search.test.ts',
 ];
 
 function createProject(platform) {
   const preset = `jest-expo/${platform}`;
   const { transform } = require(`${preset}/jest-preset`);
-  const [transformer, { caller }] = transform[SCRIPT_PATTERN];
-  const scriptTransform = [
-    transformer,
+  const [, { caller }] = transform[SCRIPT_PATTERN];
+  const babelTransform = [
+    require.resolve('./test/support/babel-transformer.js'),
     {
       // As in Metro. Without an engine, Babel compiles to far older and slower syntax.
       caller: { ...caller, engine: 'hermes' },
       configFile: require.resolve('./test/support/babel.config.js'),
+      // Stack traces keep their line numbers, without the cost of source maps.
+      overrides: [{ sourceMaps: false, inputSourceMap: false, retainLines: true }],
     },
   ];
   return {
     displayName: platform,
     preset,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    setupFiles: ['@shopify/flash-list/jestSetup', '<rootDir>/test/support/native-modules.ts'],
+    setupFiles: [
+      '<rootDir>/test/support/render-overhead.ts',
+      '@shopify/flash-list/jestSetup',
+      '<rootDir>/test/support/native-modules.ts',
+    ],
     setupFilesAfterEnv: [
       '<rootDir>/test/support/environment.ts',
       '<rootDir>/test/support/reset-state.ts',
     ],
+    // jest itself tries the platform's and the `.native` variant of each of these first.
+    moduleFileExtensions: ['ts', 'tsx', 'js', 'jsx', 'json'],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/test/support/empty-stylesheet.ts',
+      '\\.css$': '<rootDir>/test/support/empty-module.ts',
+      // expo-router loads these native views for Android toolbars, which the app does not use.
+      '^@expo/ui/jetpack-compose$': '<rootDir>/test/support/empty-module.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
     },
-    transform: { [SCRIPT_PATTERN]: scriptTransform, '\\.mjs$': scriptTransform },
+    transform: {
+      '/node_modules/.+\\.(m?js|jsx|tsx?)$': babelTransform,
+      // Babel makes imports lazy, so a test file loads only the screens that it opens.
+      '/mobile/src/(app|deferred-screens)/.+\\.tsx?$': babelTransform,
+      // `production` selects `react/jsx-runtime`, which the dependencies use too.
+      [SCRIPT_PATTERN]: ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', production: true }],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       `/node_modules/(${COMPILED_DIRECTORIES.join('|')})/`,
     ],
-    // Reading a global is slow in jest's sandbox, and React reads these for every element.
-    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+    // Reading a global is slow in jest's sandbox, and every render reads these.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'Symbol'],
   };
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
-  // With a cold cache, a file's first test also compiles every route, beside the other suites.
-  testTimeout: 600_000,
+  projects: [
+    createProject('ios'),
+    { ...createProject('android'), testPathIgnorePatterns: PLATFORM_INDEPENDENT_TESTS },
+  ],
+  // With a cold cache, a file's first test also compiles its screens, beside the other suites.
+  testTimeout: 120_000,
 };

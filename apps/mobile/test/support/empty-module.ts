@@ -1,0 +1,2 @@
+// Replaces the imports that `moduleNameMapper` lists in jest.config.js.
+export {};

@@ -1,2 +1,0 @@
-// Metro compiles the Tailwind stylesheet; jest renders without it.
-export {};
