@@ -5,7 +5,6 @@ const UNCOMPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@shopify/flash-list',
-  'lucide-react-native',
   'standard-navigation',
 ];
 
@@ -59,13 +58,14 @@ function createProject(platform) {
       '\\.css$': '<rootDir>/test/support/empty-module.ts',
       // expo-router loads these native views for Android toolbars, which the app does not use.
       '^@expo/ui/jetpack-compose$': '<rootDir>/test/support/empty-module.ts',
+      '^lucide-react-native/icons/': '<rootDir>/test/support/icon.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
     },
     transform: {
-      '/node_modules/.+\\.(m?js|jsx|tsx?)$': babelTransform,
+      '/node_modules/.+\\.[jt]sx?$': babelTransform,
       // Babel makes imports lazy, so a test file loads only the screens that it opens.
       '/mobile/src/(app|deferred-screens)/.+\\.tsx?$': babelTransform,
-      // `production` selects `react/jsx-runtime`, which the dependencies use too.
+      // Far faster than Babel. `production` only selects `react/jsx-runtime`, as dependencies do.
       [SCRIPT_PATTERN]: ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', production: true }],
     },
     transformIgnorePatterns: [

@@ -23,11 +23,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('react-native-svg', () => {
-  const names = ['Circle', 'Ellipse', 'G', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect', 'Svg'];
-  const hostComponents = Object.fromEntries(names.map((name) => [name, name]));
-  return { __esModule: true, default: 'Svg', ...hostComponents };
-});
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  default: 'Svg',
+  Circle: 'Circle',
+  G: 'G',
+  Path: 'Path',
+  Rect: 'Rect',
+}));
 // jest-expo presents itself as Expo Go, whereas the tests describe an installed build.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 // The app does not use it, but expo-router's testing library would load it for each test file.

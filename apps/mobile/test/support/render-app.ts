@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import type { User } from '@onhand/core/contract/account';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, noop, onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
@@ -23,6 +23,11 @@ interface RenderOptions {
   extraRoutes?: Record<string, () => ReactElement | null>;
 }
 
+/** The value of a ref to a `View` or a `Text`. Without it, the test renderer sets null. */
+function createNodeMock() {
+  return { focus: noop, measure: noop, measureInWindow: noop, measureLayout: noop };
+}
+
 function resetSessionState() {
   useSessionStore.setState({ user: null, endReason: null });
 }
@@ -38,7 +43,10 @@ export async function renderApp({ url = '/', user, extraRoutes = {} }: RenderOpt
     await startSession(api.createSession(user));
     resetSessionState();
   }
-  const app = renderRouter({ appDir: APP_DIRECTORY, overrides: extraRoutes }, { initialUrl: url });
+  const app = renderRouter(
+    { appDir: APP_DIRECTORY, overrides: extraRoutes },
+    { initialUrl: url, createNodeMock },
+  );
   await advanceTime();
   return app;
 }

@@ -3,9 +3,13 @@
 // React Native's preset wraps this in `jest.fn`, which would store each of React's calls.
 performance.now = Date.now;
 
-// Each export is a getter that calls `require`, which is slow in jest.
 jest.mock('react-native', () => {
-  const exportsByName = new Map<string | symbol, unknown>();
+  // The preset renders these same host components, but wraps each one in a class component.
+  const exportsByName = new Map<string | symbol, unknown>([
+    ['Text', 'Text'],
+    ['View', 'View'],
+  ]);
+  // Each of the other exports is a getter that calls `require`, which is slow in jest.
   return new Proxy(jest.requireActual('react-native'), {
     get(reactNative, name) {
       if (!exportsByName.has(name)) exportsByName.set(name, reactNative[name]);
