@@ -1,9 +1,12 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { getLaunchOptions, PHONE_CONTEXT } from './support/browser-options';
+import { getLaunchOptions, TEST_CONTEXT } from './support/browser-options';
 
 /** Each worker's server holds PostgreSQL connections, of which there are 100 by default. */
 const MAX_WORKER_COUNT = 4;
+
+/** Pages close before optimised code repays its compilation, and pooled pages reuse bytecode. */
+const V8_FLAGS = '--no-opt --no-maglev --no-flush-bytecode';
 
 export default defineConfig({
   testDir: 'tests',
@@ -15,11 +18,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    ...PHONE_CONTEXT,
-    launchOptions: getLaunchOptions(),
-    contextOptions: { reducedMotion: 'reduce' },
-    // Installing the service worker downloads the whole app, so only its own tests allow it.
-    serviceWorkers: 'block',
+    ...TEST_CONTEXT,
+    launchOptions: getLaunchOptions([`--js-flags=${V8_FLAGS}`]),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -8,7 +8,7 @@ import { exitWithError } from '../../apps/server/src/lib/operator-error';
 import { type Account, signIn } from '../support/accounts';
 import { getLaunchOptions, PHONE_CONTEXT } from '../support/browser-options';
 import { type ProductionServer, startProductionServer } from '../support/production-server';
-import { restoreSession } from '../support/sign-in';
+import { restoreSession, SCRIPTLESS_PATH } from '../support/sign-in';
 import { type Scene, SCENES } from './scenes';
 
 const OUTPUT_DIRECTORY = 'docs/images';
@@ -33,7 +33,8 @@ async function captureScene(
     ...scene.contextOptions,
   });
   const page = await context.newPage();
-  if (account) await restoreSession(page, server, account);
+  await page.goto(SCRIPTLESS_PATH);
+  if (account) await restoreSession(page, account);
   await page.goto(scene.path);
   await scene.preparePage(page);
   await page.waitForFunction(() =>

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import type { LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import * as z from 'zod';
 import { readSettings } from '../../apps/server/src/lib/config';
 import { OperatorError } from '../../apps/server/src/lib/operator-error';
@@ -19,7 +19,15 @@ export const PHONE_CONTEXT = {
   timezoneId: 'Europe/Paris',
 };
 
-export const DESKTOP_CONTEXT = { ...PHONE_CONTEXT, viewport: { width: 1280, height: 800 } };
+export const DESKTOP_CONTEXT = { viewport: { width: 1280, height: 800 } };
+
+export const TEST_CONTEXT = {
+  ...PHONE_CONTEXT,
+  colorScheme: 'light',
+  reducedMotion: 'reduce',
+  // Installing the service worker downloads the whole app, so only its own tests allow it.
+  serviceWorkers: 'block',
+} satisfies BrowserContextOptions;
 
 function findChromium(): string {
   const { CHROMIUM_PATH, PATH } = readSettings(
@@ -39,7 +47,7 @@ function findChromium(): string {
   );
 }
 
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
@@ -47,6 +55,7 @@ export function getLaunchOptions(): LaunchOptions {
       '--disable-component-update',
       '--disable-sync',
       '--disable-quic',
+      ...extraArguments,
     ],
   };
 }

@@ -1,38 +1,33 @@
 import { writeFile } from 'node:fs/promises';
-import {
-  type BrowserContext,
-  type BrowserContextOptions,
-  expect,
-  type Page,
-  test as baseTest,
-} from '@playwright/test';
+import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
 import type { Account } from './accounts';
+import { TEST_CONTEXT } from './browser-options';
+import { collectErrors } from './page-errors';
+import { createPagePool, type PagePool } from './page-pool';
 import { type ProductionServer, startProductionServer } from './production-server';
-import { restoreSession } from './sign-in';
+import { restoreSession, SCRIPTLESS_PATH } from './sign-in';
+
+/** A page comes from the pool, unless it has an option other than `viewport`. */
+interface PageOptions extends BrowserContextOptions {
+  /** For a test that needs empty caches, or makes a change that the pool cannot undo. */
+  isNew?: true;
+}
 
 interface Fixtures {
   /** The worker's server, emptied of users before each test. */
   server: ProductionServer;
-  /** Uncaught errors and policy violations from every page. Any that remain fail the test. */
-  pageErrors: Error[];
   /** Opens `path` in a browser context of its own, signed in if `account` is given. */
-  openPage: (path: string, account?: Account, options?: BrowserContextOptions) => Promise<Page>;
+  openPage: (path: string, account?: Account, options?: PageOptions) => Promise<Page>;
+  /** Fails a test that leaves any `pageErrors`. */
+  pageErrorCheck: void;
 }
 
 interface WorkerFixtures {
   workerServer: ProductionServer;
-}
-
-/** Runs in the page. */
-function throwOnPolicyViolation(): void {
-  addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI }) => {
-    throw new Error(`The content security policy's ${effectiveDirective} blocked ${blockedURI}.`);
-  });
-}
-
-async function collectErrors(context: BrowserContext, pageErrors: Error[]): Promise<void> {
-  context.on('weberror', (webError) => pageErrors.push(webError.error()));
-  await context.addInitScript(throwOnPolicyViolation);
+  /** Uncaught errors and policy violations from every page of the current test. */
+  pageErrors: Error[];
+  createPage: (options?: BrowserContextOptions) => Promise<Page>;
+  pagePool: PagePool;
 }
 
 export const test = baseTest.extend<Fixtures, WorkerFixtures>({
@@ -56,29 +51,48 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
 
   baseURL: ({ server }, use) => use(server.url),
 
-  async pageErrors({}, use) {
-    const pageErrors: Error[] = [];
-    await use(pageErrors);
-    expect(pageErrors, 'uncaught errors in the browser').toEqual([]);
-  },
+  pageErrors: [({}, use) => use([]), { scope: 'worker' }],
+
+  pageErrorCheck: [
+    async ({ pageErrors }, use) => {
+      await use();
+      expect(pageErrors.splice(0), 'uncaught errors in the browser').toEqual([]);
+    },
+    { auto: true },
+  ],
 
   async context({ context, pageErrors }, use) {
     await collectErrors(context, pageErrors);
     await use(context);
   },
 
-  async openPage({ browser, server, pageErrors }, use) {
-    const contexts: BrowserContext[] = [];
-    await use(async (path, account, options) => {
-      const context = await browser.newContext(options);
-      contexts.push(context);
-      await collectErrors(context, pageErrors);
-      const page = await context.newPage();
-      if (account) await restoreSession(page, server, account);
+  createPage: [
+    ({ browser, workerServer: { url: baseURL }, pageErrors }, use) =>
+      use(async (options) => {
+        const context = await browser.newContext({ ...TEST_CONTEXT, baseURL, ...options });
+        await collectErrors(context, pageErrors);
+        const page = await context.newPage();
+        await page.goto(SCRIPTLESS_PATH);
+        return page;
+      }),
+    { scope: 'worker' },
+  ],
+
+  pagePool: [({ createPage }, use) => use(createPagePool(createPage)), { scope: 'worker' }],
+
+  async openPage({ createPage, pagePool }, use) {
+    const newPages: Page[] = [];
+    await use(async (path, account, { viewport, ...options } = {}) => {
+      const isPooled = Object.keys(options).length === 0;
+      const page = await (isPooled ? pagePool.acquirePage() : createPage(options));
+      if (!isPooled) newPages.push(page);
+      if (viewport) await page.setViewportSize(viewport);
+      if (account) await restoreSession(page, account);
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await pagePool.releasePages();
+    await Promise.all(newPages.map((page) => page.context().close()));
   },
 });
 

@@ -2,16 +2,14 @@ import type { Page } from '@playwright/test';
 import { type Account, readLatestCode } from './accounts';
 import type { ProductionServer } from './production-server';
 
-/** Gives the page's browser context the account's session. Call it before the first `goto`. */
-export async function restoreSession(
-  page: Page,
-  server: ProductionServer,
-  { token, user }: Account,
-): Promise<void> {
-  const localStorage = [{ name: 'session-user', value: JSON.stringify(user) }];
-  const context = page.context();
-  await context.setStorageState({ cookies: [], origins: [{ origin: server.url, localStorage }] });
-  await context.addCookies([{ name: 'session', value: token, url: server.url, httpOnly: true }]);
+/** A document that shares the app's origin and storage, but does not load the app. */
+export const SCRIPTLESS_PATH = '/health';
+
+/** Gives the page's browser context the account's session. `page` must be at `SCRIPTLESS_PATH`. */
+export async function restoreSession(page: Page, { token, user }: Account): Promise<void> {
+  await page.evaluate((json) => localStorage.setItem('session-user', json), JSON.stringify(user));
+  const { origin } = new URL(page.url());
+  await page.context().addCookies([{ name: 'session', value: token, url: origin, httpOnly: true }]);
 }
 
 /** Submits `email` on the open Sign-in screen, and returns the code that it received. */

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { createRecruiter, createVisibleSeeker, LYON, WAITER } from '../support/accounts';
 import { sendMessageThroughApi } from '../support/chat';
-import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
+import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { sendOffer } from '../support/offers';
 import type { ProductionServer } from '../support/production-server';
+import { SCRIPTLESS_PATH } from '../support/sign-in';
 import { WAITER_LYON_PATH } from '../support/stack-page';
 
 const MARKUP = '<i id=injected>{{a}}<script>a()</script>';
@@ -16,6 +17,9 @@ async function createAccountsWithMarkup(server: ProductionServer) {
   const row = { id: randomUUID(), title: MARKUP };
   const seeker = await createVisibleSeeker(server, {
     identity: { first_name: MARKUP, phone: '06 39 98 00 01', allow_phone: true },
+    contracts: { contract_types: ['short_term'] },
+    salary: { salary_amount: 14.5, salary_period: 'hour' },
+    slots: { slots: [{ id: randomUUID(), weekday: 4, start_time: '18:00', end_time: '23:00' }] },
     skills: { skills: [MARKUP] },
     motivation: { motivation: MARKUP },
     education: { education: [{ ...row, school: MARKUP, year: 2020 }] },
@@ -60,7 +64,7 @@ async function openScreen(page: Page, path: string) {
 for (const role of ['seeker', 'recruiter'] as const) {
   test(`markup in user fields stays text on a ${role}'s screens`, async ({ server, openPage }) => {
     const { account, userTextPaths } = (await createAccountsWithMarkup(server))[role];
-    const page = await openPage('about:blank', account);
+    const page = await openPage(SCRIPTLESS_PATH, account);
     for (const path of userTextPaths) {
       await openScreen(page, path);
       await expect(page.getByRole('main'), path).toContainText(MARKUP);
@@ -72,7 +76,7 @@ for (const role of ['seeker', 'recruiter'] as const) {
     test.slow();
     const { account, userTextPaths, otherPaths } = (await createAccountsWithMarkup(server))[role];
     await account.put('/me/settings', { locale: 'fr' });
-    const page = await openPage('about:blank', account, SMALL_FRENCH_PHONE);
+    const page = await openPage(SCRIPTLESS_PATH, account, SMALL_FRENCH_PHONE);
     for (const path of [...userTextPaths, ...otherPaths]) {
       await test.step(path, async () => {
         await openScreen(page, path);

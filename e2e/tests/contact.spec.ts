@@ -1,6 +1,6 @@
 import { createRecruiter, createVisibleSeeker, LYON, signIn, WAITER } from '../support/accounts';
 import { DESKTOP_CONTEXT } from '../support/browser-options';
-import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
+import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { completeProfile, getButton } from '../support/recruiter-page';
 import { signInThroughUi, signUpThroughUi } from '../support/sign-in';
@@ -10,10 +10,10 @@ const CALLABLE_IDENTITY = { first_name: 'Inès', phone: PHONE, allow_phone: true
 
 test('Message leads a visitor through sign-in and the profile to the thread', async ({
   server,
-  page,
+  openPage,
 }) => {
   const seeker = await createVisibleSeeker(server);
-  await page.goto(`/cv/${seeker.id}`);
+  const page = await openPage(`/cv/${seeker.id}`);
   await getButton(page, 'Message').click();
   await signUpThroughUi(page, server, 'camille@example.com');
   await completeProfile(page);

@@ -1,4 +1,4 @@
-import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
+import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { createVisibleSeeker, signIn } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 

@@ -1,21 +1,20 @@
 import type { Locator } from '@playwright/test';
-import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
+import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { LYON, WAITER } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { signInThroughUi } from '../support/sign-in';
 
 test('a new seeker goes from the code to a stack, with hours, in at most 10 taps', async ({
-  page,
   server,
   openPage,
 }) => {
+  const page = await openPage('/');
   let tapCount = 0;
   async function tapControl(control: Locator) {
     tapCount += 1;
     await control.click();
   }
   const tapButton = (name: string) => tapControl(page.getByRole('button', { name, exact: true }));
-  await page.goto('/');
   await page.getByRole('button', { name: "I'm looking for work" }).click();
   await signInThroughUi(page, server, 'theo@example.com');
 

@@ -45,9 +45,9 @@ test.describe('a toast', () => {
   });
 });
 
-test('the Offline banner moves no card', async ({ server, page }) => {
+test('the Offline banner moves no card', async ({ server, openPage }) => {
   await createVisibleSeeker(server);
-  await page.goto(WAITER_LYON_PATH);
+  const page = await openPage(WAITER_LYON_PATH);
   const initialBox = await getCards(page).filter({ hasText: 'Lyon' }).boundingBox();
   await page.context().setOffline(true);
   await page.getByText('Offline').waitFor();

@@ -7,8 +7,8 @@ test('the app follows the language of the browser', async ({ openPage }) => {
   await expect(page.getByRole('heading', { name: 'Réglages' })).toBeVisible();
 });
 
-test('a chosen language survives a reload', async ({ page }) => {
-  await page.goto('/settings');
+test('a chosen language survives a reload', async ({ openPage }) => {
+  const page = await openPage('/settings');
   await page.getByRole('radio', { name: 'Français' }).click();
   await page.getByRole('heading', { name: 'Réglages' }).waitFor();
   await page.reload();

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { expectNoAxeViolations } from '../support/accessibility';
 import { createRecruiter } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
@@ -5,12 +6,14 @@ import { requestCodeThroughUi, signInThroughUi, signUpThroughUi } from '../suppo
 
 const EMAIL = 'ines@example.com';
 
-test.beforeEach(async ({ page }) => {
-  await page.goto('/');
+let page: Page;
+
+test.beforeEach(async ({ openPage }) => {
+  page = await openPage('/');
   await page.getByRole('button', { name: "I'm looking for work" }).click();
 });
 
-test('a new seeker signs up with the emailed code and lands on Home', async ({ page, server }) => {
+test('a new seeker signs up with the emailed code and lands on Home', async ({ server }) => {
   await signUpThroughUi(page, server, EMAIL);
 
   await expect(page).toHaveURL('/home');
@@ -18,7 +21,7 @@ test('a new seeker signs up with the emailed code and lands on Home', async ({ p
   expect(await response.json()).toMatchObject({ email: EMAIL, role: 'seeker' });
 });
 
-test('a new user can change the preselected role', async ({ page, server }) => {
+test('a new user can change the preselected role', async ({ server }) => {
   await signInThroughUi(page, server, EMAIL);
   await page.getByRole('radio', { name: "I'm hiring" }).click();
   await page.getByRole('button', { name: 'Create my account' }).click();
@@ -27,21 +30,21 @@ test('a new user can change the preselected role', async ({ page, server }) => {
   await expect(page.getByText('Recruiter account')).toBeVisible();
 });
 
-test('an existing account keeps its role', async ({ page, server }) => {
+test('an existing account keeps its role', async ({ server }) => {
   const recruiter = await createRecruiter(server);
   await signInThroughUi(page, server, recruiter.email);
 
   await expect(page).toHaveURL('/search');
 });
 
-test('a wrong code is refused', async ({ page, server }) => {
+test('a wrong code is refused', async ({ server }) => {
   const code = await requestCodeThroughUi(page, server, EMAIL);
   await page.getByLabel('Six-digit code').fill(code === '000000' ? '111111' : '000000');
 
   await expect(page.getByText('Code invalid or expired')).toBeVisible();
 });
 
-test('no sign-in step has an axe violation', async ({ page, server }) => {
+test('no sign-in step has an axe violation', async ({ server }) => {
   await page.getByLabel('Email address').waitFor();
   await expectNoAxeViolations(page);
 

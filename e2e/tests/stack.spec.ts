@@ -30,18 +30,18 @@ async function chooseFirstMatch(page: Page, pickerName: string, query: string) {
 async function scrollUntilVisible(page: Page, locator: Locator) {
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    await expect(locator).toBeInViewport({ timeout: 500 });
-  }).toPass();
+    await expect(locator).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
 }
 
-test('"I\'m hiring" prompts for an activity and a city, without sign-in', async ({ page }) => {
-  await page.goto('/');
+test('"I\'m hiring" prompts for an activity and a city, without sign-in', async ({ openPage }) => {
+  const page = await openPage('/');
   await page.getByRole('button', { name: "I'm hiring" }).click();
 
   await expect(page.getByText('Choose an activity and a city')).toBeVisible();
 });
 
-test('the card with more XP is listed first', async ({ server, page }) => {
+test('the card with more XP is listed first', async ({ server, openPage }) => {
   await createVisibleSeeker(server, {
     ...MALIK,
     ...MOTIVATION,
@@ -60,15 +60,15 @@ test('the card with more XP is listed first', async ({ server, page }) => {
     },
   });
   await createVisibleSeeker(server, MOTIVATION);
-  await page.goto(WAITER_LYON_PATH);
+  const page = await openPage(WAITER_LYON_PATH);
 
   await expect(getCards(page)).toHaveText([/Malik140 XP/, /Inès90 XP/]);
 });
 
-test('a seeker who switched off is absent after a refresh', async ({ server, page }) => {
+test('a seeker who switched off is absent after a refresh', async ({ server, openPage }) => {
   await createVisibleSeeker(server, MALIK);
   const seeker = await createVisibleSeeker(server);
-  await page.goto(WAITER_LYON_PATH);
+  const page = await openPage(WAITER_LYON_PATH);
   await expect(getCards(page)).toHaveCount(2);
   await seeker.put('/me/availability', { is_available: false });
   await page.getByRole('button', { name: 'Refresh' }).click();
@@ -76,19 +76,19 @@ test('a seeker who switched off is absent after a refresh', async ({ server, pag
   await expect(getCards(page)).toHaveText([/Malik/]);
 });
 
-test('a seeker with Lyon and Paris is in the Paris stack too', async ({ server, page }) => {
+test('a seeker with Lyon and Paris is in the Paris stack too', async ({ server, openPage }) => {
   await createVisibleSeeker(server, { locations: { city_ids: [LYON, PARIS] } });
-  await page.goto('/search');
+  const page = await openPage('/search');
   await chooseFirstMatch(page, 'Activity', 'serveuse');
   await chooseFirstMatch(page, 'City', 'paris');
 
   await expect(getCards(page)).toHaveText([/Inès.*Waiter · Paris/]);
 });
 
-test('the freelance filter keeps only those who accept freelance', async ({ server, page }) => {
+test('the freelance filter keeps only those who accept freelance', async ({ server, openPage }) => {
   await createVisibleSeeker(server, { contracts: { contract_types: ['seasonal', 'freelance'] } });
   await createVisibleSeeker(server, { ...MALIK, contracts: { contract_types: ['long_term'] } });
-  await page.goto(WAITER_LYON_PATH);
+  const page = await openPage(WAITER_LYON_PATH);
   await page.getByRole('button', { name: 'Filters' }).click();
   await page.getByRole('checkbox', { name: 'Freelance' }).click();
   await page.getByRole('button', { name: 'Apply' }).click();
@@ -96,8 +96,8 @@ test('the freelance filter keeps only those who accept freelance', async ({ serv
   await expect(getCards(page)).toHaveText([/Inès/]);
 });
 
-test('a shared address opens the same search in another browser', async ({ page, openPage }) => {
-  await page.goto(WAITER_LYON_PATH);
+test('a shared address opens the same search in another browser', async ({ openPage }) => {
+  const page = await openPage(WAITER_LYON_PATH);
   await page.getByRole('button', { name: 'Filters' }).click();
   await page.getByRole('checkbox', { name: 'Monday' }).click();
   await page.getByRole('checkbox', { name: 'Friday' }).click();
@@ -113,26 +113,26 @@ test('a shared address opens the same search in another browser', async ({ page,
   await expect(otherPage.getByRole('button', { name: 'Remove Fish & chips, C++' })).toBeVisible();
 });
 
-test('a malformed address keeps its valid criteria', async ({ page }) => {
-  await page.goto('/search?activity_id=1&city_id=7&when=soon&weekday=9&max_salary=%00');
+test('a malformed address keeps its valid criteria', async ({ openPage }) => {
+  const page = await openPage('/search?activity_id=1&city_id=7&when=soon&weekday=9&max_salary=%00');
 
   await expect(page.getByText('Choose an activity and a city')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Activity, Waiter' })).toBeVisible();
 });
 
-test('an address with a past date offers the search without it', async ({ server, page }) => {
+test('an address with a past date offers the search without it', async ({ server, openPage }) => {
   await createVisibleSeeker(server);
-  await page.goto(`${WAITER_LYON_PATH}&date=2020-01-01`);
+  const page = await openPage(`${WAITER_LYON_PATH}&date=2020-01-01`);
   await page.getByText('These hours have passed').waitFor();
   await page.getByRole('button', { name: 'Search at any time' }).click();
 
   await expect(getCards(page)).toHaveText([/Inès/]);
 });
 
-test('Tonight with a radius finds who is free in the next town', async ({ server, page }) => {
+test('Tonight with a radius finds who is free in the next town', async ({ server, openPage }) => {
   await createVisibleSeeker(server, MALIK);
   await createVisibleSeeker(server, { ...ALWAYS_FREE, locations: { city_ids: [VILLEURBANNE] } });
-  await page.goto(WAITER_LYON_PATH);
+  const page = await openPage(WAITER_LYON_PATH);
   await page.getByRole('checkbox', { name: 'Tonight' }).click();
   await page.getByText('No available profiles here yet — widen filters').waitFor();
   await page.getByRole('button', { name: '1 within 10 km' }).click();
@@ -151,19 +151,19 @@ test('"Near me" chooses the city around the browser', async ({ openPage }) => {
   await expect(page.getByRole('button', { name: 'City, Lyon' })).toBeVisible();
 });
 
-test('scrolling loads the cards after the first 20', async ({ server, page }) => {
+test('scrolling loads the cards after the first 20', async ({ server, openPage }) => {
   await createVisibleSeeker(server, MALIK);
   await Promise.all(Array.from({ length: 20 }, () => createVisibleSeeker(server, MOTIVATION)));
-  await page.goto(WAITER_LYON_PATH);
+  const page = await openPage(WAITER_LYON_PATH);
   await getCards(page).first().hover();
 
   await scrollUntilVisible(page, page.getByText('Malik'));
 });
 
-test('returning from a CV keeps the scroll position', async ({ server, page }) => {
+test('returning from a CV keeps the scroll position', async ({ server, openPage }) => {
   await createVisibleSeeker(server, MALIK);
   await Promise.all(Array.from({ length: 25 }, () => createVisibleSeeker(server, MOTIVATION)));
-  await page.goto(WAITER_LYON_PATH);
+  const page = await openPage(WAITER_LYON_PATH);
   await getCards(page).first().hover();
   const lastCard = getCards(page).filter({ hasText: 'Malik' });
   await scrollUntilVisible(page, lastCard);
@@ -182,8 +182,8 @@ test('returning from a CV keeps the scroll position', async ({ server, page }) =
 });
 
 for (const fontSize of ['100%', '70%']) {
-  test(`a picker scrolls to its last row, with text at ${fontSize}`, async ({ page }) => {
-    await page.goto('/search');
+  test(`a picker scrolls to its last row, with text at ${fontSize}`, async ({ openPage }) => {
+    const page = await openPage('/search');
     await page.evaluate((size) => (document.documentElement.style.fontSize = size), fontSize);
     await page.getByRole('button', { name: 'Activity' }).click();
     await page.getByRole('radio', { name: 'Waiter', exact: true }).hover();
@@ -192,9 +192,9 @@ for (const fontSize of ['100%', '70%']) {
   });
 }
 
-test('live changes leave the visible cards where they are', async ({ server, page }) => {
+test('live changes leave the visible cards where they are', async ({ server, openPage }) => {
   const seeker = await createVisibleSeeker(server);
-  await page.goto(WAITER_LYON_PATH);
+  const page = await openPage(WAITER_LYON_PATH);
   await page.getByText('Waiter · Lyon').waitFor();
   const initialBox = await getCards(page).boundingBox();
   await seeker.put('/me/availability', { is_available: false });
@@ -205,9 +205,9 @@ test('live changes leave the visible cards where they are', async ({ server, pag
   expect(await getCards(page).boundingBox()).toEqual(initialBox);
 });
 
-test('without the server, a reload shows the cached stack', async ({ server, page }) => {
+test('without the server, a reload shows the cached stack', async ({ server, openPage }) => {
   await createVisibleSeeker(server);
-  await page.goto(WAITER_LYON_PATH);
+  const page = await openPage(WAITER_LYON_PATH);
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('Inès'));
   await page.context().route(/\/(stack|health)([/?]|$)/, (route) => route.abort());
   await page.reload();

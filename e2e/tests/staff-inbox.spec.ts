@@ -19,6 +19,7 @@ test('a question from Support Chat reaches the inbox live, and so does the reply
   openPage,
 }) => {
   await signInStaff(page, server);
+  await page.goto('/staff/inbox');
   const seekerPage = await openPage('/settings', await createVisibleSeeker(server));
   await seekerPage.getByText('Support Chat').click();
   await sendMessageThroughUi(seekerPage, 'How to write motivations?');

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expectNoAxeViolationsInBothSchemes } from '../support/color-schemes';
+import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { expect, test as baseTest } from '../support/fixtures';
 import {
   NEXT_RELEASE_SCRIPT_SUFFIX,

@@ -1,14 +1,13 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import { addMilliseconds, HOUR_MS } from '@onhand/core/durations';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { TransactionContext } from '../../../db/transaction';
 import type { Config } from '../../../lib/config';
 import type { Job } from '../../../lib/jobs';
 import type { Services } from '../../../lib/services';
 import { getCookieOptions } from '../../auth/credentials';
 import { recordAuditEntry } from '../audit/audit-log';
 import { STAFF_ROOT } from '../paths';
-import type { StaffMember } from './members';
+import type { OperatorContext, StaffMember } from './members';
 import { generateToken, hashToken } from './tokens';
 
 const COOKIE_NAME = 'staff_session';
@@ -24,7 +23,7 @@ function hashRequestToken(config: Config, request: FastifyRequest): string {
 }
 
 export async function createStaffSession(
-  context: TransactionContext,
+  context: OperatorContext,
   email: string,
 ): Promise<{ token: string }> {
   const { db, config, now } = context;
