@@ -60,6 +60,8 @@ export async function setUpTestServer({ hasOwnDatabase = false }: TestServerOpti
     logLines.length = 0;
   }
 
+  // Code at the top of a file runs before any hook, and must not see the previous file's rows.
+  await resetState();
   beforeEach(resetState);
   afterAll(async () => {
     await app.close();
