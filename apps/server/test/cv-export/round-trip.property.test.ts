@@ -190,7 +190,7 @@ describe.each([
   test('of any CV imports back to the same content', async () => {
     await fc.assert(fc.asyncProperty(cvArbitrary, fc.constantFrom(...LOCALES), expectRoundTrip), {
       seed: 7,
-      numRuns: 20,
+      numRuns: 30,
     });
   });
 

@@ -20,7 +20,7 @@ import {
 } from './valid-requests';
 
 const SEED = 6;
-const RUNS_PER_FIELD = 4;
+const RUNS_PER_FIELD = 6;
 const ENCODING_RUN_COUNT = 6;
 /** Each import starts a process. */
 const IMPORT_RUN_COUNT = 2;

@@ -105,6 +105,6 @@ test('XP, stacks, totals and ranks equal the model after concurrent edits and re
         await expectServerToMatchModel(filters);
       }
     }),
-    { seed: 20270108, numRuns: 6, endOnFailure: true },
+    { seed: 20270108, numRuns: 10, endOnFailure: true },
   );
 }, 180_000);
