@@ -1,7 +1,7 @@
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { parseArgs, promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import packageJson from '../package.json';
 import { BUNDLE_OPTIONS } from './bundle-options';
@@ -9,6 +9,11 @@ import { BUNDLE_OPTIONS } from './bundle-options';
 const OUTPUT_DIRECTORY = 'dist';
 const WEB_EXPORT_DIRECTORY = '../mobile/dist';
 const COMPRESSIBLE_FILE = /\.(js|css|html|json|svg|ttf)$/;
+/** For the browser tests. The maximum quality takes a fifth of the whole build's time. */
+const QUICK_BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } };
+
+const { values: flags } = parseArgs({ options: { 'quick-compression': { type: 'boolean' } } });
+const brotliOptions = flags['quick-compression'] ? QUICK_BROTLI_OPTIONS : {};
 
 async function bundleServer(): Promise<void> {
   await build({
@@ -23,7 +28,7 @@ async function bundleServer(): Promise<void> {
 async function writeCompressedCopies(filePath: string): Promise<void> {
   const bytes = await readFile(filePath);
   await writeFile(`${filePath}.gz`, await promisify(gzip)(bytes, { level: 9 }));
-  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(bytes, brotliOptions));
 }
 
 async function copyWebApp(): Promise<void> {
