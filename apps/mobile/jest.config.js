@@ -16,15 +16,6 @@ const COMPILED_DIRECTORIES = [
   'react-native-screens/lib/commonjs',
 ];
 
-// These render nothing, and the code that they test has no platform branch.
-const PLATFORM_INDEPENDENT_TESTS = [
-  'chat/chat-client.test.ts',
-  'chat/thread-reducer.test.ts',
-  'lib/format.test.ts',
-  'lib/translations.test.ts',
-  'stack/stack-search.test.ts',
-];
-
 function createProject(platform) {
   const preset = `jest-expo/${platform}`;
   const { transform } = require(`${preset}/jest-preset`);
@@ -43,6 +34,8 @@ function createProject(platform) {
     displayName: platform,
     preset,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    // The suites of one directory share their mocks.
+    clearMocks: true,
     setupFiles: [
       '<rootDir>/test/support/render-overhead.ts',
       '@shopify/flash-list/jestSetup',
@@ -80,7 +73,8 @@ function createProject(platform) {
 module.exports = {
   projects: [
     createProject('ios'),
-    { ...createProject('android'), testPathIgnorePatterns: PLATFORM_INDEPENDENT_TESTS },
+    // The logic tests render nothing, and the code that they test has no platform branch.
+    { ...createProject('android'), testPathIgnorePatterns: ['<rootDir>/test/logic/'] },
   ],
   // With a cold cache, a file's first test also compiles its screens, beside the other suites.
   testTimeout: 120_000,

@@ -17,6 +17,16 @@ jest.mock('expo-secure-store', () => jest.requireActual('./secure-store'));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-notifications', () => jest.requireActual('./expo-notifications').expoNotifications);
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-location', () => ({
+  Accuracy: { Low: 2 },
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: () => Promise.resolve({ coords: { latitude: 45.75, longitude: 4.84 } }),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -10,18 +10,18 @@ import { calculateGrossPay } from '@/features/offers/offer-rules';
 import { roundHours } from '@/features/offers/round-hours';
 import { ApiError, NetworkError } from '@/lib/api/errors';
 
-import { api } from './support/in-memory-api';
-import { getLatestSocket } from './support/in-memory-socket';
-import { createCv, serveStack, WAITER_LYON_URL } from './support/in-memory-stack';
+import { api } from '../support/in-memory-api';
+import { getLatestSocket } from '../support/in-memory-socket';
+import { createCv, serveStack, WAITER_LYON_URL } from '../support/in-memory-stack';
 import {
   createInvitation,
   createOffer,
   serveOffers,
   SHIFT_PERIOD,
   toCandidateSummary,
-} from './support/offers';
-import { fillField, pressControl, renderApp } from './support/render-app';
-import { recruiter, recruiterProfile, seeker } from './support/users';
+} from '../support/offers';
+import { fillField, pressControl, renderApp } from '../support/render-app';
+import { recruiter, recruiterProfile, seeker } from '../support/users';
 
 const ines = createCv({ first_name: 'Inès' });
 const malik = createCv({ first_name: 'Malik' });

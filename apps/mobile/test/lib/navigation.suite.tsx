@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { RequireUser } from '@/lib/navigation/require-user';
 
-import { pressControl, renderApp } from './support/render-app';
-import { completeSignIn } from './support/sign-in';
-import { recruiter, seeker } from './support/users';
+import { pressControl, renderApp } from '../support/render-app';
+import { completeSignIn } from '../support/sign-in';
+import { recruiter, seeker } from '../support/users';
 
 describe('Welcome', () => {
   test('"I\'m hiring" opens the stack without sign-in', async () => {

@@ -4,15 +4,15 @@ import path from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { listStoredTexts, sendMessagesAs, THREAD_PATH } from './support/chat';
-import { api } from './support/in-memory-api';
-import { setOwnCvHandlers } from './support/own-cv';
-import { pressControl, renderApp } from './support/render-app';
-import { secureItems } from './support/secure-store';
-import { recruiter, seeker } from './support/users';
+import { listStoredTexts, sendMessagesAs, THREAD_PATH } from '../support/chat';
+import { api } from '../support/in-memory-api';
+import { setOwnCvHandlers } from '../support/own-cv';
+import { pressControl, renderApp } from '../support/render-app';
+import { secureItems } from '../support/secure-store';
+import { recruiter, seeker } from '../support/users';
 
 /** Each file holds what one release left on a seeker's phone, and never changes. */
-const RELEASES_DIRECTORY = path.join(__dirname, 'releases');
+const RELEASES_DIRECTORY = path.join(__dirname, '../releases');
 
 describe.each(readdirSync(RELEASES_DIRECTORY))('the device store %s', (fileName) => {
   let server: ReturnType<typeof setOwnCvHandlers>;

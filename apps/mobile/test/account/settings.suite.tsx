@@ -2,10 +2,10 @@ import { accountEndpoints } from '@onhand/core/contract/account';
 import { SECOND_MS } from '@onhand/core/durations';
 import { screen } from '@testing-library/react-native';
 
-import { setDeviceLanguages } from './support/device';
-import { api } from './support/in-memory-api';
-import { advanceTime, pressControl, renderApp, terminateApp } from './support/render-app';
-import { seeker } from './support/users';
+import { setDeviceLanguages } from '../support/device';
+import { api } from '../support/in-memory-api';
+import { advanceTime, pressControl, renderApp, terminateApp } from '../support/render-app';
+import { seeker } from '../support/users';
 
 function getSavedSettings() {
   return api.getRequests(accountEndpoints.updateSettings).map((request) => request.body);

@@ -13,8 +13,6 @@ import { setOwnCvHandlers } from '../support/own-cv';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 import { seeker } from '../support/users';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-
 const EMPTY_DRAFT: CvDraft = {
   first_name: '',
   phone: null,

@@ -14,12 +14,12 @@ import { screen } from '@testing-library/react-native';
 import { ApiError } from '@/lib/api/errors';
 import { createStoredValue, getAccountStorageKey } from '@/lib/storage';
 
-import { sendMessagesAs, THREAD_PATH } from './support/chat';
-import { api } from './support/in-memory-api';
-import { createInvitation, createOffer, serveOffers } from './support/offers';
-import { fillField, pressControl, renderApp, terminateApp } from './support/render-app';
-import { completeSignIn, submitEmail } from './support/sign-in';
-import { recruiter, recruiterProfile, seeker } from './support/users';
+import { sendMessagesAs, THREAD_PATH } from '../support/chat';
+import { api } from '../support/in-memory-api';
+import { createInvitation, createOffer, serveOffers } from '../support/offers';
+import { fillField, pressControl, renderApp, terminateApp } from '../support/render-app';
+import { completeSignIn, submitEmail } from '../support/sign-in';
+import { recruiter, recruiterProfile, seeker } from '../support/users';
 
 describe('legal texts', () => {
   beforeEach(() => {

@@ -9,20 +9,20 @@ import { Dimensions, Linking } from 'react-native';
 import { ContactActions } from '@/features/contact/contact-actions';
 import { ApiError } from '@/lib/api/errors';
 
-import { sendMessagesAs, THREAD_PATH } from './support/chat';
-import { dumpStorage } from './support/device';
-import { api } from './support/in-memory-api';
-import { chat } from './support/in-memory-chat';
-import { createCv, serveStack, WAITER_LYON_URL } from './support/in-memory-stack';
+import { sendMessagesAs, THREAD_PATH } from '../support/chat';
+import { dumpStorage } from '../support/device';
+import { api } from '../support/in-memory-api';
+import { chat } from '../support/in-memory-chat';
+import { createCv, serveStack, WAITER_LYON_URL } from '../support/in-memory-stack';
 import {
   advanceTime,
   fillField,
   pressControl,
   renderApp,
   terminateApp,
-} from './support/render-app';
-import { completeSignIn, setSignInHandlers, submitEmail, VALID_CODE } from './support/sign-in';
-import { recruiter, recruiterProfile, seeker } from './support/users';
+} from '../support/render-app';
+import { completeSignIn, setSignInHandlers, submitEmail, VALID_CODE } from '../support/sign-in';
+import { recruiter, recruiterProfile, seeker } from '../support/users';
 
 const PHONE = '+33639980000';
 const FORMATTED_PHONE = '06 39 98 00 00';

@@ -6,11 +6,11 @@ import { shareAsync } from 'expo-sharing';
 
 import { NetworkError } from '@/lib/api/errors';
 
-import { dumpStorage } from './support/device';
-import { api } from './support/in-memory-api';
-import { advanceTime, fillField, pressControl, renderApp } from './support/render-app';
-import { secureItems } from './support/secure-store';
-import { seeker } from './support/users';
+import { dumpStorage } from '../support/device';
+import { api } from '../support/in-memory-api';
+import { advanceTime, fillField, pressControl, renderApp } from '../support/render-app';
+import { secureItems } from '../support/secure-store';
+import { seeker } from '../support/users';
 
 async function downloadData() {
   await pressControl(/Download my data/);

@@ -6,11 +6,11 @@ import { cardSchema } from '@onhand/core/contract/stack';
 import { LYON } from '@onhand/core/testing/catalog-ids';
 import { screen, within } from '@testing-library/react-native';
 
-import { api } from './support/in-memory-api';
-import { createCv, serveStack, WAITER_LYON_URL } from './support/in-memory-stack';
-import { toCandidateSummary } from './support/offers';
-import { fillField, pressControl, renderApp } from './support/render-app';
-import { recruiter, seeker } from './support/users';
+import { api } from '../support/in-memory-api';
+import { createCv, serveStack, WAITER_LYON_URL } from '../support/in-memory-stack';
+import { toCandidateSummary } from '../support/offers';
+import { fillField, pressControl, renderApp } from '../support/render-app';
+import { recruiter, seeker } from '../support/users';
 
 const ines = createCv({ first_name: 'Inès', xp: 90, verified_shift_count: 3 });
 const malik = createCv({ first_name: 'Malik', verified_shift_count: 0 });

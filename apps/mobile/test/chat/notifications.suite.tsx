@@ -4,17 +4,17 @@ import { securityEndpoints } from '@onhand/core/contract/security';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { sendMessagesAs, THREAD_PATH } from './support/chat';
-import { PUSH_TOKEN, pushService, tapNotification } from './support/expo-notifications';
-import { api } from './support/in-memory-api';
+import { sendMessagesAs, THREAD_PATH } from '../support/chat';
+import { PUSH_TOKEN, pushService, tapNotification } from '../support/expo-notifications';
+import { api } from '../support/in-memory-api';
 import {
   advanceTime,
   pressControl,
   renderApp,
   setAppState,
   terminateApp,
-} from './support/render-app';
-import { recruiter, seeker } from './support/users';
+} from '../support/render-app';
+import { recruiter, seeker } from '../support/users';
 
 async function sendReply() {
   await sendMessagesAs(recruiter, 'Are you free?');

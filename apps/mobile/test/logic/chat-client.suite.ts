@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { chat } from '../support/in-memory-chat';
 import { recruiter, seeker } from '../support/users';
-import { CHAT_CLIENT_SUITE } from './chat-client-suite';
+import { CHAT_CLIENT_SUITE } from '../chat/chat-client-suite';
 
 test.each(Object.entries(CHAT_CLIENT_SUITE))('in-memory ChatClient: %s', (_name, runTest) =>
   runTest({

@@ -15,11 +15,6 @@ import {
 } from '../support/render-app';
 import { seeker } from '../support/users';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(async () => {}),
-}));
-
 async function openHome(initialFields = {}) {
   const server = setOwnCvHandlers(initialFields);
   const app = await renderApp({ url: '/home', user: seeker });

@@ -8,12 +8,6 @@ import { api } from '../support/in-memory-api';
 import { createCv, serveStack, WAITER_LYON_URL } from '../support/in-memory-stack';
 import { fillField, pressControl, renderApp } from '../support/render-app';
 
-jest.mock('expo-location', () => ({
-  Accuracy: { Low: 2 },
-  requestForegroundPermissionsAsync: jest.fn(),
-  getCurrentPositionAsync: () => Promise.resolve({ coords: { latitude: 45.75, longitude: 4.84 } }),
-}));
-
 function setLocationPermission(granted: boolean) {
   (Location.requestForegroundPermissionsAsync as jest.Mock).mockResolvedValue({ granted });
 }

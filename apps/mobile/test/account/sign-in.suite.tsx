@@ -6,10 +6,10 @@ import { router } from 'expo-router';
 import { ApiError } from '@/lib/api/errors';
 import { getSignInHref } from '@/lib/navigation/sign-in-intent';
 
-import { api } from './support/in-memory-api';
-import { fillField, pressControl, renderApp, terminateApp } from './support/render-app';
-import { completeSignIn, setSignInHandlers, submitEmail, VALID_CODE } from './support/sign-in';
-import { recruiter, seeker } from './support/users';
+import { api } from '../support/in-memory-api';
+import { fillField, pressControl, renderApp, terminateApp } from '../support/render-app';
+import { completeSignIn, setSignInHandlers, submitEmail, VALID_CODE } from '../support/sign-in';
+import { recruiter, seeker } from '../support/users';
 
 async function openCodeStep() {
   const app = await renderApp({ url: '/sign-in' });

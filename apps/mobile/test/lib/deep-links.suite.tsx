@@ -1,9 +1,9 @@
 import { getSupportConversationId } from '@onhand/core/contract/chat';
 import { act, screen } from '@testing-library/react-native';
 
-import { createCv, serveStack } from './support/in-memory-stack';
-import { advanceTime, renderApp } from './support/render-app';
-import { seeker } from './support/users';
+import { createCv, serveStack } from '../support/in-memory-stack';
+import { advanceTime, renderApp } from '../support/render-app';
+import { seeker } from '../support/users';
 
 /** Launches the app for a visitor, then delivers `url` as the operating system does. */
 async function openLink(url: string) {

@@ -1,0 +1,3 @@
+import { describeSuites } from '../support/describe-suites';
+
+describeSuites(__dirname);
