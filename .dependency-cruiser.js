@@ -32,6 +32,13 @@ export default {
       to: { dependencyTypes: ['core'] },
     },
     {
+      name: 'activities-import-no-skills',
+      comment: "The web app's first page loads the activities.",
+      severity: 'error',
+      from: { path: '^packages/core/src/catalog/(activit|data/sectors/)' },
+      to: { path: '^packages/core/src/catalog/(data/)?skill', dependencyTypesNot: ['type-only'] },
+    },
+    {
       name: 'shared-layers-import-no-feature',
       severity: 'error',
       from: { path: '^apps/[^/]+/src/(ui|lib|db|http|adapters)/' },

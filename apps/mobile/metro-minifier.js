@@ -2,8 +2,8 @@ const remapping = require('@jridgewell/remapping');
 const { minifySync } = require('oxc-minify');
 
 /**
- * Oxc makes the web app smaller than Metro's Terser does, in a fraction of the time. Phone releases
- * are not minified, because Hermes compiles them.
+ * Oxc makes the web app smaller than Metro's Terser does, in a fraction of the time. Metro calls no
+ * minifier for Hermes bytecode, which phone releases use.
  */
 module.exports = function minifyModule({ code, map, filename, reserved }) {
   // Oxc chooses its syntax by extension, and `code` is JavaScript whatever its source was.

@@ -14,7 +14,7 @@ const bundleText = outputFiles.map((file) => file.text).join('');
 
 export const {
   buildApiUrl,
-  CHAT_CLIENT_SUITE,
+  CHAT_CLIENT_CASES,
   createEventEmitter,
   createLiveChatClient,
   EventSocket,

@@ -10,7 +10,7 @@ import { restoreSession, SCRIPTLESS_PATH } from './sign-in';
 /** A page comes from the pool, unless it has an option other than `viewport`. */
 interface PageOptions extends BrowserContextOptions {
   /** For a test that needs empty caches, or makes a change that the pool cannot undo. */
-  isNew?: true;
+  isNew?: boolean;
 }
 
 interface Fixtures {
@@ -40,14 +40,17 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  async server({ workerServer: server }, use, testInfo) {
-    await server.resetState();
-    const logOffset = server.getLog().length;
-    await use(server);
-    if (testInfo.status !== testInfo.expectedStatus) {
-      await writeFile(testInfo.outputPath('server.log'), server.getLog().slice(logOffset));
-    }
-  },
+  server: [
+    async ({ workerServer: server }, use, testInfo) => {
+      await server.resetState();
+      const logOffset = server.getLog().length;
+      await use(server);
+      if (testInfo.status !== testInfo.expectedStatus) {
+        await writeFile(testInfo.outputPath('server.log'), server.getLog().slice(logOffset));
+      }
+    },
+    { auto: true },
+  ],
 
   baseURL: ({ server }, use) => use(server.url),
 
@@ -82,8 +85,8 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
 
   async openPage({ createPage, pagePool }, use) {
     const newPages: Page[] = [];
-    await use(async (path, account, { viewport, ...options } = {}) => {
-      const isPooled = Object.keys(options).length === 0;
+    await use(async (path, account, { viewport, isNew, ...options } = {}) => {
+      const isPooled = !isNew && Object.keys(options).length === 0;
       const page = await (isPooled ? pagePool.acquirePage() : createPage(options));
       if (!isPooled) newPages.push(page);
       if (viewport) await page.setViewportSize(viewport);

@@ -6,7 +6,10 @@ import {
   addStaffMember,
   type OperatorContext,
 } from '../../apps/server/src/features/staff/accounts/members';
-import { createStaffSession } from '../../apps/server/src/features/staff/accounts/sessions';
+import {
+  createStaffSession,
+  STAFF_COOKIE_NAME,
+} from '../../apps/server/src/features/staff/accounts/sessions';
 import type { Account } from './accounts';
 import type { ProductionServer } from './production-server';
 
@@ -36,7 +39,7 @@ export async function signInStaff(
   const { token } = await runAsOperator(server, (context) =>
     createStaffSession(context, STAFF_EMAIL),
   );
-  await page.context().addCookies([{ name: 'staff_session', value: token, url: server.url }]);
+  await page.context().addCookies([{ name: STAFF_COOKIE_NAME, value: token, url: server.url }]);
 }
 
 export async function askSupport(user: Account, text: string): Promise<void> {

@@ -4,7 +4,7 @@ import NodeWebSocket from 'ws';
 import { type Account, createRecruiter, createVisibleSeeker } from '../support/accounts';
 import {
   buildApiUrl,
-  CHAT_CLIENT_SUITE,
+  CHAT_CLIENT_CASES,
   createEventEmitter,
   createLiveChatClient,
   EventSocket,
@@ -57,7 +57,7 @@ test.afterEach(() => {
 
 // One server for the whole suite: each case has accounts of its own.
 test('the live ChatClient passes the behaviour suite', async ({ server }) => {
-  for (const [name, runTest] of Object.entries(CHAT_CLIENT_SUITE)) {
+  for (const [name, runTest] of Object.entries(CHAT_CLIENT_CASES)) {
     await test.step(name, async () => {
       const seeker = await createVisibleSeeker(server);
       await runTest({

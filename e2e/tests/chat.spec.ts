@@ -7,6 +7,7 @@ import {
 } from '../support/chat';
 import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
+import { SCRIPTLESS_PATH } from '../support/sign-in';
 
 const LONG_HISTORY = Array.from({ length: 60 }, (_, index) => `Message ${index + 1}`);
 
@@ -30,7 +31,7 @@ test('two browsers exchange messages and read states live', async ({ server, ope
 test('a retry after a lost response stores the message once', async ({ server, openPage }) => {
   const { id, seeker } = await startConversation(server);
   await seeker.post(`/conversations/${id}/read`, { seq: 1 });
-  const page = await openPage('/health', seeker, { isNew: true });
+  const page = await openPage(SCRIPTLESS_PATH, seeker, { isNew: true });
   // The socket, or the catch-up after a health check, would confirm the message without a retry.
   await page.routeWebSocket('**/events', () => undefined);
   await page.route('**/health', (route) => route.abort());

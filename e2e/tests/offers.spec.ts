@@ -1,10 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { WEEKDAYS } from '@onhand/core/cv/slots';
 import type { Locator, Page } from '@playwright/test';
-import {
-  expectNoAxeViolations,
-  expectNoAxeViolationsInBothSchemes,
-} from '../support/accessibility';
+import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { createRecruiter, createVisibleSeeker } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { sendOffer } from '../support/offers';
@@ -144,7 +141,7 @@ test('an alert resumes after sign-in, and joins the shortlist in Saved', async (
   await expect(getButton(page, 'Knows our till')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Searches' }).click();
-  await expectNoAxeViolations(page);
+  await expectNoAxeViolationsInBothSchemes(page);
   await page.getByRole('button', { name: /Waiter · Lyon/ }).click();
   await expect(page).toHaveURL(/\/search\?.*radius_km=10/);
 });

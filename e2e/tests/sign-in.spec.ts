@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expectNoAxeViolations } from '../support/accessibility';
+import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { createRecruiter } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { requestCodeThroughUi, signInThroughUi, signUpThroughUi } from '../support/sign-in';
@@ -46,12 +46,12 @@ test('a wrong code is refused', async ({ server }) => {
 
 test('no sign-in step has an axe violation', async ({ server }) => {
   await page.getByLabel('Email address').waitFor();
-  await expectNoAxeViolations(page);
+  await expectNoAxeViolationsInBothSchemes(page);
 
   const code = await requestCodeThroughUi(page, server, EMAIL);
-  await expectNoAxeViolations(page);
+  await expectNoAxeViolationsInBothSchemes(page);
 
   await page.getByLabel('Six-digit code').fill(code);
   await page.getByText('This choice is permanent.').waitFor();
-  await expectNoAxeViolations(page);
+  await expectNoAxeViolationsInBothSchemes(page);
 });

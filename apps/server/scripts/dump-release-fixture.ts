@@ -22,7 +22,7 @@ const FIXTURE_PATH = path.join(
 
 async function fillDatabase(services: Services): Promise<void> {
   await migrateDatabase(services.db, services.config.databaseUrl);
-  const candidates = generateCandidates(services.clock.now()).slice(0, CANDIDATE_COUNT);
+  const candidates = generateCandidates(services.clock.now(), CANDIDATE_COUNT);
   await seedDemoData(services, { candidates, reportProgress: () => {} });
   // Keeps the dump small. Migrating loads the catalogue again.
   await sql`

@@ -11,7 +11,7 @@ const CANDIDATE_COUNT = 450;
 export async function seedInactiveCandidates(deployment: Deployment): Promise<void> {
   const settings = settingsSchema.parse({ ...deployment.settings, PHOTO_DIR: tmpdir() });
   const services = await createDevelopmentServices(toConfig(settings), settings.PHOTO_DIR);
-  const candidates = generateCandidates(new Date()).slice(0, CANDIDATE_COUNT);
+  const candidates = generateCandidates(new Date(), CANDIDATE_COUNT);
   await seedCandidates({ services, candidates, reportProgress: () => {} });
   await services.db.destroy();
 }

@@ -8,7 +8,7 @@ import { seeker } from '../support/users';
 /** Launches the app for a visitor, then delivers `url` as the operating system does. */
 async function openLink(url: string) {
   const linking = jest.requireMock<typeof import('expo-linking')>('expo-linking');
-  const addEventListener = jest.spyOn(linking, 'addEventListener').mockClear();
+  const addEventListener = jest.spyOn(linking, 'addEventListener');
   const app = await renderApp();
   await act(async () => {
     for (const [, listener] of addEventListener.mock.calls) listener({ url });

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { chat } from '../support/in-memory-chat';
 import { recruiter, seeker } from '../support/users';
-import { CHAT_CLIENT_SUITE } from '../chat/chat-client-suite';
+import { CHAT_CLIENT_CASES } from '../support/chat-client-cases';
 
-test.each(Object.entries(CHAT_CLIENT_SUITE))('in-memory ChatClient: %s', (_name, runTest) =>
+test.each(Object.entries(CHAT_CLIENT_CASES))('in-memory ChatClient: %s', (_name, runTest) =>
   runTest({
     recruiter: chat.createClient(recruiter),
     otherRecruiter: chat.createClient({ id: randomUUID(), role: 'recruiter' }),

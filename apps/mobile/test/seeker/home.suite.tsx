@@ -69,7 +69,6 @@ test('switching off marks the ranks as hypothetical', async () => {
 });
 
 test('the switch gives haptic feedback', async () => {
-  jest.mocked(impactAsync).mockClear();
   await openHome();
   await pressControl(/I’m available/, 'switch');
   expect(impactAsync).toHaveBeenCalledTimes(1);

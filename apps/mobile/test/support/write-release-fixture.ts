@@ -17,7 +17,7 @@ import { recruiter, seeker } from './users';
 
 const FIXTURE_PATH = path.join(__dirname, `../releases/${packageJson.version}.generated.json`);
 
-/** Leaves the failed message, the draft and the CV edit that release-storage.test.tsx expects. */
+/** Leaves the failed message, the draft and the CV edit that release-storage.suite.tsx expects. */
 async function createUnsyncedData() {
   setOwnCvHandlers();
   await sendMessagesAs(recruiter, 'Are you free?');

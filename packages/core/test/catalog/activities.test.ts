@@ -1,12 +1,7 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { ACTIVITIES, SECTORS, findActivity } from '../../src/catalog/activities';
 import { searchActivities } from '../../src/catalog/activity-search';
 import { LOCALES } from '../../src/locale';
-
-// The app's first bundle imports the activities, so this whole file fails if they load the skills.
-vi.mock('../../src/catalog/skill-labels', () => {
-  throw new Error('activities.ts must import skill-labels.ts as a type only');
-});
 
 describe('activities', () => {
   it('finds Waiter by id 1', () => {

@@ -10,7 +10,7 @@ import { STAFF_ROOT } from '../paths';
 import type { OperatorContext, StaffMember } from './members';
 import { generateToken, hashToken } from './tokens';
 
-const COOKIE_NAME = 'staff_session';
+export const STAFF_COOKIE_NAME = 'staff_session';
 const SESSION_LIFETIME_MS = 12 * HOUR_MS;
 
 function getStaffCookieOptions(config: Config): CookieSerializeOptions {
@@ -19,7 +19,7 @@ function getStaffCookieOptions(config: Config): CookieSerializeOptions {
 }
 
 function hashRequestToken(config: Config, request: FastifyRequest): string {
-  return hashToken(config, request.cookies[COOKIE_NAME] ?? '');
+  return hashToken(config, request.cookies[STAFF_COOKIE_NAME] ?? '');
 }
 
 export async function createStaffSession(
@@ -41,7 +41,7 @@ export async function createStaffSession(
 }
 
 export function setStaffCookie(config: Config, reply: FastifyReply, token: string): void {
-  reply.setCookie(COOKIE_NAME, token, getStaffCookieOptions(config));
+  reply.setCookie(STAFF_COOKIE_NAME, token, getStaffCookieOptions(config));
 }
 
 export function findSignedInStaff(
@@ -68,7 +68,7 @@ export async function deleteStaffSession(
 
 export async function endStaffSession(services: Services, reply: FastifyReply): Promise<void> {
   await deleteStaffSession(services, reply.request);
-  reply.clearCookie(COOKIE_NAME, getStaffCookieOptions(services.config));
+  reply.clearCookie(STAFF_COOKIE_NAME, getStaffCookieOptions(services.config));
 }
 
 export const deleteExpiredStaffSessionsJob: Job = {

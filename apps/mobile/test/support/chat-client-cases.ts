@@ -39,7 +39,7 @@ function waitForEvent(client: ChatClient, type: ChatEvent['type']) {
 
 const PAGE_PLUS_TWO_TEXTS = Array<string>(CHAT_LIMITS.messagePageSize + 2).fill('Hello');
 
-export const CHAT_CLIENT_SUITE: Record<string, (clients: ChatClients) => Promise<void>> = {
+export const CHAT_CLIENT_CASES: Record<string, (clients: ChatClients) => Promise<void>> = {
   async 'opening twice gives one conversation'({ recruiter, seekerId }) {
     const id = await startConversation(recruiter, seekerId);
     await startConversation(recruiter, seekerId);
