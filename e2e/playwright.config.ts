@@ -9,7 +9,10 @@ const MAX_WORKER_COUNT = 4;
 const V8_FLAGS = '--no-opt --no-maglev --no-flush-bytecode';
 
 export default defineConfig({
-  testDir: 'tests',
+  projects: [
+    { name: 'app', testDir: 'tests' },
+    { name: 'accessibility', testDir: 'accessibility' },
+  ],
   globalSetup: './support/global-setup.ts',
   fullyParallel: true,
   workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),

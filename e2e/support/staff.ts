@@ -42,6 +42,13 @@ export async function signInStaff(
   await page.context().addCookies([{ name: STAFF_COOKIE_NAME, value: token, url: server.url }]);
 }
 
+/** Submits Samir's email on the open staff sign-in page. */
+export async function requestEmailCode(page: Page): Promise<void> {
+  await page.getByLabel('Work email').fill(STAFF_EMAIL);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByLabel('Code from the email').waitFor();
+}
+
 export async function askSupport(user: Account, text: string): Promise<void> {
   const { id } = await user.post<Conversation>('/conversations', { kind: 'support' });
   await user.post(`/conversations/${id}/messages`, { client_id: randomUUID(), text });

@@ -5,7 +5,6 @@ import {
   sendMessageThroughUi,
   startConversation,
 } from '../support/chat';
-import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { SCRIPTLESS_PATH } from '../support/sign-in';
 
@@ -126,25 +125,4 @@ test('unblocking in Settings restores the thread', async ({ server, openPage }) 
   await page.getByRole('tab', { name: /^Messages/ }).click();
 
   await expect(page.getByRole('button', { name: /^Le Comptoir Vert/ })).toBeVisible();
-});
-
-test('the chat screens have no axe violation', async ({ server, openPage }) => {
-  const { id, recruiter, seeker } = await startConversation(server);
-  const page = await openPage(`/messages?thread=${id}`, seeker, DESKTOP_CONTEXT);
-  await getMessageBubble(page, 'Are you free tonight?').waitFor();
-  await page.context().setOffline(true);
-  await sendMessageThroughUi(page, 'From six');
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await expectNoAxeViolationsInBothSchemes(page);
-
-  await page.context().setOffline(false);
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: /Support Chat/ }).click();
-  await page.getByText('How can we help?').waitFor();
-  await expectNoAxeViolationsInBothSchemes(page);
-
-  await seeker.put(`/me/blocks/${recruiter.id}`);
-  await page.goto('/blocked');
-  await page.getByRole('button', { name: /^Unblock/ }).waitFor();
-  await expectNoAxeViolationsInBothSchemes(page);
 });

@@ -1,6 +1,5 @@
 import { createVisibleSeeker } from '../support/accounts';
 import { DESKTOP_CONTEXT } from '../support/browser-options';
-import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { getCards, WAITER_LYON_PATH } from '../support/stack-page';
 
@@ -42,14 +41,4 @@ test('on a desktop the chosen CV stays beside the list after a reload', async ({
 
   await expect(page.getByRole('heading', { name: 'Malik' })).toBeVisible();
   await expect(getCards(page)).toHaveCount(2);
-});
-
-test("the Stack's sheets have no axe violation", async ({ openPage }) => {
-  const page = await openPage(WAITER_LYON_PATH);
-  for (const name of ['Activity, Waiter', 'Pick a date']) {
-    await page.getByRole('button', { name }).click();
-    await page.getByRole('button', { name: 'Close' }).waitFor();
-    await expectNoAxeViolationsInBothSchemes(page);
-    await page.getByRole('button', { name: 'Close' }).click();
-  }
 });

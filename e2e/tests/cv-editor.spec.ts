@@ -2,23 +2,10 @@ import type { OwnCv } from '@onhand/core/contract/own-cv';
 import { VILLEURBANNE } from '@onhand/core/testing/catalog-ids';
 import type { Locator, Page } from '@playwright/test';
 import { type Account, createVisibleSeeker, LYON, WAITER } from '../support/accounts';
-import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { openSection, saveForm } from '../support/cv-editor';
 import { expect, test } from '../support/fixtures';
 
 const BARISTA = 9;
-const SECTION_TITLES = [
-  'Identity',
-  'Activities',
-  'Locations',
-  'Contract types',
-  'Salary',
-  'Skills',
-  'Experiences',
-  'Education',
-  'Motivation',
-  'Availability slots',
-];
 
 let seeker: Account;
 let page: Page;
@@ -188,14 +175,4 @@ test('a photo can be removed', async () => {
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
 
   await expect.poll(() => seeker.get('/me/cv')).toMatchObject({ photo_url: null, xp: 40 });
-});
-
-test('the section forms have no axe violation', async () => {
-  test.slow();
-  for (const title of SECTION_TITLES) {
-    await openSection(page, title);
-    await page.getByRole('heading', { name: title, level: 1 }).waitFor();
-    await expectNoAxeViolationsInBothSchemes(page);
-    await page.getByRole('button', { name: 'Back' }).click();
-  }
 });

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
 import { createRecruiter } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { requestCodeThroughUi, signInThroughUi, signUpThroughUi } from '../support/sign-in';
@@ -42,16 +41,4 @@ test('a wrong code is refused', async ({ server }) => {
   await page.getByLabel('Six-digit code').fill(code === '000000' ? '111111' : '000000');
 
   await expect(page.getByText('Code invalid or expired')).toBeVisible();
-});
-
-test('no sign-in step has an axe violation', async ({ server }) => {
-  await page.getByLabel('Email address').waitFor();
-  await expectNoAxeViolationsInBothSchemes(page);
-
-  const code = await requestCodeThroughUi(page, server, EMAIL);
-  await expectNoAxeViolationsInBothSchemes(page);
-
-  await page.getByLabel('Six-digit code').fill(code);
-  await page.getByText('This choice is permanent.').waitFor();
-  await expectNoAxeViolationsInBothSchemes(page);
 });

@@ -1,19 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
-import { createRecruiter, createVisibleSeeker, LYON, WAITER } from '../support/accounts';
-import { sendMessageThroughApi } from '../support/chat';
-import { expectNoAxeViolationsInBothSchemes } from '../support/accessibility';
-import { expect, test } from '../support/fixtures';
-import { sendOffer } from '../support/offers';
-import type { ProductionServer } from '../support/production-server';
-import { SCRIPTLESS_PATH } from '../support/sign-in';
-import { WAITER_LYON_PATH } from '../support/stack-page';
+import type { Role } from '@onhand/core/contract/endpoint';
+import { expect, type Page } from '@playwright/test';
+import { type Account, createRecruiter, createVisibleSeeker, LYON, WAITER } from './accounts';
+import { sendMessageThroughApi } from './chat';
+import { sendOffer } from './offers';
+import type { ProductionServer } from './production-server';
+import { WAITER_LYON_PATH } from './stack-page';
 
-const MARKUP = '<i id=injected>{{a}}<script>a()</script>';
-const SMALL_FRENCH_PHONE = { locale: 'fr-FR', viewport: { width: 320, height: 640 } };
+export const MARKUP = '<i id=injected>{{a}}<script>a()</script>';
+
+interface RoleScreens {
+  account: Account;
+  /** The screens that show `MARKUP`. */
+  userTextPaths: string[];
+  otherPaths: string[];
+}
 
 /** Creates a seeker and a recruiter with `MARKUP` in every text field. */
-async function createAccountsWithMarkup(server: ProductionServer) {
+export async function createAccountsWithMarkup(
+  server: ProductionServer,
+): Promise<Record<Role, RoleScreens>> {
   const row = { id: randomUUID(), title: MARKUP };
   const seeker = await createVisibleSeeker(server, {
     identity: { first_name: MARKUP, phone: '06 39 98 00 01', allow_phone: true },
@@ -55,33 +61,8 @@ async function createAccountsWithMarkup(server: ProductionServer) {
   };
 }
 
-async function openScreen(page: Page, path: string) {
+export async function openScreen(page: Page, path: string): Promise<void> {
   await page.goto(path);
   await page.getByRole('main').waitFor();
   await expect(page.getByRole('progressbar', { name: /Loading|Chargement/ })).toHaveCount(0);
-}
-
-for (const role of ['seeker', 'recruiter'] as const) {
-  test(`markup in user fields stays text on a ${role}'s screens`, async ({ server, openPage }) => {
-    const { account, userTextPaths } = (await createAccountsWithMarkup(server))[role];
-    const page = await openPage(SCRIPTLESS_PATH, account);
-    for (const path of userTextPaths) {
-      await openScreen(page, path);
-      await expect(page.getByRole('main'), path).toContainText(MARKUP);
-      await expect(page.locator('#injected'), path).toHaveCount(0);
-    }
-  });
-
-  test(`a ${role}'s screens pass axe on a small French phone`, async ({ server, openPage }) => {
-    test.slow();
-    const { account, userTextPaths, otherPaths } = (await createAccountsWithMarkup(server))[role];
-    await account.put('/me/settings', { locale: 'fr' });
-    const page = await openPage(SCRIPTLESS_PATH, account, SMALL_FRENCH_PHONE);
-    for (const path of [...userTextPaths, ...otherPaths]) {
-      await test.step(path, async () => {
-        await openScreen(page, path);
-        await expectNoAxeViolationsInBothSchemes(page);
-      });
-    }
-  });
 }
