@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import { type Account, createVisibleSeeker } from '../support/accounts';
 import { getMessageBubble, sendMessageThroughUi } from '../support/chat';
@@ -43,6 +44,17 @@ test('a message that arrives leaves a half-typed reply and its focus alone', asy
   await page.keyboard.type('ning');
 
   await expect(page.getByLabel('Your reply')).toHaveValue('Good morning');
+});
+
+test("the inbox is live when htmx's socket extension downloads slowly", async ({
+  page,
+  server,
+}) => {
+  await page.route(/hx-ws/, (route) => delay(500).then(() => route.continue()));
+  const seeker = await openSupportThread(page, server);
+  await askSupport(seeker, 'Is anyone there?');
+
+  await expect(page.getByRole('log')).toContainText('Is anyone there?');
 });
 
 test('a closed conversation reopens live when the user writes', async ({ page, server }) => {

@@ -19,8 +19,9 @@ export function Document({ title, bodyClass, children }: DocumentProps): VNode {
         <meta name="robots" content="noindex" />
         <title>{`${title} · ${PRODUCT_NAME}`}</title>
         <link rel="stylesheet" href={`${PATHS.assets}/${STYLESHEET.fileName}`} />
+        {/* Not deferred: htmx would then start on a timer, possibly before its extension loads. */}
         {SCRIPTS.map(({ fileName }) => (
-          <script defer src={`${PATHS.assets}/${fileName}`} />
+          <script src={`${PATHS.assets}/${fileName}`} />
         ))}
       </head>
       <body class={bodyClass}>{children}</body>
