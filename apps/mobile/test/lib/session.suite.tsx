@@ -6,7 +6,7 @@ import { act, screen } from '@testing-library/react-native';
 import { callApi } from '@/lib/api/call-api';
 import { ApiError } from '@/lib/api/errors';
 import { queryClient } from '@/lib/query/query-client';
-import { refreshUser, signOut } from '@/lib/session/session-actions';
+import { refreshUser, signOut, updateSettings } from '@/lib/session/session-actions';
 import {
   getUser,
   restoreSession,
@@ -62,6 +62,16 @@ describe('session', () => {
     });
     await expect(refreshUser()).rejects.toThrow(ApiError);
     expect(getUser()).toEqual(recruiter);
+  });
+
+  test('a slow refresh does not undo a later change of settings', async () => {
+    await startSession(api.createSession(seeker));
+    api.setHandler(accountEndpoints.getUser, async () => {
+      await updateSettings({ notifications_enabled: false });
+      return seeker;
+    });
+    await refreshUser();
+    expect(getUser()).toMatchObject({ notifications_enabled: false });
   });
 
   test("sign-out erases the token and the account's data", async () => {

@@ -4,7 +4,13 @@ import type { securityEndpoints } from '@onhand/core/contract/security';
 
 import { callApi } from '../api/call-api';
 import { hasErrorCode } from '../api/errors';
-import { eraseSession, getSessionGeneration, getUser, saveUser } from './session-store';
+import {
+  eraseSession,
+  getSessionGeneration,
+  getUser,
+  saveUser,
+  useSessionStore,
+} from './session-store';
 
 /** Stores the user that `request` returns, unless the session changed while it was in flight. */
 async function saveReturnedUser(request: Promise<User>): Promise<void> {
@@ -13,8 +19,11 @@ async function saveReturnedUser(request: Promise<User>): Promise<void> {
   if (sessionGeneration === getSessionGeneration()) await saveUser(user);
 }
 
-export function refreshUser(): Promise<void> {
-  return saveReturnedUser(callApi('GET /me'));
+export async function refreshUser(): Promise<void> {
+  const initialSession = useSessionStore.getState();
+  const user = await callApi('GET /me');
+  // `user` may predate a sign-out or a write that finished during the request.
+  if (useSessionStore.getState() === initialSession) await saveUser(user);
 }
 
 export function updateSettings(
