@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { CHAT_LIMITS, chatEndpoints, getSupportConversationId } from '@onhand/core/contract/chat';
 import { DAY_MS, SECOND_MS } from '@onhand/core/durations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { ApiError, NetworkError } from '@/lib/api/errors';
 
@@ -15,6 +18,7 @@ import {
 import { api } from '../support/in-memory-api';
 import { chat } from '../support/in-memory-chat';
 import { getLatestSocket } from '../support/in-memory-socket';
+import { createOffer, serveOffers } from '../support/offers';
 import {
   advanceTime,
   fillField,
@@ -54,6 +58,18 @@ describe('reading', () => {
     await sendMessagesAs(recruiter, 'Still looking');
     expect(screen.getByText('Yesterday')).toBeOnTheScreen();
     expect(screen.getByText('Today')).toBeOnTheScreen();
+  });
+
+  test("announces a new offer in the reader's language", async () => {
+    const offer = createOffer();
+    serveOffers([offer]);
+    await openThread();
+    const card = { client_id: randomUUID(), offer_id: offer.id, text: 'Serveur · Lyon' };
+    await act(() => chat.createClient(recruiter).send(CONVERSATION_ID, card));
+    await advanceTime();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('Shift offer'),
+    );
   });
 
   test('marks visible messages as read', async () => {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useOfferPreview } from '@/features/offers/use-offer-preview';
 import { SafetyNote } from '@/features/verification/safety-note';
 import { ErrorState } from '@/ui/error-state';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
@@ -55,7 +56,8 @@ export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyP
     ({ sender_role, seq }) => sender_role !== ownRole && seq > read_seq && seq <= contiguousSeq,
   );
   useMarkRead(conversation, isAtEnd && lastUnreadMessage ? lastUnreadMessage.seq : 0);
-  useAnnouncement(lastUnreadMessage?.text);
+  const offerPreview = useOfferPreview(lastUnreadMessage?.offer_id);
+  useAnnouncement(lastUnreadMessage?.offer_id ? offerPreview : lastUnreadMessage?.text);
 
   if (rows.length === 0) {
     if (history.data) {
