@@ -38,6 +38,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/src/**'],
+    ignores: ['apps/mobile/src/lib/query/refresh-queries.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'invalidateQueries',
+          message: 'It keeps a first fetch that is in flight. Call refreshQueries.',
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/*/dev/**'],
     // Stand-ins implement asynchronous ports without any I/O.
     rules: { '@typescript-eslint/require-await': 'off' },

@@ -1,10 +1,12 @@
 import { availabilityEndpoints } from '@onhand/core/contract/availability';
 import { ownCvEndpoints } from '@onhand/core/contract/own-cv';
+import { stackEndpoints } from '@onhand/core/contract/stack';
 import { SECOND_MS } from '@onhand/core/durations';
+import { LYON, WAITER } from '@onhand/core/testing/catalog-ids';
 import { screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
-import { api } from '../support/in-memory-api';
+import { api, delayResponse } from '../support/in-memory-api';
 import { setOwnCvHandlers } from '../support/own-cv';
 import {
   advanceTime,
@@ -65,6 +67,19 @@ test('names what a hidden CV is missing', async () => {
 test('switching off marks the ranks as hypothetical', async () => {
   await openHome();
   await pressControl(/I’m available/, 'switch');
+  expect(await screen.findByText('Would be #4 Waiter · Lyon')).toBeOnTheScreen();
+});
+
+test('ranks that were still loading follow the switch', async () => {
+  const server = setOwnCvHandlers();
+  api.setHandler(stackEndpoints.listRanks, () => {
+    const { is_visible } = server.getCv();
+    const items = [{ activity_id: WAITER, city_id: LYON, position: 4, xp_gap: 30, is_visible }];
+    return delayResponse({ items, next_cursor: null }, SECOND_MS);
+  });
+  await renderApp({ url: '/home', user: seeker });
+  await pressControl(/I’m available/, 'switch');
+  await advanceTime(SECOND_MS);
   expect(await screen.findByText('Would be #4 Waiter · Lyon')).toBeOnTheScreen();
 });
 

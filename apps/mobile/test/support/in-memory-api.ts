@@ -63,6 +63,10 @@ function rejectOnAbort(signal: AbortSignal | null | undefined) {
   });
 }
 
+export function delayResponse<Body>(body: Body, delayMs: number) {
+  return new Promise<Body>((resolve) => setTimeout(resolve, delayMs, body));
+}
+
 /** Replaces `fetch`, and enforces each endpoint's access rule and input schemas. */
 class InMemoryApi {
   /** `unreachable` rejects every request at once; `unresponsive` never answers. */

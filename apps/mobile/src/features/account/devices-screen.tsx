@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { callApi } from '@/lib/api/call-api';
-import { queryClient } from '@/lib/query/query-client';
+import { refreshQueries } from '@/lib/query/refresh-queries';
 import { Button } from '@/ui/button';
 import { confirmAction } from '@/ui/confirm';
 import { ListGroup } from '@/ui/list';
@@ -24,7 +24,7 @@ function DeviceList({ sessions }: { sessions: DeviceSession[] }): ReactNode {
       id ? callApi('DELETE /me/sessions/:id', { params: { id } }) : callApi('DELETE /me/sessions'),
     async onSuccess() {
       showToast(t('done'));
-      await queryClient.invalidateQueries({ queryKey: SESSIONS_KEY });
+      await refreshQueries(SESSIONS_KEY);
     },
     onError: showErrorToast,
   });

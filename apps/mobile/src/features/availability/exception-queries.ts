@@ -3,8 +3,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { OWN_CV_KEY, refreshOwnCv } from '@/features/own-cv/queries';
 import { callApi } from '@/lib/api/call-api';
-import { queryClient } from '@/lib/query/query-client';
-import { getSessionGeneration } from '@/lib/session/session-store';
+import { cacheResponse } from '@/lib/query/cache-response';
 
 export const exceptionsQuery = queryOptions({
   queryKey: [OWN_CV_KEY, 'exceptions'],
@@ -13,11 +12,8 @@ export const exceptionsQuery = queryOptions({
 });
 
 async function storeResponse(request: Promise<ExceptionList>): Promise<void> {
-  const sessionGeneration = getSessionGeneration();
   try {
-    const list = await request;
-    if (sessionGeneration !== getSessionGeneration()) return;
-    queryClient.setQueryData(exceptionsQuery.queryKey, list);
+    await cacheResponse(request, () => exceptionsQuery.queryKey);
   } finally {
     // An away exception moves the switch, and a request whose response was lost may have applied.
     void refreshOwnCv();

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { queryClient } from '@/lib/query/query-client';
+import { cacheResponse } from '@/lib/query/cache-response';
 
 import { chatKeys } from './chat-queries';
 import { chatClient } from './client/app-chat-client';
@@ -12,7 +12,7 @@ export function navigateToThread(conversationId: string): void {
 
 /** Creates the conversation if needed, and shows its thread. */
 export async function openThread(target: ConversationTarget): Promise<void> {
-  const conversation = await chatClient.openConversation(target);
-  queryClient.setQueryData(chatKeys.conversation(conversation.id), conversation);
+  const request = chatClient.openConversation(target);
+  const conversation = await cacheResponse(request, ({ id }) => chatKeys.conversation(id));
   navigateToThread(conversation.id);
 }

@@ -3,6 +3,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
 import { ignoreNotFound } from '@/lib/api/errors';
+import { cacheResponse } from '@/lib/query/cache-response';
 import { queryClient } from '@/lib/query/query-client';
 
 /** The data is null before the first save. */
@@ -21,6 +22,6 @@ export async function hasRecruiterProfile(): Promise<boolean> {
 }
 
 export async function saveRecruiterProfile(body: RecruiterProfileInput): Promise<void> {
-  const profile = await callApi('PUT /me/recruiter-profile', { body });
-  queryClient.setQueryData(recruiterProfileQuery.queryKey, profile);
+  const request = callApi('PUT /me/recruiter-profile', { body });
+  await cacheResponse(request, () => recruiterProfileQuery.queryKey);
 }

@@ -1,6 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { queryClient } from '@/lib/query/query-client';
+import { cacheResponse } from '@/lib/query/cache-response';
 import { getUser } from '@/lib/session/session-store';
 import { createStoredValue } from '@/lib/storage';
 
@@ -27,7 +27,7 @@ export async function requestPushPermission(): Promise<void> {
   const devicePush = await loadDevicePush();
   if (!devicePush) return;
   await hasRequestedPermission.write(true);
-  queryClient.setQueryData(permissionQuery.queryKey, await devicePush.requestPermission());
+  await cacheResponse(devicePush.requestPermission(), () => permissionQuery.queryKey);
 }
 
 /** For a request that the user did not start. */

@@ -17,7 +17,7 @@ import { useIsFocused } from 'expo-router';
 
 import { callApi } from '@/lib/api/call-api';
 import { ApiError } from '@/lib/api/errors';
-import { queryClient } from '@/lib/query/query-client';
+import { cacheResponse } from '@/lib/query/cache-response';
 import { refreshQueries } from '@/lib/query/refresh-queries';
 import { showErrorToast } from '@/ui/toast';
 
@@ -78,11 +78,12 @@ export const latestOfferQuery = queryOptions({
   queryFn: fetchLatestOffer,
 });
 
-/** Stores an offer that the server has just changed. */
-export function storeOffer(offer: Offer): void {
-  queryClient.setQueryData(offerKeys.offer(offer.id), offer);
+/** Stores the offer that `request` creates or changes. */
+export async function storeOffer(request: Promise<Offer>): Promise<Offer> {
+  const offer = await cacheResponse(request, ({ id }) => offerKeys.offer(id));
   // The event of a later change may have arrived before this response.
   refreshOffer(offer.id);
+  return offer;
 }
 
 /** Sends a request that changes an offer. A refusal means that the cached offers are outdated. */
@@ -91,8 +92,7 @@ export function useOfferMutation(
   showError: (error: Error) => void = showErrorToast,
 ): UseMutationResult<Offer, Error, void> {
   return useMutation({
-    mutationFn: changeOffer,
-    onSuccess: storeOffer,
+    mutationFn: () => storeOffer(changeOffer()),
     onError(error) {
       showError(error);
       if (error instanceof ApiError) void refreshQueries(offerKeys.all);

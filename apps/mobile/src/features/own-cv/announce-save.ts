@@ -1,10 +1,11 @@
 import type { OwnCv } from '@onhand/core/contract/own-cv';
 
+import { callApi } from '@/lib/api/call-api';
 import { i18n } from '@/lib/i18n/i18n';
 import { queryClient } from '@/lib/query/query-client';
 import { showToast } from '@/ui/toast';
 
-import { ranksQuery, serverCvQuery, storeServerCv } from './queries';
+import { serverCvQuery, storeServerCv } from './queries';
 
 const t = i18n.getFixedT(null, 'editor');
 
@@ -27,7 +28,9 @@ export async function announceSave(savedCv: OwnCv): Promise<void> {
   const xp = savedCv.xp - previousXp;
   if (xp <= 0) return showToast(t('saved.plain'));
 
-  const [mainRank] = await queryClient.fetchQuery(ranksQuery).catch(() => []);
+  // Not through `ranksQuery`: a refresh cancels its fetch, which then resolves to the old ranks.
+  const ranks = await callApi('GET /me/ranks').catch(() => null);
+  const mainRank = ranks?.items[0];
   const message = mainRank?.is_visible
     ? t('saved.xpAndRank', { xp, position: mainRank.position })
     : i18n.t('xpGain', { xp });

@@ -4,6 +4,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
 import { queryClient } from '@/lib/query/query-client';
+import { refreshQueries } from '@/lib/query/refresh-queries';
 import { getUser } from '@/lib/session/session-store';
 
 /** The prefix of every query that `refreshOwnCv` refetches. */
@@ -35,7 +36,7 @@ export const xpRulesQuery = queryOptions({
 });
 
 export function refreshOwnCv(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [OWN_CV_KEY] });
+  return refreshQueries([OWN_CV_KEY]);
 }
 
 /** Shows the response to a write at once. The refetch corrects responses that arrive reordered. */

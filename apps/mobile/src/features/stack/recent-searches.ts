@@ -2,7 +2,7 @@ import { deduplicateBy } from '@onhand/core/collections';
 import { noop, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { queryClient } from '@/lib/query/query-client';
+import { refreshQueries } from '@/lib/query/refresh-queries';
 import { getUser, useUser } from '@/lib/session/session-store';
 import { createStoredValue, getAccountStorageKey } from '@/lib/storage';
 
@@ -34,7 +34,7 @@ async function saveRecentSearch(search: CompleteSearch): Promise<void> {
     ({ activity_id, city_id }) => `${activity_id}:${city_id}`,
   );
   await createStoredValue(storageKey).write(searches.slice(0, MAX_RECENT_SEARCH_COUNT));
-  await queryClient.invalidateQueries({ queryKey: ['recent-searches'] });
+  await refreshQueries(['recent-searches']);
 }
 
 /** The current account's searches on this device, latest first. */

@@ -3,7 +3,7 @@ import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-qu
 
 import { callApi } from '@/lib/api/call-api';
 import { ignoreNotFound } from '@/lib/api/errors';
-import { queryClient } from '@/lib/query/query-client';
+import { cacheResponse } from '@/lib/query/cache-response';
 
 /** A request holds for one name, since renaming the business deletes it. */
 function getQueryKey(companyName: string): QueryKey {
@@ -24,6 +24,6 @@ export function useVerificationRequest(
 export async function requestVerification(
   body: Pick<VerificationRequest, 'company_number' | 'website'>,
 ): Promise<void> {
-  const request = await callApi('PUT /me/verification', { body });
-  queryClient.setQueryData(getQueryKey(request.company_name), request);
+  const request = callApi('PUT /me/verification', { body });
+  await cacheResponse(request, ({ company_name }) => getQueryKey(company_name));
 }

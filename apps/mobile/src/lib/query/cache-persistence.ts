@@ -12,6 +12,7 @@ import {
 import { getUser, useSessionStore } from '../session/session-store';
 import { getAccountStorageKey } from '../storage';
 import { queryClient } from './query-client';
+import { refreshQueries } from './refresh-queries';
 
 /** Increase when a persisted response changes shape, to discard the caches of older releases. */
 const CACHE_VERSION = '1';
@@ -98,7 +99,7 @@ export function startCachePersistence(): () => void {
       void queryClient.resetQueries();
     } else {
       // A visitor's data is public, so it stays on screen while it is refetched.
-      void queryClient.invalidateQueries();
+      void refreshQueries();
     }
     void restoreCache();
     stopPersisting = persistCacheChanges();

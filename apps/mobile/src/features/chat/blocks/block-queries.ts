@@ -2,7 +2,7 @@ import type { Block } from '@onhand/core/contract/block';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
-import { queryClient } from '@/lib/query/query-client';
+import { refreshQueries } from '@/lib/query/refresh-queries';
 
 import { chatKeys } from '../chat-queries';
 
@@ -13,14 +13,14 @@ export function useBlocks(): UseQueryResult<Block[]> {
   });
 }
 
-// A block also changes CVs and calls, so both functions invalidate more than the chat's queries.
+// A block also changes CVs and calls, so both functions refresh more than the chat's queries.
 
 export async function blockUser(userId: string): Promise<void> {
   await callApi('PUT /me/blocks/:user_id', { params: { user_id: userId } });
-  void queryClient.invalidateQueries();
+  void refreshQueries();
 }
 
 export async function unblockUser(userId: string): Promise<void> {
   await callApi('DELETE /me/blocks/:user_id', { params: { user_id: userId } });
-  await queryClient.invalidateQueries();
+  await refreshQueries();
 }

@@ -2,7 +2,7 @@ import type { Offer } from '@onhand/core/contract/offer';
 import type * as z from 'zod';
 
 import { callApi } from '@/lib/api/call-api';
-import { queryClient } from '@/lib/query/query-client';
+import { cacheResponse } from '@/lib/query/cache-response';
 
 import { latestOfferQuery, storeOffer } from '../offer-queries';
 import type { offerFormSchema } from './offer-values';
@@ -15,10 +15,8 @@ export async function sendOffer(
   const { starts_at, ends_at } = await callApi('GET /period', {
     query: { city_id: fields.city_id, date, start_time, end_time },
   });
-  const offer = await callApi('POST /offers', {
+  const request = callApi('POST /offers', {
     body: { ...fields, starts_at, ends_at, client_id: clientId },
   });
-  storeOffer(offer);
-  queryClient.setQueryData(latestOfferQuery.queryKey, offer);
-  return offer;
+  return cacheResponse(storeOffer(request), () => latestOfferQuery.queryKey);
 }
