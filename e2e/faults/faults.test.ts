@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import type { OwnCv } from '@onhand/core/contract/own-cv';
+import { PARIS, WAITER } from '@onhand/core/testing/catalog-ids';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { probeFreePort } from '../../apps/server/dev/local-servers';
 import {
@@ -13,6 +14,8 @@ import {
   getDatabaseName,
   getDatabaseUrl,
 } from '../../apps/server/dev/postgres-server';
+import { getSearchArea } from '../../apps/server/src/features/stack/search';
+import { readAreaVersion } from '../../apps/server/src/features/stack/versions';
 import { findRecalculation } from '../../apps/server/src/features/xp/recalculate-all';
 import {
   runDuringWrites,
@@ -47,6 +50,10 @@ beforeAll(async () => {
   while (pairs.length < PAIR_COUNT) pairs.push(await createUserPair(deployment));
 });
 afterAll(() => deployment.stop());
+
+function restartPostgres() {
+  return promisify(exec)(SETTINGS.POSTGRES_RESTART_COMMAND);
+}
 
 /** Expects both processes, the traffic, the job queue and live events to work. */
 async function expectFullService() {
@@ -86,7 +93,7 @@ describe('under traffic', () => {
   });
 
   test('service returns after PostgreSQL restarts', async () => {
-    await runDuringWrites(deployment.db, () => promisify(exec)(SETTINGS.POSTGRES_RESTART_COMMAND));
+    await runDuringWrites(deployment.db, restartPostgres);
     await expectFullService();
   });
 
@@ -217,5 +224,12 @@ describe('afterwards', () => {
     expect(await readVisibleState(restored.url, pairs)).toEqual(
       await readVisibleState(deployment.url, pairs),
     );
+  });
+
+  test('a stack has a new version after PostgreSQL restarts', async () => {
+    const area = getSearchArea({ activity_id: WAITER, city_id: PARIS });
+    const initialVersion = await readAreaVersion(deployment.db, area);
+    await restartPostgres();
+    await expect.poll(() => readAreaVersion(deployment.db, area)).not.toBe(initialVersion);
   });
 });

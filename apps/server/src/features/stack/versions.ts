@@ -22,7 +22,7 @@ async function selectAreaVersions(db: Database, areas: readonly SearchArea[]): P
     select (
       select coalesce(bit_xor(version), 0) from stack_versions
       where activity_id = area.activity_id and city_id = any(area.city_ids)
-    ) as version
+    ) # (extract(epoch from pg_postmaster_start_time()) * 1000)::bigint as version
     from json_to_recordset(${JSON.stringify(records)})
       as area (activity_id integer, city_ids integer[])`.execute(db);
   return rows.map((row) => row.version);
@@ -45,8 +45,9 @@ const getVersionLoader = createPerDatabaseCache((db) => {
 });
 
 /**
- * Returns a number that changes with every commit that alters an entry in `area`. The requests that
- * arrive in one turn of the event loop share a statement.
+ * Returns a number that changes with every commit that alters an entry in `area`, and with
+ * PostgreSQL's start time, because a failover can lose commits and so restore an earlier version.
+ * The requests that arrive in one turn of the event loop share a statement.
  */
 export function readAreaVersion(db: Database, area: SearchArea): Promise<number> {
   return getVersionLoader(db).load(area);
