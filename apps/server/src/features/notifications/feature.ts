@@ -1,6 +1,5 @@
 import { deviceEndpoints } from '@onhand/core/contract/device';
 import { addMilliseconds, DAY_MS } from '@onhand/core/durations';
-import { sql } from 'kysely';
 import { runTransaction } from '../../db/transaction';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../../lib/feature';
@@ -11,7 +10,6 @@ import { registerUnsubscribeRoutes } from './unsubscribe-routes';
 
 /** Longer than the queue retries a mail. */
 const PENDING_RETENTION_MS = DAY_MS;
-const FAILED_JOB_RETENTION_MS = 7 * DAY_MS;
 
 export const notificationsFeature: Feature = {
   routes: [
@@ -34,18 +32,6 @@ export const notificationsFeature: Feature = {
       async run({ db, clock }) {
         const cutoff = addMilliseconds(clock.now(), -PENDING_RETENTION_MS);
         await db.deleteFrom('pending_notifications').where('created_at', '<=', cutoff).execute();
-      },
-    },
-    // The queue never deletes a failed job, whose payload or SMTP error can hold an address.
-    {
-      name: 'delete_failed_jobs',
-      schedule: '15 3 * * *',
-      async run({ db, clock }) {
-        const cutoff = addMilliseconds(clock.now(), -FAILED_JOB_RETENTION_MS);
-        await sql`
-          select from graphile_worker.complete_jobs(array(
-            select id from graphile_worker.jobs where attempts >= max_attempts and run_at <= ${cutoff}
-          ))`.execute(db);
       },
     },
   ],

@@ -1,5 +1,6 @@
 import type { Feature } from '../../lib/feature';
 import { enqueueJob, type Job } from '../../lib/jobs';
+import { deleteFailedJobsJob } from './failed-jobs';
 import { deleteIdleAccount, listDueAccounts, warnIdleAccount } from './idle-accounts';
 
 /** Takes the other features, because a deletion covers the data of each. */
@@ -26,5 +27,5 @@ export function createRetentionFeature(features: Feature[]): Feature {
     },
   };
 
-  return { jobs: [checkJob, warningJob, deletionJob] };
+  return { jobs: [checkJob, warningJob, deletionJob, deleteFailedJobsJob] };
 }
