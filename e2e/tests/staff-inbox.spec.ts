@@ -66,6 +66,22 @@ test('a closed conversation reopens live when the user writes', async ({ page, s
   await expect(page.getByRole('button', { name: 'Close' })).toBeVisible();
 });
 
+test('a slow response to Close does not erase a newer message', async ({ page, server }) => {
+  const seeker = await openSupportThread(page, server);
+  await page.route(/\/status\?/, async (route) => {
+    const response = await route.fetch();
+    await askSupport(seeker, 'One more thing');
+    await delay(1000);
+    await route.fulfill({ response });
+  });
+  const closeResponse = page.waitForResponse(/\/status\?/);
+  await page.getByRole('button', { name: 'Close' }).click();
+  await closeResponse;
+  await expect(page.locator('form.htmx-request')).toHaveCount(0);
+
+  await expect(page.getByRole('log')).toContainText('One more thing');
+});
+
 test('removing an agent sends their open page to sign-in', async ({ page, server }) => {
   await openSupportThread(page, server);
   await server.runAdminCommand('staff', 'remove', STAFF_EMAIL);

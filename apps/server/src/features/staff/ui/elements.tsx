@@ -12,6 +12,8 @@ const TEXTS = defineTexts({
 export const LIVE_SWAP_ATTRIBUTES = {
   'hx-swap': 'none',
   'hx-select-oob': '[data-live]:outerMorph',
+  // One queue for the page, so that an older response never replaces a newer one.
+  'hx-sync': 'body:queue first',
 };
 
 export function Icon({ node, size = 20 }: { node: IconNode; size?: number }): VNode {
