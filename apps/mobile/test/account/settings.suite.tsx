@@ -2,8 +2,10 @@ import { accountEndpoints } from '@onhand/core/contract/account';
 import { SECOND_MS } from '@onhand/core/durations';
 import { screen } from '@testing-library/react-native';
 
+import { RESOURCE_LOADERS } from '@/lib/i18n/resources';
+
 import { setDeviceLanguages } from '../support/device';
-import { api } from '../support/in-memory-api';
+import { api, delayResponse } from '../support/in-memory-api';
 import { advanceTime, pressControl, renderApp, terminateApp } from '../support/render-app';
 import { seeker } from '../support/users';
 
@@ -12,6 +14,8 @@ function getSavedSettings() {
 }
 
 describe('language', () => {
+  afterEach(() => void delete RESOURCE_LOADERS.fr);
+
   test.each([
     { deviceLanguages: ['de', 'en', 'fr'], expectedName: 'English' },
     { deviceLanguages: ['de'], expectedName: 'Français' },
@@ -30,6 +34,15 @@ describe('language', () => {
     await terminateApp();
     await renderApp();
     expect(screen.getByText('Je recrute')).toBeOnTheScreen();
+  });
+
+  test('the last choice wins over an earlier one that is still downloading', async () => {
+    RESOURCE_LOADERS.fr = () => delayResponse({}, SECOND_MS);
+    await renderApp({ url: '/settings' });
+    await pressControl('Français', 'radio');
+    await pressControl('English', 'radio');
+    await advanceTime(SECOND_MS);
+    expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
   });
 
   test('a choice is saved to the account', async () => {

@@ -74,6 +74,16 @@ describe('session', () => {
     expect(getUser()).toMatchObject({ notifications_enabled: false });
   });
 
+  test('a slow change of one setting does not undo a later change of another', async () => {
+    await startSession(api.createSession(seeker));
+    api.setHandler(accountEndpoints.updateSettings, async ({ body }) => {
+      if (body.locale) await updateSettings({ notifications_enabled: false });
+      return { ...seeker, ...body };
+    });
+    await updateSettings({ locale: 'fr' });
+    expect(getUser()).toMatchObject({ locale: 'fr', notifications_enabled: false });
+  });
+
   test("sign-out erases the token and the account's data", async () => {
     await startSession(api.createSession(seeker));
     await storedDraft.write('unsent');

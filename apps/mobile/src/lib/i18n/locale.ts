@@ -13,6 +13,7 @@ interface LocaleState {
 }
 
 const storedLocale = createStoredValue<Locale>('locale');
+let lastChosenLocale: Locale | undefined;
 
 export const useLocaleStore = create<LocaleState>(() => ({
   locale: DEFAULT_LOCALE,
@@ -35,7 +36,6 @@ function getDeviceLocale(): Locale {
 }
 
 async function applyLocale(state: LocaleState): Promise<void> {
-  await loadTranslations(state.locale);
   useLocaleStore.setState(state);
   if (Platform.OS === 'web') document.documentElement.lang = state.locale;
   await i18n.changeLanguage(state.locale);
@@ -43,11 +43,17 @@ async function applyLocale(state: LocaleState): Promise<void> {
 
 /** Rejects only when the translations fail to load. */
 export async function restoreLocale(): Promise<void> {
-  const locale = await storedLocale.read().catch(() => null);
-  await applyLocale({ locale: locale ?? getDeviceLocale(), isUserChoice: locale !== null });
+  const chosenLocale = await storedLocale.read().catch(() => null);
+  const locale = chosenLocale ?? getDeviceLocale();
+  await loadTranslations(locale);
+  await applyLocale({ locale, isUserChoice: chosenLocale !== null });
 }
 
 export async function setLocale(locale: Locale): Promise<void> {
+  lastChosenLocale = locale;
+  await loadTranslations(locale);
+  // The user may have chosen another language during the download.
+  if (locale !== lastChosenLocale) return;
   await applyLocale({ locale, isUserChoice: true });
   await storedLocale.write(locale);
 }

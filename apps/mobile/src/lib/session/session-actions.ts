@@ -12,11 +12,13 @@ import {
   useSessionStore,
 } from './session-store';
 
-/** Stores the user that `request` returns, unless the session changed while it was in flight. */
-async function saveReturnedUser(request: Promise<User>): Promise<void> {
+/** Stores only the fields that a write changed, because the others may predate another write. */
+async function saveChangedFields(write: Promise<Partial<User>>): Promise<void> {
   const sessionGeneration = getSessionGeneration();
-  const user = await request;
-  if (sessionGeneration === getSessionGeneration()) await saveUser(user);
+  const changedFields = await write;
+  const user = getUser();
+  if (!user || sessionGeneration !== getSessionGeneration()) return;
+  await saveUser({ ...user, ...changedFields });
 }
 
 export async function refreshUser(): Promise<void> {
@@ -29,13 +31,13 @@ export async function refreshUser(): Promise<void> {
 export function updateSettings(
   body: EndpointInput<typeof accountEndpoints.updateSettings, 'body'>,
 ): Promise<void> {
-  return saveReturnedUser(callApi('PUT /me/settings', { body }));
+  return saveChangedFields(callApi('PUT /me/settings', { body }).then(() => body));
 }
 
 export function changeEmail(
   body: EndpointInput<typeof securityEndpoints.changeEmail, 'body'>,
 ): Promise<void> {
-  return saveReturnedUser(callApi('PUT /me/email', { body }));
+  return saveChangedFields(callApi('PUT /me/email', { body }).then(({ email }) => ({ email })));
 }
 
 /** Rejects when the server is unreachable, since only it can end the cookie and the pushes. */
