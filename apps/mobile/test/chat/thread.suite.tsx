@@ -67,9 +67,7 @@ describe('reading', () => {
     const card = { client_id: randomUUID(), offer_id: offer.id, text: 'Serveur · Lyon' };
     await act(() => chat.createClient(recruiter).send(CONVERSATION_ID, card));
     await advanceTime();
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      expect.stringContaining('Shift offer'),
-    );
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Shift offer');
   });
 
   test('marks visible messages as read', async () => {

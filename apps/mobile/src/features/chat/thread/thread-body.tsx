@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useOfferPreview } from '@/features/offers/use-offer-preview';
 import { SafetyNote } from '@/features/verification/safety-note';
 import { ErrorState } from '@/ui/error-state';
 import { Skeleton, SkeletonGroup } from '@/ui/skeleton';
@@ -40,7 +39,7 @@ interface ThreadBodyProps {
 }
 
 export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyProps): ReactNode {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'offers']);
   const { kind, counterpart, is_closed, read_seq, counterpart_read_seq } = conversation;
   const history = useThreadHistory(store);
   const messages = useStore(store, (state) => state.messages);
@@ -56,8 +55,8 @@ export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyP
     ({ sender_role, seq }) => sender_role !== ownRole && seq > read_seq && seq <= contiguousSeq,
   );
   useMarkRead(conversation, isAtEnd && lastUnreadMessage ? lastUnreadMessage.seq : 0);
-  const offerPreview = useOfferPreview(lastUnreadMessage?.offer_id);
-  useAnnouncement(lastUnreadMessage?.offer_id ? offerPreview : lastUnreadMessage?.text);
+  // An offer's `text` is in the sender's language.
+  useAnnouncement(lastUnreadMessage?.offer_id ? t('offers:shiftOffer') : lastUnreadMessage?.text);
 
   if (rows.length === 0) {
     if (history.data) {
