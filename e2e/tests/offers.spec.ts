@@ -10,7 +10,7 @@ import { completeProfile, getButton } from '../support/recruiter-page';
 import { signInThroughUi, signUpThroughUi } from '../support/sign-in';
 import { getCards, WAITER_LYON_PATH } from '../support/stack-page';
 
-/** The seeker is free at all hours, so "Tonight" finds them whenever the test runs. */
+/** The seeker is free at all hours, so a search for any period finds them. */
 function createFreeSeeker(server: ProductionServer, first_name: string) {
   const slots = WEEKDAYS.map((weekday) => ({
     id: crypto.randomUUID(),
@@ -43,7 +43,7 @@ test('an offer reaches three people within 12 taps, and every screen follows', a
     tapCount += 1;
     await control.click();
   }
-  await tapControl(page.getByRole('checkbox', { name: 'Tonight' }));
+  await tapControl(page.getByRole('checkbox', { name: 'Tomorrow' }));
   await tapControl(getButton(page, 'Offer a shift'));
   for (const name of ['Inès', 'Malik', 'Zoé']) await tapControl(getCard(page, name));
   await tapControl(getButton(page, 'Send offer to 3'));

@@ -59,7 +59,10 @@ export async function terminateApp() {
   resetSessionState();
   onlineManager.setOnline(true);
   focusManager.setFocused(undefined);
+  // `clearAllTimers` also rewinds the fake clock.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
 }
 
 /** Moves the app to the background or the foreground. */
