@@ -45,7 +45,7 @@ export default defineConfig(
         'error',
         {
           property: 'invalidateQueries',
-          message: 'It keeps a first fetch that is in flight. Call refreshQueries.',
+          message: 'It can reuse a fetch that is in flight. Call refreshQueries.',
         },
       ],
     },

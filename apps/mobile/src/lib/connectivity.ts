@@ -1,12 +1,15 @@
-import { SECOND_MS } from '@onhand/core/durations';
+import { MINUTE_MS, SECOND_MS } from '@onhand/core/durations';
 import { focusManager, noop, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { callApi } from './api/call-api';
+import { setSlowRequestListener } from './api/send-request';
 import { subscribeToNetwork } from './network';
 
 const HEALTH_CHECK_INTERVAL_MS = 3 * SECOND_MS;
+/** Each reconnection sends requests, which on a slow connection would cause the next one. */
+const SLOW_REQUEST_COOLDOWN_MS = MINUTE_MS;
 
 function subscribeToOnlineState(listener: () => void): () => void {
   return onlineManager.subscribe(listener);
@@ -23,6 +26,13 @@ export function useIsOnline(): boolean {
  */
 export function startConnectivityMonitor(): () => void {
   let isCheckPending = false;
+  let cooldownEndMs = 0;
+
+  function handleSlowRequest(): void {
+    if (Date.now() < cooldownEndMs) return;
+    cooldownEndMs = Date.now() + SLOW_REQUEST_COOLDOWN_MS;
+    onlineManager.setOnline(false);
+  }
 
   async function checkHealthIfOffline(): Promise<void> {
     if (isCheckPending || onlineManager.isOnline() || !focusManager.isFocused()) return;
@@ -31,6 +41,7 @@ export function startConnectivityMonitor(): () => void {
     isCheckPending = false;
   }
 
+  setSlowRequestListener(handleSlowRequest);
   const pollTimer = setInterval(() => void checkHealthIfOffline(), HEALTH_CHECK_INTERVAL_MS);
   const unsubscribeFromNetwork = subscribeToNetwork((isConnected) => {
     if (isConnected) void checkHealthIfOffline();
@@ -42,6 +53,7 @@ export function startConnectivityMonitor(): () => void {
   });
 
   return () => {
+    setSlowRequestListener(undefined);
     clearInterval(pollTimer);
     unsubscribeFromNetwork();
     appStateSubscription.remove();

@@ -79,7 +79,7 @@ test('ranks that were still loading follow the switch', async () => {
   });
   await renderApp({ url: '/home', user: seeker });
   await pressControl(/I’m available/, 'switch');
-  await advanceTime(SECOND_MS);
+  await advanceTime(2 * SECOND_MS);
   expect(await screen.findByText('Would be #4 Waiter · Lyon')).toBeOnTheScreen();
 });
 

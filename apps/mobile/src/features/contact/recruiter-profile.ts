@@ -1,4 +1,4 @@
-import type { RecruiterProfileInput } from '@onhand/core/contract/recruiter';
+import type { RecruiterProfile, RecruiterProfileInput } from '@onhand/core/contract/recruiter';
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
@@ -6,10 +6,14 @@ import { ignoreNotFound } from '@/lib/api/errors';
 import { cacheResponse } from '@/lib/query/cache-response';
 import { queryClient } from '@/lib/query/query-client';
 
-/** The data is null before the first save. */
+/** Resolves to null before the first save. */
+function fetchRecruiterProfile(): Promise<RecruiterProfile | null> {
+  return callApi('GET /me/recruiter-profile').catch(ignoreNotFound);
+}
+
 export const recruiterProfileQuery = queryOptions({
   queryKey: ['recruiter-profile'],
-  queryFn: () => callApi('GET /me/recruiter-profile').catch(ignoreNotFound),
+  queryFn: fetchRecruiterProfile,
   meta: { persist: true },
 });
 
@@ -17,7 +21,7 @@ export const recruiterProfileQuery = queryOptions({
 export async function hasRecruiterProfile(): Promise<boolean> {
   const profile =
     queryClient.getQueryData(recruiterProfileQuery.queryKey) ??
-    (await queryClient.fetchQuery({ ...recruiterProfileQuery, staleTime: 0 }));
+    (await cacheResponse(fetchRecruiterProfile(), () => recruiterProfileQuery.queryKey));
   return profile !== null;
 }
 

@@ -5,7 +5,7 @@ import { NetworkError } from './errors';
 import { fetchWithProgress, type ApiRequestInit } from './fetch-with-progress';
 
 const DEFAULT_TIMEOUT_MS = 12 * SECOND_MS;
-/** The app counts as offline once a request has used this fraction of its timeout. */
+/** A request is slow once it has used this fraction of its timeout. */
 const SLOW_RESPONSE_FRACTION = 1 / 3;
 const UNAVAILABLE_STATUSES = [502, 503, 504];
 
@@ -21,6 +21,12 @@ export interface RawResponse extends Pick<Response, 'ok' | 'status' | 'headers'>
   body: string | Uint8Array<ArrayBuffer>;
 }
 
+let slowRequestListener: (() => void) | undefined;
+
+export function setSlowRequestListener(listener: typeof slowRequestListener): void {
+  slowRequestListener = listener;
+}
+
 /** Fetches `url` and its body under a timeout, and reports the outcome to `onlineManager`. */
 export async function sendRequest(
   url: string,
@@ -33,7 +39,7 @@ export async function sendRequest(
   signal?.addEventListener('abort', abortRequest);
   const timeoutTimer = setTimeout(abortRequest, timeoutMs);
   const slowResponseTimer = setTimeout(
-    () => onlineManager.setOnline(false),
+    () => slowRequestListener?.(),
     timeoutMs * SLOW_RESPONSE_FRACTION,
   );
 
