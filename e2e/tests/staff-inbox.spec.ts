@@ -82,6 +82,16 @@ test('a slow response to Close does not erase a newer message', async ({ page, s
   await expect(page.getByRole('log')).toContainText('One more thing');
 });
 
+test('Close does not wait for a live update that hangs', async ({ page, server }) => {
+  await page.route(/\/inbox\/[\w-]+\?/, () => undefined);
+  const liveUpdate = page.waitForRequest((request) => request.resourceType() === 'fetch');
+  await openSupportThread(page, server);
+  await liveUpdate;
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await expect(page.getByRole('button', { name: 'Reopen' })).toBeVisible();
+});
+
 test('removing an agent sends their open page to sign-in', async ({ page, server }) => {
   await openSupportThread(page, server);
   await server.runAdminCommand('staff', 'remove', STAFF_EMAIL);

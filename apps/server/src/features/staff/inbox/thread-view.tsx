@@ -34,7 +34,7 @@ function ThreadHeader({ ticket, messages, listQuery, isLatestPage }: ThreadViewP
           hx-post={actionUrl}
           {...LIVE_SWAP_ATTRIBUTES}
           hx-select-oob={`${LIVE_SWAP_ATTRIBUTES['hx-select-oob']},#thread-alert`}
-          hx-sync="body:queue all"
+          hx-sync="body:replace"
         >
           <input type="hidden" name="is_open" value={String(!ticket.is_open)} />
           <input type="hidden" name="seen_seq" value={messages.items.at(-1)?.seq} />
