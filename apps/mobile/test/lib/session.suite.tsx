@@ -64,14 +64,14 @@ describe('session', () => {
     expect(getUser()).toEqual(recruiter);
   });
 
-  test('a slow refresh does not undo a later change of settings', async () => {
+  test('a slow refresh is merged with a later change of settings', async () => {
     await startSession(api.createSession(seeker));
     api.setHandler(accountEndpoints.getUser, async () => {
       await updateSettings({ notifications_enabled: false });
-      return seeker;
+      return { ...seeker, email: 'new@example.com' };
     });
     await refreshUser();
-    expect(getUser()).toMatchObject({ notifications_enabled: false });
+    expect(getUser()).toMatchObject({ email: 'new@example.com', notifications_enabled: false });
   });
 
   test('a slow change of one setting does not undo a later change of another', async () => {

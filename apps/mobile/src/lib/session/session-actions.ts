@@ -4,13 +4,7 @@ import type { securityEndpoints } from '@onhand/core/contract/security';
 
 import { callApi } from '../api/call-api';
 import { hasErrorCode } from '../api/errors';
-import {
-  eraseSession,
-  getSessionGeneration,
-  getUser,
-  saveUser,
-  useSessionStore,
-} from './session-store';
+import { eraseSession, getSessionGeneration, getUser, saveUser } from './session-store';
 
 /** Stores only the fields that a write changed, because the others may predate another write. */
 async function saveChangedFields(write: Promise<Partial<User>>): Promise<void> {
@@ -22,10 +16,16 @@ async function saveChangedFields(write: Promise<Partial<User>>): Promise<void> {
 }
 
 export async function refreshUser(): Promise<void> {
-  const initialSession = useSessionStore.getState();
-  const user = await callApi('GET /me');
-  // `user` may predate a sign-out or a write that finished during the request.
-  if (useSessionStore.getState() === initialSession) await saveUser(user);
+  const sessionGeneration = getSessionGeneration();
+  const initialUser = getUser();
+  const fetchedUser = await callApi('GET /me');
+  if (sessionGeneration !== getSessionGeneration()) return;
+
+  // `fetchedUser` may predate the writes that finished during the request.
+  const changedEntries = Object.entries(getUser() ?? {}).filter(
+    ([field, value]) => value !== initialUser?.[field as keyof User],
+  );
+  await saveUser({ ...fetchedUser, ...Object.fromEntries(changedEntries) });
 }
 
 export function updateSettings(
