@@ -70,6 +70,14 @@ describe('reading', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Shift offer');
   });
 
+  test('announces a message that repeats the last unread one', async () => {
+    api.setHandler(chatEndpoints.markRead, () => new Promise(() => undefined));
+    await openThread();
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await sendMessagesAs(recruiter, 'Are you free?');
+    expect(announce.mock.calls).toEqual([['Are you free?']]);
+  });
+
   test('marks visible messages as read', async () => {
     await openThread();
     await advanceTime();

@@ -56,7 +56,8 @@ export function ThreadBody({ conversation, store, ownRole, onSend }: ThreadBodyP
   );
   useMarkRead(conversation, isAtEnd && lastUnreadMessage ? lastUnreadMessage.seq : 0);
   // An offer's `text` is in the sender's language.
-  useAnnouncement(lastUnreadMessage?.offer_id ? t('offers:shiftOffer') : lastUnreadMessage?.text);
+  const unreadText = lastUnreadMessage?.offer_id ? t('offers:shiftOffer') : lastUnreadMessage?.text;
+  useAnnouncement(unreadText, lastUnreadMessage?.seq);
 
   if (rows.length === 0) {
     if (history.data) {
