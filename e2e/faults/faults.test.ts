@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import type { OwnCv } from '@onhand/core/contract/own-cv';
+import { stackQuerySchema } from '@onhand/core/contract/stack';
 import { PARIS, WAITER } from '@onhand/core/testing/catalog-ids';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { probeFreePort } from '../../apps/server/dev/local-servers';
@@ -227,7 +228,7 @@ describe('afterwards', () => {
   });
 
   test('a stack has a new version after PostgreSQL restarts', async () => {
-    const area = getSearchArea({ activity_id: WAITER, city_id: PARIS });
+    const area = getSearchArea(stackQuerySchema.parse({ activity_id: WAITER, city_id: PARIS }));
     const initialVersion = await readAreaVersion(deployment.db, area);
     await restartPostgres();
     await expect.poll(() => readAreaVersion(deployment.db, area)).not.toBe(initialVersion);
