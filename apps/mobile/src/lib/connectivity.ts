@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { callApi } from './api/call-api';
 import { setSlowRequestListener } from './api/send-request';
 import { subscribeToNetwork } from './network';
+import { queryClient } from './query/query-client';
 
 const HEALTH_CHECK_INTERVAL_MS = 3 * SECOND_MS;
 /** Each reconnection sends requests, which on a slow connection would cause the next one. */
@@ -15,7 +16,7 @@ function subscribeToOnlineState(listener: () => void): () => void {
   return onlineManager.subscribe(listener);
 }
 
-/** False when the device has no network, and also while the server is slow or down. */
+/** False when the device has no network, and also when the server becomes slow or is down. */
 export function useIsOnline(): boolean {
   return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
 }
@@ -29,7 +30,8 @@ export function startConnectivityMonitor(): () => void {
   let cooldownEndMs = 0;
 
   function handleSlowRequest(): void {
-    if (Date.now() < cooldownEndMs) return;
+    // No reconnection starts a mutation, and the user is waiting for its result.
+    if (Date.now() < cooldownEndMs && queryClient.isMutating() === 0) return;
     cooldownEndMs = Date.now() + SLOW_REQUEST_COOLDOWN_MS;
     onlineManager.setOnline(false);
   }

@@ -13,6 +13,7 @@ import {
   fillField,
   pressControl,
   renderApp,
+  setAppState,
   terminateApp,
 } from '../support/render-app';
 import { seeker } from '../support/users';
@@ -81,6 +82,16 @@ test('ranks that were still loading follow the switch', async () => {
   await pressControl(/I’m available/, 'switch');
   await advanceTime(2 * SECOND_MS);
   expect(await screen.findByText('Would be #4 Waiter · Lyon')).toBeOnTheScreen();
+});
+
+test('a CV that was still loading does not move the switch back', async () => {
+  const { server } = await openHome();
+  api.setHandler(ownCvEndpoints.getOwnCv, () => delayResponse(server.getCv(), SECOND_MS));
+  await setAppState('background');
+  await setAppState('active');
+  await pressControl(/I’m available/, 'switch');
+  await advanceTime(1.5 * SECOND_MS);
+  expect(screen.getByRole('switch')).not.toBeChecked();
 });
 
 test('the switch gives haptic feedback', async () => {

@@ -1,7 +1,7 @@
 import type { Message } from '@onhand/core/contract/chat';
 import { useEffect } from 'react';
 
-import { refreshQueries } from '@/lib/query/refresh-queries';
+import { refreshQueries, restartQueries } from '@/lib/query/refresh-queries';
 import { getUser } from '@/lib/session/session-store';
 
 import { chatKeys, refreshSummaries } from './chat-queries';
@@ -29,7 +29,7 @@ function handleChatEvent(event: ChatEvent): void {
       void refreshQueries(chatKeys.blocks);
       return refreshSummaries(event.conversation_id);
     case 'resync':
-      return void refreshQueries(chatKeys.all);
+      return void restartQueries(chatKeys.all);
   }
 }
 

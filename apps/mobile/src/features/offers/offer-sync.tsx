@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
 import { serverEvents, type ServerEvent } from '@/lib/events/server-events';
-import { refreshQueries } from '@/lib/query/refresh-queries';
+import { restartQueries } from '@/lib/query/refresh-queries';
 
 import { offerKeys, refreshOffer } from './offer-cache';
 
 function handleServerEvent(event: ServerEvent): void {
-  if (event.type === 'resync') void refreshQueries(offerKeys.all);
+  if (event.type === 'resync') void restartQueries(offerKeys.all);
   if (event.type === 'offer.changed') refreshOffer(event.offer_id);
 }
 

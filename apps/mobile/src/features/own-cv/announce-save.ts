@@ -28,7 +28,7 @@ export async function announceSave(savedCv: OwnCv): Promise<void> {
   const xp = savedCv.xp - previousXp;
   if (xp <= 0) return showToast(t('saved.plain'));
 
-  // Not through `ranksQuery`: a refresh cancels its fetch, which then resolves to the old ranks.
+  // Not through `ranksQuery`, whose fetch in flight may predate the save.
   const ranks = await callApi('GET /me/ranks').catch(() => null);
   const mainRank = ranks?.items[0];
   const message = mainRank?.is_visible

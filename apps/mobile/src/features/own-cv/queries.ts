@@ -43,6 +43,8 @@ export function refreshOwnCv(): Promise<void> {
 export function storeServerCv(cv: OwnCv): void {
   // A response can arrive after its account has signed out.
   if (cv.id !== getUser()?.id) return;
+  // A fetch that started before the write would otherwise overwrite `cv`.
+  void queryClient.cancelQueries({ queryKey: serverCvQuery.queryKey });
   queryClient.setQueryData(serverCvQuery.queryKey, cv);
   void refreshOwnCv();
 }

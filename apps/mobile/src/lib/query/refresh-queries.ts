@@ -1,20 +1,27 @@
-import { noop, type Query, type QueryFilters, type QueryKey } from '@tanstack/react-query';
+import { noop, type Query, type QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from './query-client';
 
 async function refreshQuery(query: Query): Promise<void> {
-  // A first fetch finishes, or frequent changes would keep a screen empty on a slow connection.
-  if (query.state.data === undefined) await query.promise?.catch(noop);
-
-  const filters: QueryFilters = { predicate: (cachedQuery) => cachedQuery === query };
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+  await query.promise?.catch(noop);
+  await queryClient.invalidateQueries(
+    { predicate: (cachedQuery) => cachedQuery === query },
+    // The calls that waited for the same fetch share one refetch.
+    { cancelRefetch: false },
+  );
 }
 
 /**
- * Refetches the queries under `queryKey`, or all of them, after a change. Invalidation alone can
- * reuse a fetch that is in flight, whose response may predate the change.
+ * Refetches the queries under `queryKey`, or all of them, after a change. A fetch in flight may
+ * predate the change, so a new one follows it. If it were cancelled instead, changes that arrive
+ * faster than responses would keep a screen from ever updating.
  */
 export async function refreshQueries(queryKey?: QueryKey): Promise<void> {
   await Promise.all(queryClient.getQueryCache().findAll({ queryKey }).map(refreshQuery));
+}
+
+/** Refetches after a reconnection, when a fetch in flight may never get its response. */
+export async function restartQueries(queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await refreshQueries(queryKey);
 }
