@@ -3,7 +3,7 @@ import { toXpRules } from '@onhand/core/cv/xp';
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/call-api';
-import { queryClient } from '@/lib/query/query-client';
+import { replaceQueryData } from '@/lib/query/cache-response';
 import { refreshQueries } from '@/lib/query/refresh-queries';
 import { getUser } from '@/lib/session/session-store';
 
@@ -43,8 +43,6 @@ export function refreshOwnCv(): Promise<void> {
 export function storeServerCv(cv: OwnCv): void {
   // A response can arrive after its account has signed out.
   if (cv.id !== getUser()?.id) return;
-  // A fetch that started before the write would otherwise overwrite `cv`.
-  void queryClient.cancelQueries({ queryKey: serverCvQuery.queryKey });
-  queryClient.setQueryData(serverCvQuery.queryKey, cv);
+  replaceQueryData(serverCvQuery.queryKey, cv);
   void refreshOwnCv();
 }

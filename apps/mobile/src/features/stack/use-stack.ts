@@ -5,6 +5,7 @@ import { useEffect, useMemo } from 'react';
 
 import { callApi } from '@/lib/api/call-api';
 import { ApiError, hasErrorCode } from '@/lib/api/errors';
+import { replaceQueryData } from '@/lib/query/cache-response';
 import { queryClient } from '@/lib/query/query-client';
 import { showErrorToast } from '@/ui/toast';
 
@@ -44,7 +45,7 @@ async function fetchPage(
 
 function replacePages(search: StackSearch, firstPage: LoadedPage): void {
   const data: StackData = { pages: [firstPage], pageParams: [null] };
-  queryClient.setQueryData(getStackKey(search), data);
+  replaceQueryData(getStackKey(search), data);
 }
 
 /** Makes a return to `search` cost one request instead of one for each page that was loaded. */
@@ -83,9 +84,7 @@ export function useStack(search: StackSearch): Stack {
   const refresh = useMutation({
     async mutationFn() {
       if (!isCompleteSearch(search)) return;
-      const firstPage = await fetchPage(search, null);
-      await queryClient.cancelQueries({ queryKey: getStackKey(search), exact: true });
-      replacePages(search, firstPage);
+      replacePages(search, await fetchPage(search, null));
     },
     onError: showErrorToast,
   });
